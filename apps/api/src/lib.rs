@@ -1,0 +1,1 @@
+//! The Dotori API server.

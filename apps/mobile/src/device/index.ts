@@ -1,0 +1,12 @@
+export type * from './audio';
+export type * from './authBrowser';
+export type * from './device';
+export * from './DeviceContext';
+export type * from './documents';
+export * from './filePath';
+export * from './fileSystem';
+export type * from './images';
+export type * from './keyValueStore';
+export * from './speech';
+export * from './subscription';
+export type * from './system';

@@ -1,0 +1,41 @@
+import type { OutputResult } from './audio';
+
+export const SPEECH_LOCALES = { ko: 'ko-KR', en: 'en-US', zh: 'zh-CN', ja: 'ja-JP' } as const;
+
+export type SpeechLanguage = keyof typeof SPEECH_LOCALES;
+
+export interface DeviceVoice {
+  id: string;
+  name: string;
+}
+
+export interface Utterance {
+  /** One sentence: Android cannot pause, so a pause is `stop` followed by the same sentence again. */
+  text: string;
+  language: SpeechLanguage;
+  /** An id that is not installed falls back to the language's first voice. */
+  voiceId?: string;
+  rate: number;
+}
+
+export interface SpeechSynthesizer {
+  /** Resolves to the installed voices for `language`, best first. */
+  getVoices: (language: SpeechLanguage) => Promise<DeviceVoice[]>;
+  /** Replaces the current utterance. Rejects when `language` has no voice or the engine does not start. */
+  speak: (utterance: Utterance) => Promise<OutputResult>;
+  stop: () => void;
+}
+
+export interface RecognitionRequest {
+  language: SpeechLanguage;
+  /** Each final segment arrives once; an interim segment replaces the previous interim one. */
+  onSegment: (segment: { text: string; isFinal: boolean }) => void;
+}
+
+/** Dictation on the device only: audio never leaves the phone. */
+export interface SpeechRecognizer {
+  isAvailable: (language: SpeechLanguage) => Promise<boolean>;
+  /** Asks for the microphone permission and resolves when listening ends. Rejects while a recording is open. */
+  listen: (request: RecognitionRequest) => Promise<'finished' | 'denied'>;
+  stop: () => void;
+}

@@ -67,3 +67,10 @@ export interface AudioPlayer {
   getStatus: () => PlaybackStatus;
   subscribe: Subscribe<PlaybackStatus>;
 }
+
+export const IDLE_PLAYBACK_STATUS: PlaybackStatus = {
+  state: 'idle',
+  path: null,
+  positionSeconds: 0,
+  durationSeconds: 0,
+};

@@ -1,0 +1,3 @@
+import type { accountExport as source } from '../en/accountExport';
+
+export const accountExport = {} satisfies typeof source;

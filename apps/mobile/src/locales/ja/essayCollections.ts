@@ -1,0 +1,3 @@
+import type { essayCollections as source } from '../en/essayCollections';
+
+export const essayCollections = {} satisfies typeof source;

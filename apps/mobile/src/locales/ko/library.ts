@@ -1,0 +1,3 @@
+import type { library as source } from '../en/library';
+
+export const library = {} satisfies typeof source;

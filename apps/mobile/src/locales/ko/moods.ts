@@ -1,0 +1,3 @@
+import type { moods as source } from '../en/moods';
+
+export const moods = {} satisfies typeof source;

@@ -1,0 +1,3 @@
+import type { narration as source } from '../en/narration';
+
+export const narration = {} satisfies typeof source;

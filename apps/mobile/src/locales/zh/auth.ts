@@ -1,0 +1,3 @@
+import type { auth as source } from '../en/auth';
+
+export const auth = {} satisfies typeof source;

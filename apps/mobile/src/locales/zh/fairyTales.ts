@@ -1,0 +1,3 @@
+import type { fairyTales as source } from '../en/fairyTales';
+
+export const fairyTales = {} satisfies typeof source;

@@ -1,0 +1,39 @@
+import { accountExport } from './accountExport';
+import { auth } from './auth';
+import { children } from './children';
+import { common } from './common';
+import { errors } from './errors';
+import { essayCollections } from './essayCollections';
+import { essays } from './essays';
+import { fairyTales } from './fairyTales';
+import { guardian } from './guardian';
+import { home } from './home';
+import { library } from './library';
+import { moods } from './moods';
+import { narration } from './narration';
+import { pdf } from './pdf';
+import { photos } from './photos';
+import { settings } from './settings';
+import { stories } from './stories';
+import { sync } from './sync';
+
+export const zh = {
+  accountExport,
+  auth,
+  children,
+  common,
+  errors,
+  essayCollections,
+  essays,
+  fairyTales,
+  guardian,
+  home,
+  library,
+  moods,
+  narration,
+  pdf,
+  photos,
+  settings,
+  stories,
+  sync,
+};

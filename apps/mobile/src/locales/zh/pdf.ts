@@ -1,0 +1,3 @@
+import type { pdf as source } from '../en/pdf';
+
+export const pdf = {} satisfies typeof source;

@@ -1,0 +1,3 @@
+import type { sync as source } from '../en/sync';
+
+export const sync = {} satisfies typeof source;

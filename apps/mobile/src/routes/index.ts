@@ -1,0 +1,2 @@
+export type { RootStackParamList, ScreenProps, TabParamList } from './params';
+export { useAppNavigation } from './useAppNavigation';

@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Library: undefined;
+  Moods: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignInCode: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  ChildList: undefined;
+  ChildForm: { childId?: string } | undefined;
+
+  NewStory: { childId?: string } | undefined;
+  Story: { storyId: string };
+  StoryPdf: { storyId: string };
+  StoryFromEssay: { essayId: string };
+
+  NewEssay: undefined;
+  MemoryRecorder: { essayId: string };
+  Essay: { essayId: string };
+  EssayPdf: { essayId: string };
+  EssayCollectionForm: { collectionId?: string } | undefined;
+  EssayCollectionPdf: { collectionId: string };
+
+  FairyTales: undefined;
+  FairyTalePlayer: { taleId: string };
+  StoryPlayer: { storyId: string };
+  EssayPlayer: { essayId: string };
+  VoiceSettings: undefined;
+
+  GuardianVerification: undefined;
+  ChangePin: undefined;
+  Photos: undefined;
+  AccountExport: undefined;
+
+  Privacy: undefined;
+  Licenses: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

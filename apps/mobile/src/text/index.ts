@@ -1,0 +1,1 @@
+export { countCharacters, normalizeDigits, normalizeText } from './normalization';

@@ -1,0 +1,35 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { colors } from './colors';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+
+export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
+
+export const layout = { gutter: 20, maxContentWidth: 720, outlineWidth: 2 } as const;
+
+export const surfaces = StyleSheet.create({
+  raised: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderRadius: radius.md,
+    borderWidth: layout.outlineWidth,
+    boxShadow: `3px 3px 0 ${colors.shadow}`,
+  },
+  flat: { backgroundColor: colors.surface, borderColor: colors.hairline, borderRadius: radius.md, borderWidth: 1 },
+  dashed: {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    borderRadius: radius.md,
+    borderStyle: 'dashed',
+    borderWidth: 1,
+  },
+});
+
+const COMPACT_WIDTH = 340;
+
+/** True on a narrow phone or with large system text, where items that share a row should stack. */
+export function useIsCompact(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < COMPACT_WIDTH;
+}

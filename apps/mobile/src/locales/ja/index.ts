@@ -2,6 +2,8 @@ import { accountExport } from './accountExport';
 import { auth } from './auth';
 import { children } from './children';
 import { common } from './common';
+import { crashRepo.ts } from './crashRepo.ts';
+import { dictation } from './dictation';
 import { errors } from './errors';
 import { essayCollections } from './essayCollections';
 import { essays } from './essays';
@@ -14,14 +16,18 @@ import { narration } from './narration';
 import { pdf } from './pdf';
 import { photos } from './photos';
 import { settings } from './settings';
+import { socialSignIn } from './socialSignIn';
 import { stories } from './stories';
 import { sync } from './sync';
+import { unsentWork } from './unsentWork';
 
 export const ja = {
   accountExport,
   auth,
   children,
   common,
+  crashRepo.ts,
+  dictation,
   errors,
   essayCollections,
   essays,
@@ -34,6 +40,8 @@ export const ja = {
   pdf,
   photos,
   settings,
+  socialSignIn,
   stories,
   sync,
+  unsentWork,
 };

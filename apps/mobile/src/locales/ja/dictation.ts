@@ -1,0 +1,3 @@
+import type { dictation as source } from '../en/dictation';
+
+export const dictation = {} satisfies typeof source;

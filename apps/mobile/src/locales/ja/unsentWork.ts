@@ -1,0 +1,3 @@
+import type { unsentWork as source } from '../en/unsentWork';
+
+export const unsentWork = {} satisfies typeof source;

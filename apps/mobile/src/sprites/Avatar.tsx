@@ -7,7 +7,7 @@ export const DEFAULT_APPEARANCE: AvatarAppearance = {
   skinTone: 'fair',
   hairColor: 'black',
   hairStyle: 'short',
-  glasses: false,
+  hasGlasses: false,
 };
 
 interface AvatarProps {

@@ -14,14 +14,13 @@ export const HAIR_COLORS = {
   brown: { base: '#7A4A2B', highlight: '#9C6A44' },
   blond: { base: '#E8BC5E', highlight: '#F8DE9A' },
   red: { base: '#C65F33', highlight: '#E58A57' },
-  gray: { base: '#A9A39B', highlight: '#D3CEC6' },
 };
 
 export interface AvatarAppearance {
   skinTone: keyof typeof SKIN_TONE_COLORS;
   hairColor: keyof typeof HAIR_COLORS;
   hairStyle: keyof typeof AVATAR_HAIR;
-  glasses: boolean;
+  hasGlasses: boolean;
 }
 
 /** Siblings usually share skin and hair color, so the shirt follows the hair style to tell them apart. */
@@ -30,14 +29,13 @@ const SHIRT_COLORS: Record<AvatarAppearance['hairStyle'], string> = {
   curly: '#EA8467',
   bob: '#93B4DC',
   long: '#BBA5D6',
-  buns: '#F7C948',
-  ponytail: '#F5A3B8',
+  pigtails: '#F7C948',
 };
 
-export function buildAvatar({ skinTone, hairColor, hairStyle, glasses }: AvatarAppearance): Sprite {
+export function buildAvatar({ skinTone, hairColor, hairStyle, hasGlasses }: AvatarAppearance): Sprite {
   const head = overlayGrid(AVATAR_BODY, AVATAR_HAIR[hairStyle]);
   return {
-    grid: outlineGrid(glasses ? overlayGrid(head, AVATAR_GLASSES) : head),
+    grid: outlineGrid(hasGlasses ? overlayGrid(head, AVATAR_GLASSES) : head),
     palette: {
       s: SKIN_TONE_COLORS[skinTone],
       h: HAIR_COLORS[hairColor].base,

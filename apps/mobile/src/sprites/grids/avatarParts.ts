@@ -97,7 +97,7 @@ export const AVATAR_HAIR = {
     '..hhhh........hhhh..',
     '...hh..........hh...',
   ],
-  buns: [
+  pigtails: [
     '....................',
     '..hhh..........hhh..',
     '.hHhhh.hhhhhh.hhHhh.',
@@ -108,18 +108,5 @@ export const AVATAR_HAIR = {
     '...hh..........hh...',
     '...h............h...',
     '...h............h...',
-  ],
-  ponytail: [
-    '....................',
-    '...............hh...',
-    '......hhhhhhhrrhhh..',
-    '.....hhHHhhhhhrhhHh.',
-    '....hhHhhhhhhhhhhhh.',
-    '...hhh....hhhhhh#hh.',
-    '...hh.........hh#hh.',
-    '...hh..........h#hh.',
-    '...h.............hh.',
-    '.................hh.',
-    '.................h..',
   ],
 } satisfies Record<string, Grid>;

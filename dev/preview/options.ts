@@ -46,3 +46,7 @@ declare global {
     dotoriControls: PreviewControls;
   }
 }
+
+export function getOptions(): PreviewOptions {
+  return (window.dotoriPreview ??= {});
+}

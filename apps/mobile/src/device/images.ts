@@ -1,5 +1,8 @@
 import type { FilePath } from './filePath';
 
+/** The longer side of a picked photo. */
+export const MAX_PHOTO_PIXELS = 1280;
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PickResult =

@@ -1,0 +1,34 @@
+import { Dimensions } from 'react-native';
+
+const TEXT_SELECTOR = '[dir="auto"], input, textarea';
+
+/** Simulates the phone's text size, which react-native-web lacks: it multiplies every font size and line height. */
+export function applyFontScale(fontScale: number): void {
+  for (const dimension of ['window', 'screen'] as const) Dimensions.get(dimension).fontScale = fontScale;
+  Dimensions.addEventListener('change', ({ window: windowSize }) => {
+    windowSize.fontScale = fontScale;
+  });
+
+  // Rules on data attributes, because React overwrites inline styles.
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = `
+    [data-font-size] { font-size: attr(data-font-size px) !important; }
+    [data-line-height] { line-height: attr(data-line-height px) !important; }`;
+
+  const observer = new MutationObserver(() => {
+    const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+    for (const { dataset } of elements) {
+      delete dataset.fontSize;
+      delete dataset.lineHeight;
+    }
+    const measurements = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { dataset: element.dataset, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+    for (const { dataset, fontSize, lineHeight } of measurements) {
+      dataset.fontSize = String(fontSize * fontScale);
+      if (!Number.isNaN(lineHeight)) dataset.lineHeight = String(lineHeight * fontScale);
+    }
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+}

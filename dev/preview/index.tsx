@@ -1,0 +1,29 @@
+import { App } from '@dotori/mobile/src/App';
+import type { Device } from '@dotori/mobile/src/device';
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+
+import { createBrowserDevice } from './device/createBrowserDevice';
+import { applyFontScale } from './fontScale';
+import { getOptions } from './options';
+
+const {
+  apiBaseUrl = process.env.EXPO_PUBLIC_API_URL,
+  printServerUrl = process.env.EXPO_PUBLIC_PRINT_SERVER_URL,
+  fontScale,
+} = getOptions();
+if (!apiBaseUrl || !printServerUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL and EXPO_PUBLIC_PRINT_SERVER_URL must be set. Use "npm run dev".');
+}
+if (fontScale !== undefined) applyFontScale(fontScale);
+
+function Preview(props: { device: Promise<Device>; apiBaseUrl: string }) {
+  return <App device={use(props.device)} apiBaseUrl={props.apiBaseUrl} />;
+}
+
+const device = createBrowserDevice({ apiBaseUrl, printServerUrl });
+registerRootComponent(() => (
+  <Suspense>
+    <Preview device={device} apiBaseUrl={apiBaseUrl} />
+  </Suspense>
+));

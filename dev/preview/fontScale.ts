@@ -4,10 +4,9 @@ const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 
 /** Simulates the phone's text size, which react-native-web lacks: it multiplies every font size and line height. */
 export function applyFontScale(fontScale: number): void {
-  for (const dimension of ['window', 'screen'] as const) Dimensions.get(dimension).fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window: windowSize }) => {
-    windowSize.fontScale = fontScale;
-  });
+  const setWindowFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  setWindowFontScale();
+  Dimensions.addEventListener('change', setWindowFontScale);
 
   // Rules on data attributes, because React overwrites inline styles.
   const style = document.head.appendChild(document.createElement('style'));

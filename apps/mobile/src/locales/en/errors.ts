@@ -1,1 +1,110 @@
-export const errors = {};
+export const errors = {
+  retryAfter: {
+    seconds_one: 'Please try again in {{count}} second.',
+    seconds_other: 'Please try again in {{count}} seconds.',
+    minutes_one: 'Please try again in {{count}} minute.',
+    minutes_other: 'Please try again in {{count}} minutes.',
+  },
+  offline: { message: 'You are offline.', hint: 'Your work is safe. Connect to the internet and try again.' },
+  unreachable: {
+    message: 'Dotori can’t be reached right now.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+  timeout: { message: 'This is taking too long.', hint: 'Your work is safe. Please try again.' },
+  device_storage_full: {
+    message: 'This phone is out of space.',
+    hint: 'Delete some photos, videos or apps, then try again.',
+  },
+  unexpected: { message: 'Something went wrong.', hint: 'Your work is safe. Please try again.' },
+  internal_error: {
+    message: 'Something went wrong on our side.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+  service_unavailable: {
+    message: 'Dotori is unavailable right now.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+  server_busy: { message: 'Dotori is very busy right now.', hint: 'Your work is safe. Please try again in a moment.' },
+  generation_busy: {
+    message: 'Many books are being written right now.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+  mail_unavailable: { message: 'We couldn’t send the e-mail.', hint: 'Check the address and try again in a moment.' },
+  storage_unavailable: {
+    message: 'We can’t store files right now.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+  speech_unavailable: {
+    message: 'The narrator’s voice isn’t available.',
+    hint: 'Your phone’s own voice can read instead.',
+  },
+  job_cancelled: { message: 'That was cancelled.', hint: 'Your work is safe. Please try again.' },
+  invalid_request: {
+    message: 'Something you entered can’t be used.',
+    hint: 'Check that nothing is empty or too long.',
+  },
+  payload_too_large: { message: 'That is too large to send.', hint: 'Try a shorter text or a smaller file.' },
+  unauthorized: { message: 'You have been signed out.', hint: 'Sign in again. Unsent work is still on this phone.' },
+  not_found: { message: 'This is no longer here.', hint: 'It may have been deleted on another device.' },
+  media_not_found: { message: 'The file didn’t arrive.', hint: 'Please send it again.' },
+  media_in_use: { message: 'This file is still in use.', hint: 'Delete the book or essay that uses it first.' },
+  edit_conflict: {
+    message: 'This was changed on another device.',
+    hint: 'Look over the latest version, then try again.',
+  },
+  invalid_state: { message: 'That can’t be changed right now.', hint: 'It may be finished, or still being written.' },
+  rate_limited: { message: 'That was too many tries.', hint: 'Please wait a little and try again.' },
+  daily_limit_reached: {
+    message: 'You have reached today’s limit.',
+    hint: 'Your work is safe. You can go on tomorrow.',
+  },
+  too_many_generations: {
+    message: 'Several books are being written already.',
+    hint: 'Try again when one of them is ready.',
+  },
+  storage_limit_reached: { message: 'Your library is full.', hint: 'Delete a book or essay that you no longer need.' },
+  child_limit_reached: { message: 'No more profiles can be added.', hint: 'Delete a profile to make room.' },
+  regeneration_limit_reached: {
+    message: 'This picture can’t be redrawn again.',
+    hint: 'You can still choose an earlier picture.',
+  },
+  invalid_code: { message: 'That code doesn’t match.', hint: 'Check the newest e-mail from Dotori.' },
+  code_expired: { message: 'That code has expired.', hint: 'Ask for a new one.' },
+  sign_in_failed: { message: 'We couldn’t sign you in.', hint: 'Try again, or use your e-mail address.' },
+  wrong_answer: { message: 'That answer isn’t right.', hint: 'Check it and try again.' },
+  challenge_expired: { message: 'That question has expired.', hint: 'Please answer a new one.' },
+  guardian_too_young: { message: 'A guardian must be 18 or older.', hint: 'Please hand the phone to a grown-up.' },
+  verification_required: { message: 'A guardian needs to be verified first.', hint: 'You can do that in Settings.' },
+  consent_required: {
+    message: 'Photos need a guardian’s consent.',
+    hint: 'Give consent in Settings, or go on without a photo.',
+  },
+  unlock_required: { message: 'This needs the guardian PIN.', hint: 'Try again and enter the PIN.' },
+  wrong_pin: { message: 'That PIN isn’t right.', hint: 'Please enter it again.' },
+  pin_locked: { message: 'The PIN was wrong too many times.', hint: 'Please wait a little and try again.' },
+  pin_reset_required: { message: 'The PIN is locked.', hint: 'Set a new one with a code that we e-mail you.' },
+  pin_already_set: { message: 'A guardian PIN is already set.', hint: 'You can change it in Settings.' },
+  face_count_invalid: { message: 'Use a photo showing one face.', hint: 'A bright photo from the front works best.' },
+  image_too_large: { message: 'That photo is too large.', hint: 'Please choose another one.' },
+  invalid_media: { message: 'That file is empty or damaged.', hint: 'Please record it or choose it again.' },
+  unsupported_media_type: { message: 'That kind of file can’t be used.', hint: 'Please record it or choose it again.' },
+  audio_empty: { message: 'Nothing was recorded.', hint: 'Your other clips are safe. Please record this one again.' },
+  audio_unreadable: {
+    message: 'This recording can’t be read.',
+    hint: 'Your other clips are safe. Please record this one again.',
+  },
+  audio_too_long: {
+    message: 'This recording is longer than 10 minutes.',
+    hint: 'You can still play and share it. Please tell it again in shorter parts.',
+  },
+  too_many_clips: { message: 'This essay has no room for more clips.', hint: 'You can go on in a new essay.' },
+  transcript_too_short: { message: 'Record a bit more first.', hint: 'A minute or two of talking is enough.' },
+  transcript_too_long: {
+    message: 'That is too much for one essay.',
+    hint: 'Shorten it, and tell the rest in a new essay.',
+  },
+  transcription_pending: {
+    message: 'A recording is still being written down.',
+    hint: 'Your work is safe. Please try again in a moment.',
+  },
+};

@@ -1,0 +1,62 @@
+import type { AppErrorCode } from './ApiError';
+
+const RETRYABILITY_BY_CODE = {
+  offline: true,
+  unreachable: true,
+  timeout: true,
+  device_storage_full: true,
+  unexpected: true,
+  internal_error: true,
+  service_unavailable: true,
+  server_busy: true,
+  generation_busy: true,
+  mail_unavailable: true,
+  storage_unavailable: true,
+  speech_unavailable: true,
+  job_cancelled: true,
+  invalid_request: false,
+  payload_too_large: false,
+  unauthorized: false,
+  not_found: false,
+  media_not_found: true,
+  media_in_use: false,
+  edit_conflict: true,
+  invalid_state: false,
+  rate_limited: true,
+  daily_limit_reached: false,
+  too_many_generations: true,
+  storage_limit_reached: false,
+  child_limit_reached: false,
+  regeneration_limit_reached: false,
+  invalid_code: false,
+  code_expired: false,
+  sign_in_failed: true,
+  wrong_answer: false,
+  challenge_expired: true,
+  guardian_too_young: false,
+  verification_required: false,
+  consent_required: false,
+  unlock_required: true,
+  wrong_pin: false,
+  pin_locked: true,
+  pin_reset_required: false,
+  pin_already_set: false,
+  face_count_invalid: false,
+  image_too_large: false,
+  invalid_media: false,
+  unsupported_media_type: false,
+  audio_empty: false,
+  audio_unreadable: false,
+  audio_too_long: false,
+  too_many_clips: false,
+  transcript_too_short: false,
+  transcript_too_long: false,
+  transcription_pending: true,
+};
+
+/** Whether repeating the same action can succeed. Each code's wording is in the `errors` locale namespace. */
+export const ERROR_RETRYABILITY: Record<AppErrorCode, boolean> = RETRYABILITY_BY_CODE;
+
+export function isAppErrorCode(value: unknown): value is AppErrorCode {
+  return typeof value === 'string' && Object.hasOwn(ERROR_RETRYABILITY, value);
+}

@@ -1,0 +1,13 @@
+export { ApiContext, useApi, useIsOnline, useIsServerUnreachable, useMediaCache, type ApiServices } from './ApiContext';
+export { ApiError, hasErrorCode, type ApiErrorDetails, type AppErrorCode } from './ApiError';
+export type { ApiPath, ApiRequest, ApiResponse, HttpMethod } from './apiTypes';
+export { createApiClient, type ApiClient } from './createApiClient';
+export { connectEventSocket } from './eventSocket';
+export { createMediaCache, type MediaCache } from './mediaCache';
+export { MediaImage } from './MediaImage';
+export { bindQueryManagers, createQueryClient, invalidateLibrary, storeRecord } from './queryClient';
+export { persistQueries, restoreQueries } from './queryPersistence';
+export { getRetryDelayMs } from './retryDelay';
+export { toApiError } from './toApiError';
+export { useDescribeError } from './useDescribeError';
+export { useMediaFile } from './useMediaFile';

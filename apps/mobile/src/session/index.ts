@@ -1,0 +1,10 @@
+export type { AccountStorage } from './accountStorage';
+export {
+  definePreference,
+  recordLanguagePreference,
+  uiLanguagePreference,
+  usePreference,
+  type Preference,
+} from './preferences';
+export { useAccountStorage, useSession } from './SessionContext';
+export { SessionProvider } from './SessionProvider';

@@ -1,0 +1,13 @@
+export { defineOperation, type SyncContent, type SyncContext, type SyncOperation } from './operation';
+export type { SyncItem, SyncRecord } from './syncItem';
+export { SyncProvider } from './SyncProvider';
+export type { SyncQueue } from './syncQueue';
+export {
+  useFilteredSyncItems,
+  useHasSyncStorageError,
+  useSyncItems,
+  useSyncQueue,
+  useUnsentCount,
+} from './SyncQueueContext';
+export { defineTextEdit, keepLocalText } from './textEdit';
+export { useSyncedText, type SyncedText } from './useSyncedText';

@@ -1,0 +1,2 @@
+export { mockApi, MockApiFailure, type MockApi } from './mockApi';
+export { storeSession, TEST_API_BASE_URL, TEST_TOKEN, TEST_USER_ID } from './storeSession';

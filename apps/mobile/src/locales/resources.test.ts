@@ -9,7 +9,9 @@ function listMessages(node: unknown, key = ''): [string, string][] {
 }
 
 function getPlaceholdersByKey(node: unknown): Record<string, string[]> {
-  return Object.fromEntries(listMessages(node).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]));
+  return Object.fromEntries(
+    listMessages(node).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]),
+  );
 }
 
 test.each(['ko', 'zh', 'ja'] as const)('%s has the keys and placeholders of en', (language) => {

@@ -10,7 +10,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignInCode: { email: string };
+  SignInCode: { email: string; resendAtMs: number };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -22,12 +22,14 @@ export type RootStackParamList = {
   StoryPdf: { storyId: string };
   StoryFromEssay: { essayId: string };
 
-  NewEssay: undefined;
+  NewEssay: { recoveredRecordId?: string; storytellerName?: string } | undefined;
   MemoryRecorder: { essayId: string };
   Essay: { essayId: string };
   EssayPdf: { essayId: string };
   EssayCollectionForm: { collectionId?: string } | undefined;
   EssayCollectionPdf: { collectionId: string };
+
+  UnsentWork: undefined;
 
   FairyTales: undefined;
   FairyTalePlayer: { taleId: string };

@@ -1,1 +1,20 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Bedtime stories and family memories,\nkept as books.',
+  sessionExpired: 'Please sign in again. Your books and unsent work are safe.',
+  email: {
+    label: 'Your e-mail',
+    invalid: 'Enter an address like name@example.com.',
+    submit: 'Send me a code',
+  },
+  code: {
+    title: 'Check your inbox',
+    sentTo: 'We sent a 6-digit code to',
+    label: 'Sign-in code',
+    incomplete: 'Enter all 6 digits.',
+    help: 'The code works for 10 minutes.\nNot there? Look in your spam folder.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
+    resent: 'A new code is on its way.',
+  },
+};

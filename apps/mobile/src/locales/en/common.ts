@@ -29,6 +29,8 @@ export const common = {
     title: 'Offline.',
     message: 'Your books are still here.',
     reason: 'Connect to the internet to do this.',
+    unreachableTitle: 'Can’t reach Dotori.',
+    reconnect: 'Reconnect',
     unavailableTitle: 'Not on this phone yet',
     unavailableMessage: 'It will appear as soon as you are back online.',
   },

@@ -1,3 +1,30 @@
 import type { home as source } from '../en/home';
 
-export const home = {} satisfies typeof source;
+export const home = {
+  greeting: {
+    morning: 'おはようございます',
+    afternoon: 'こんにちは',
+    evening: 'こんばんは',
+  },
+  title: '今日は何をつくる？',
+  kids: {
+    title: 'キッズ',
+    description: 'お子さまが\n主人公の絵本',
+  },
+  senior: {
+    title: 'シニア',
+    description: '人生の思い出を語る',
+  },
+  fairyTales: {
+    title: 'むかしばなし',
+    description: 'いっしょに聞こう',
+  },
+  library: {
+    title: 'わが家の本だな',
+    seeAll: 'すべて見る',
+  },
+  firstBook: {
+    title: 'はじめての本をつくりましょう',
+    message: '名前と今日の気持ちから始められます。',
+  },
+} satisfies typeof source;

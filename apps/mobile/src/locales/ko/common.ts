@@ -31,6 +31,8 @@ export const common = {
     title: '오프라인이에요.',
     message: '책은 그대로 있어요.',
     reason: '인터넷에 연결하면 할 수 있어요.',
+    unreachableTitle: '서버에 연결할 수 없어요.',
+    reconnect: '다시 연결',
     unavailableTitle: '아직 이 휴대폰에 없어요',
     unavailableMessage: '인터넷에 연결되면 바로 보여 드릴게요.',
   },
@@ -42,5 +44,12 @@ export const common = {
     extraLarge: '아주 크게',
   },
   mood: { happy: '기뻐요', calm: '편안해요', sad: '슬퍼요', angry: '화나요', excited: '신나요', scared: '무서워요' },
-  topic: { childhood: '어린 시절', family: '가족', work: '일', love: '사랑', places: '추억의 장소', lessons: '삶의 지혜' },
+  topic: {
+    childhood: '어린 시절',
+    family: '가족',
+    work: '일',
+    love: '사랑',
+    places: '추억의 장소',
+    lessons: '삶의 지혜',
+  },
 } satisfies typeof source;

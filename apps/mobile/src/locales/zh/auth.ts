@@ -1,3 +1,22 @@
 import type { auth as source } from '../en/auth';
 
-export const auth = {} satisfies typeof source;
+export const auth = {
+  tagline: '把睡前故事和家人的回忆，\n珍藏成一本本书。',
+  sessionExpired: '请重新登录。书和尚未上传的内容都还在。',
+  email: {
+    label: '电子邮箱',
+    invalid: '请输入形如 name@example.com 的邮箱地址。',
+    submit: '获取验证码',
+  },
+  code: {
+    title: '请查收邮件',
+    sentTo: '6位验证码已发送至',
+    label: '验证码',
+    incomplete: '请输入完整的6位验证码。',
+    help: '验证码10分钟内有效。\n没收到？请看看垃圾邮件。',
+    submit: '登录',
+    resend: '重新发送验证码',
+    resendIn: '{{time}} 后可重新发送',
+    resent: '新的验证码已发送。',
+  },
+} satisfies typeof source;

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Language } from '../locales';
+import { colors, radius, spacing, useSizeMode } from '../theme';
+import type { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: Icon;
+  trailingIcon?: Icon;
+  leading?: ReactNode;
+  language?: Language;
+  disabled?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  role = 'button',
+  icon: LeadingIcon,
+  trailingIcon: TrailingIcon,
+  leading,
+  language,
+  disabled,
+  'aria-label': ariaLabel,
+  style,
+}: ChipProps) {
+  const { touchTarget, isSenior } = useSizeMode();
+  const color = selected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={ariaLabel ?? label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      hitSlop={spacing.xs}
+      onPress={() => onPress()}
+      style={[
+        styles.chip,
+        { minHeight: touchTarget - spacing.sm, minWidth: touchTarget },
+        selected && styles.selected,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {leading}
+      {LeadingIcon && <LeadingIcon color={colors[color]} size={16} />}
+      <Text
+        variant={isSenior ? 'label' : 'captionLabel'}
+        color={color}
+        language={language}
+        numberOfLines={2}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {TrailingIcon && <TrailingIcon color={colors[color]} size={16} />}
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps {
+  /** Read by screen readers. */
+  label: string;
+  role?: 'radiogroup' | 'group';
+  centered?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, role = 'group', centered, style, children }: ChipGroupProps) {
+  return (
+    <View role={role} aria-label={label} style={[styles.group, centered && styles.centered, style]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.xs,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+  },
+  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  disabled: { opacity: 0.5 },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  centered: { justifyContent: 'center' },
+});

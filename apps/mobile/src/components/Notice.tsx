@@ -1,0 +1,55 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radius, spacing, tones, useSizeMode, type Tone } from '../theme';
+import { Button } from './Button';
+import type { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const toneIcons: Record<Tone, Icon> = { info: Info, success: BadgeCheck, warning: TriangleAlert, danger: CircleAlert };
+
+interface NoticeProps {
+  tone: Tone;
+  title?: string;
+  message: string;
+  icon?: Icon;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({ tone, title, message, icon, action, style }: NoticeProps) {
+  const { isSenior } = useSizeMode();
+  const { text: color, background } = tones[tone];
+  const ToneIcon = icon ?? toneIcons[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? message) : null);
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.body}>
+        <ToneIcon color={colors[color]} size={isSenior ? 24 : 20} />
+        <View style={styles.texts}>
+          {title ? (
+            <Text variant="captionLabel" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" color={color}>
+            {message}
+          </Text>
+        </View>
+      </View>
+      {action && <Button variant="secondary" size="small" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.md, gap: spacing.sm, padding: spacing.md },
+  body: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+  action: { alignSelf: 'flex-start', marginLeft: spacing.xxxl },
+});

@@ -1,0 +1,55 @@
+import { useQueryClient } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useIsOnline, useIsServerUnreachable } from '../api';
+import { colors, radius, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MAX_FONT_SCALE = 1.4;
+
+/** Shows while the phone is offline or the server cannot be reached. */
+export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isServerUnreachable = useIsServerUnreachable();
+  if (isOnline && !isServerUnreachable) return null;
+
+  return (
+    <View style={[styles.banner, style]}>
+      <View accessible role="status" aria-live="polite" style={styles.status}>
+        <CloudOff color={colors.warning} size={18} />
+        <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+          <Text variant="captionLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {isOnline ? t('offline.unreachableTitle') : t('offline.title')}
+          </Text>{' '}
+          {t('offline.message')}
+        </Text>
+      </View>
+      {isOnline && (
+        <Touchable hitSlop={spacing.lg} onPress={() => void queryClient.refetchQueries({ type: 'active' })}>
+          <Text variant="captionLabel" color="link" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('offline.reconnect')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    backgroundColor: colors.warningTint,
+    borderRadius: radius.md,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  status: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, SeniorMode, spacing } from '../theme';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the header. `null` removes it. */
+  header?: ReactNode;
+  /** The primary action. It stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  scroll?: boolean;
+  padded?: boolean;
+  senior?: boolean;
+  offlineBanner?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  scroll = true,
+  padded = true,
+  senior = false,
+  offlineBanner = true,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // On a tab's root screen, the tab bar covers the home indicator.
+  const bottomInset = headerProps.largeTitle ? 0 : insets.bottom;
+  const contentStyle = [styles.column, styles.content, padded && styles.padded];
+  const backgroundColor = headerProps.night ? colors.night : colors.background;
+
+  const footerView = footer ? (
+    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={{ backgroundColor }}>
+      <View style={[styles.column, styles.footer]}>{footer}</View>
+    </View>
+  ) : null;
+
+  return (
+    <SeniorMode enabled={senior}>
+      <View
+        style={[
+          styles.fill,
+          { backgroundColor, paddingBottom: bottomInset, paddingTop: insets.top },
+          { paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <StatusBar style={headerProps.night ? 'light' : 'dark'} />
+        <View style={styles.column}>
+          {offlineBanner && <OfflineBanner style={styles.banner} />}
+          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+        </View>
+        {scroll ? (
+          <>
+            <KeyboardAwareScrollView
+              bottomOffset={footerHeight + spacing.xxxl}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[contentStyle, padded && styles.scrollEnd]}
+              style={styles.fill}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+            <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+          </>
+        ) : (
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View style={[contentStyle, styles.fill]}>{children}</View>
+            {footerView}
+          </KeyboardAvoidingView>
+        )}
+      </View>
+    </SeniorMode>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', maxWidth: layout.maxContentWidth, width: '100%' },
+  banner: { marginHorizontal: layout.gutter, marginTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.lg },
+  padded: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
+  scrollEnd: { paddingBottom: spacing.xl },
+  footer: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, layout, radius, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 160;
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+interface SheetProps extends OverlayProps {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { visible, title, onClose } = overlayProps;
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => {
+    offset.set(withTiming(visible ? 0 : SLIDE_DISTANCE, SLIDE_TIMING));
+  }, [offset, visible]);
+
+  return (
+    <Overlay {...overlayProps}>
+      <View style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}>
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
+          <View style={styles.header}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('close')} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    boxShadow: `0 0 0 ${layout.outlineWidth}px ${colors.outline}`,
+    flexShrink: 1,
+    maxWidth: layout.maxContentWidth,
+    width: '100%',
+  },
+  header: { alignItems: 'center', flexDirection: 'row', padding: spacing.sm, paddingLeft: layout.gutter },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: layout.gutter, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: layout.gutter },
+});

@@ -1,0 +1,47 @@
+import { createContext, use } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { languageTags, useLanguage, type Language } from '../locales';
+import { colors, useTextStyle, type ColorName, type TextVariant } from '../theme';
+
+const ParentLanguageContext = createContext<Language | null>(null);
+
+/** Titles are large already: beyond this factor a single word no longer fits a phone's width. */
+const MAX_TITLE_SCALE = 1.5;
+
+export interface TextProps extends NativeTextProps {
+  /** Defaults to `body`. Inside another `Text`, the default is the parent's style. */
+  variant?: TextVariant;
+  color?: ColorName;
+  /** The language of the text itself, where it can differ from the UI's. */
+  language?: Language;
+  align?: 'center' | 'right';
+}
+
+export function Text({ variant, color, language, align, style, children, ...textProps }: TextProps) {
+  const parentLanguage = use(ParentLanguageContext);
+  const uiLanguage = useLanguage();
+  const textLanguage = language ?? parentLanguage ?? uiLanguage;
+  const textStyle = useTextStyle(variant ?? 'body', textLanguage);
+  const isNested = parentLanguage !== null;
+  const isHeading = variant === 'title' || variant === 'heading';
+  const colorName = color ?? (isNested ? undefined : 'text');
+
+  return (
+    <NativeText
+      role={isHeading && !isNested ? 'heading' : undefined}
+      accessibilityLanguage={languageTags[textLanguage]}
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      style={[
+        (!isNested || variant !== undefined) && textStyle,
+        colorName && { color: colors[colorName] },
+        align && { textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    >
+      <ParentLanguageContext value={textLanguage}>{children}</ParentLanguageContext>
+    </NativeText>
+  );
+}

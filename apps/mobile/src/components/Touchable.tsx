@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A pressable area that dims while it is held. */
+export function Touchable({ role = 'button', style, ...pressableProps }: TouchableProps) {
+  return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+});

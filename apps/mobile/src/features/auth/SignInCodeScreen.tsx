@@ -1,0 +1,104 @@
+import { limits } from '@dotori/api-types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { hasErrorCode, useDescribeError, useIsOnline } from '../../api';
+import { Button, CodeField, ErrorNotice, Screen, Text, useCountdown, useToast } from '../../components';
+import { formatDuration } from '../../locales';
+import type { ScreenProps } from '../../routes';
+import { Mascot } from '../../sprites';
+import { spacing } from '../../theme';
+import { useSendCode, useVerifyCode } from './queries';
+
+export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>) {
+  const { email, resendAtMs } = route.params;
+  const { t } = useTranslation(['auth', 'common']);
+  const isOnline = useIsOnline();
+  const describeError = useDescribeError();
+  const showToast = useToast();
+  const sendCode = useSendCode();
+  const verifyCode = useVerifyCode(email);
+  const secondsUntilResend = useCountdown(resendAtMs);
+  const [code, setCode] = useState('');
+  const [isIncomplete, setIsIncomplete] = useState(false);
+  const refusal = hasErrorCode(verifyCode.error, 'invalid_code', 'code_expired') && describeError(verifyCode.error);
+  const refusalMessage = refusal ? `${refusal.message} ${refusal.hint}` : undefined;
+
+  const submitCode = (digits: string) => {
+    setIsIncomplete(digits.length < limits.codeLength);
+    if (digits.length === limits.codeLength && !verifyCode.isPending) verifyCode.mutate(digits);
+  };
+
+  const handleChangeCode = (digits: string) => {
+    setCode(digits);
+    setIsIncomplete(false);
+    if (verifyCode.isError) verifyCode.reset();
+    if (digits.length === limits.codeLength) submitCode(digits);
+  };
+
+  const handleResend = () =>
+    sendCode.mutate(email, {
+      onSuccess: (request) => {
+        navigation.setParams(request);
+        handleChangeCode('');
+        showToast(t('code.resent'));
+      },
+    });
+
+  return (
+    <Screen
+      offlineBanner={false}
+      footer={
+        <Button
+          label={t('code.submit')}
+          loading={verifyCode.isPending}
+          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          onPress={() => submitCode(code)}
+        />
+      }
+    >
+      <View style={styles.intro}>
+        <Mascot scale={3} />
+        <Text variant="title" align="center">
+          {t('code.title')}
+        </Text>
+        <View>
+          <Text color="textMuted" align="center">
+            {t('code.sentTo')}
+          </Text>
+          <Text variant="label" language="en" align="center">
+            {email}
+          </Text>
+        </View>
+      </View>
+      <CodeField
+        key={resendAtMs}
+        label={t('code.label')}
+        length={limits.codeLength}
+        error={isIncomplete ? t('code.incomplete') : refusalMessage}
+        autoFocus
+        onChangeCode={handleChangeCode}
+      />
+      <ErrorNotice error={sendCode.error ?? (refusal ? null : verifyCode.error)} />
+      <View>
+        <Text variant="caption" color="textMuted" align="center">
+          {t('code.help')}
+        </Text>
+        <Button
+          variant="text"
+          label={
+            secondsUntilResend > 0 ? t('code.resendIn', { time: formatDuration(secondsUntilResend) }) : t('code.resend')
+          }
+          disabled={secondsUntilResend > 0 || !isOnline}
+          loading={sendCode.isPending}
+          onPress={handleResend}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LanguagePicker, Notice, Text } from '../../components';
+import { useLanguage } from '../../locales';
+import type { ScreenProps } from '../../routes';
+import { Scene } from '../../scenes';
+import { uiLanguagePreference, usePreference, useSession } from '../../session';
+import { Mascot } from '../../sprites';
+import { colors, layout, spacing } from '../../theme';
+import { EmailForm } from './EmailForm';
+
+/** Keeps the button under the e-mail field above the keyboard too. */
+const KEYBOARD_CLEARANCE = 120;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation(['auth', 'common']);
+  const insets = useSafeAreaInsets();
+  const language = useLanguage();
+  const [, setLanguage] = usePreference(uiLanguagePreference);
+  const { hasExpired } = useSession();
+
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <StatusBar style="light" />
+      <View style={[styles.hero, { minHeight: insets.top + 180 }]}>
+        <Scene name="moonDinosaur" align="bottom" />
+      </View>
+      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <View style={styles.brand}>
+          <Mascot scale={2} />
+          <Text variant="title" language="en" style={styles.appName}>
+            {t('common:appName')}
+          </Text>
+        </View>
+        <Text color="textMuted" align="center">
+          {t('tagline')}
+        </Text>
+        <LanguagePicker centered value={language} onChange={(choice) => void setLanguage(choice)} />
+        {hasExpired && <Notice tone="warning" message={t('sessionExpired')} />}
+        <EmailForm onCodeSent={(request) => navigation.navigate('SignInCode', request)} />
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  hero: {
+    backgroundColor: colors.night,
+    borderBottomColor: colors.outline,
+    borderBottomWidth: layout.outlineWidth,
+    flexGrow: 1,
+  },
+  panel: { alignSelf: 'center', gap: spacing.md, maxWidth: 440, padding: layout.gutter, width: '100%' },
+  brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'center' },
+  appName: { fontSize: 36, lineHeight: 44 },
+});

@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components';
+import { Mascot } from '../../sprites';
+import { spacing } from '../../theme';
+import { getPartOfDay } from './partOfDay';
+
+export function HomeHeader() {
+  const { t } = useTranslation('home');
+  const [partOfDay, setPartOfDay] = useState(() => getPartOfDay(new Date()));
+  useFocusEffect(useCallback(() => setPartOfDay(getPartOfDay(new Date())), []));
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text variant="caption" color="textMuted">
+          {t(`greeting.${partOfDay}`)}
+        </Text>
+        <Text variant="title">{t('title')}</Text>
+      </View>
+      <Mascot scale={2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '../../components';
+import { useAppNavigation } from '../../routes';
+import { spacing, useIsCompact } from '../../theme';
+import { HomeHeader } from './HomeHeader';
+import { ModeTile } from './ModeTile';
+
+/** From this font scale, a tile's text no longer fits half the screen. */
+const STACKED_FONT_SCALE = 1.4;
+
+export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
+
+  return (
+    <Screen largeTitle header={null}>
+      <HomeHeader />
+      <ModeTile
+        title={t('kids.title')}
+        description={t('kids.description')}
+        scene="kidsTile"
+        aspectRatio={2}
+        isTextOverlaid={!isCompact}
+        onPress={() => navigation.navigate('NewStory')}
+      />
+      <View style={[styles.smallTiles, !isStacked && styles.row]}>
+        <ModeTile
+          title={t('senior.title')}
+          description={t('senior.description')}
+          scene="grandmother"
+          onPress={() => navigation.navigate('NewEssay')}
+          {...smallTileProps}
+        />
+        <ModeTile
+          title={t('fairyTales.title')}
+          description={t('fairyTales.description')}
+          scene="moonRabbit"
+          onPress={() => navigation.navigate('FairyTales')}
+          {...smallTileProps}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  smallTiles: { gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  smallTile: { flex: 1 },
+});

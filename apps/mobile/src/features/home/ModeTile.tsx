@@ -1,0 +1,45 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Card, Text } from '../../components';
+import { Scene, type SceneName } from '../../scenes';
+import { colors, layout, spacing } from '../../theme';
+
+interface ModeTileProps {
+  title: string;
+  description: string;
+  scene: SceneName;
+  /** Sets the text over the scene's empty left half instead of under it. */
+  isTextOverlaid?: boolean;
+  aspectRatio: number;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ModeTile({ title, description, scene, isTextOverlaid, aspectRatio, onPress, style }: ModeTileProps) {
+  return (
+    <Card variant="raised" padded={false} aria-label={`${title}. ${description}`} onPress={onPress} style={style}>
+      <View style={{ aspectRatio }}>
+        <Scene name={scene} align="bottom" />
+      </View>
+      <View style={isTextOverlaid ? styles.overlay : styles.caption}>
+        <Text role="none" variant="heading" style={isTextOverlaid && styles.overlayTitle}>
+          {title}
+        </Text>
+        <Text variant="caption" color={isTextOverlaid ? 'text' : 'textMuted'}>
+          {description}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: {
+    borderTopColor: colors.outline,
+    borderTopWidth: layout.outlineWidth,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  overlay: { left: spacing.lg, position: 'absolute', top: spacing.md, width: '44%' },
+  overlayTitle: { fontSize: 24, lineHeight: 32 },
+});

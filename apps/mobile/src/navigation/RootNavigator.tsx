@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
+import type { RootStackParamList } from '../routes';
+import { useSession } from '../session';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const { userId } = useSession();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {userId === null ? (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

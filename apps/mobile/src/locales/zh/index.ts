@@ -2,7 +2,7 @@ import { accountExport } from './accountExport';
 import { auth } from './auth';
 import { children } from './children';
 import { common } from './common';
-import { crashRepo.ts } from './crashRepo.ts';
+import { crashReports } from './crashReports';
 import { dictation } from './dictation';
 import { errors } from './errors';
 import { essayCollections } from './essayCollections';
@@ -26,7 +26,7 @@ export const zh = {
   auth,
   children,
   common,
-  crashRepo.ts,
+  crashReports,
   dictation,
   errors,
   essayCollections,

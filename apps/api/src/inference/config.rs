@@ -1,0 +1,168 @@
+use std::fmt::Display;
+use std::num::NonZeroU16;
+use std::str::FromStr;
+
+use anyhow::{Context, anyhow, ensure};
+use secrecy::SecretString;
+use serde_json::{Map, Value};
+use url::Url;
+
+const DEFAULT_IMAGE_SIZE: &str = "1024x1024";
+/// With the endpoint's backoff, the retries span 16 to 32 s.
+const DEFAULT_MAX_RETRIES: usize = 6;
+
+#[derive(Debug, Clone)]
+pub struct InferenceConfig {
+    pub text: EndpointConfig,
+    pub safety: EndpointConfig,
+    pub image: EndpointConfig,
+    pub transcription: EndpointConfig,
+    pub speech: Option<EndpointConfig>,
+    pub image_size: String,
+}
+
+#[derive(Debug, Clone)]
+pub struct EndpointConfig {
+    /// The capability's variable prefix, such as `TEXT`.
+    pub capability: &'static str,
+    pub base_url: Url,
+    pub model: Option<String>,
+    pub api_key: Option<SecretString>,
+    pub concurrency: usize,
+    pub max_retries: usize,
+    /// Fields that are added to every request, overriding the client's own.
+    pub extra_body: Map<String, Value>,
+}
+
+impl InferenceConfig {
+    pub fn from_variables(get_variable: impl Fn(&str) -> Option<String>) -> anyhow::Result<Self> {
+        let variables = Variables(&get_variable);
+        let read_required = |capability, default_concurrency| {
+            variables
+                .read_endpoint(capability, default_concurrency, None)?
+                .with_context(|| format!("{capability}_BASE_URL is required"))
+        };
+        let text = read_required("TEXT", 6)?;
+        Ok(Self {
+            safety: variables
+                .read_endpoint("SAFETY", 2, Some(&text))?
+                .context("SAFETY_BASE_URL is required")?,
+            image: read_required("IMAGE", 2)?,
+            transcription: read_required("TRANSCRIPTION", 4)?,
+            speech: variables.read_endpoint("SPEECH", 2, None)?,
+            image_size: variables
+                .parse("IMAGE", "SIZE")?
+                .unwrap_or_else(|| DEFAULT_IMAGE_SIZE.to_owned()),
+            text,
+        })
+    }
+}
+
+struct Variables<'a>(&'a dyn Fn(&str) -> Option<String>);
+
+impl Variables<'_> {
+    /// Returns `None` for a variable that is unset or blank.
+    fn parse<T>(&self, capability: &str, setting: &str) -> anyhow::Result<Option<T>>
+    where
+        T: FromStr<Err: Display>,
+    {
+        let name = format!("{capability}_{setting}");
+        self.0(&name)
+            .filter(|value| !value.trim().is_empty())
+            .map(|value| value.trim().parse())
+            .transpose()
+            .map_err(|error| anyhow!("{name} is invalid: {error}"))
+    }
+
+    /// `fallback` applies only while the capability has no `BASE_URL` of its own, so that one
+    /// server's key is never sent to another.
+    fn read_endpoint(
+        &self,
+        capability: &'static str,
+        default_concurrency: usize,
+        fallback: Option<&EndpointConfig>,
+    ) -> anyhow::Result<Option<EndpointConfig>> {
+        let (base_url, fallback) = match (self.parse::<Url>(capability, "BASE_URL")?, fallback) {
+            (Some(base_url), _) => (base_url, None),
+            (None, Some(fallback)) => (fallback.base_url.clone(), Some(fallback)),
+            (None, None) => return Ok(None),
+        };
+        ensure!(
+            matches!(base_url.scheme(), "http" | "https"),
+            "{capability}_BASE_URL must start with http:// or https://"
+        );
+        Ok(Some(EndpointConfig {
+            capability,
+            base_url,
+            model: self
+                .parse(capability, "MODEL")?
+                .or_else(|| fallback?.model.clone()),
+            api_key: self
+                .parse::<String>(capability, "API_KEY")?
+                .map(SecretString::from)
+                .or_else(|| fallback?.api_key.clone()),
+            concurrency: self
+                .parse::<NonZeroU16>(capability, "CONCURRENCY")?
+                .map_or(default_concurrency, |value| value.get().into()),
+            max_retries: self
+                .parse(capability, "MAX_RETRIES")?
+                .or(fallback.map(|config| config.max_retries))
+                .unwrap_or(DEFAULT_MAX_RETRIES),
+            extra_body: self
+                .parse(capability, "EXTRA_BODY")?
+                .or(fallback.map(|config| config.extra_body.clone()))
+                .unwrap_or_default(),
+        }))
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use std::collections::HashMap;
+
+    use super::*;
+
+    fn load_config(overrides: &[(&str, &str)]) -> anyhow::Result<InferenceConfig> {
+        let mut variables = HashMap::from([
+            ("TEXT_BASE_URL", "http://127.0.0.1:1/v1"),
+            ("IMAGE_BASE_URL", "http://127.0.0.1:2/v1"),
+            ("TRANSCRIPTION_BASE_URL", "http://127.0.0.1:3/v1"),
+        ]);
+        variables.extend(overrides.iter().copied());
+        InferenceConfig::from_variables(|name| variables.get(name).map(ToString::to_string))
+    }
+
+    #[test]
+    fn safety_defaults_to_the_text_server() {
+        let config = load_config(&[("TEXT_MODEL", "writer")]).unwrap();
+        assert_eq!(config.safety.base_url, config.text.base_url);
+        assert_eq!(config.safety.model.as_deref(), Some("writer"));
+    }
+
+    #[test]
+    fn a_separate_safety_server_does_not_receive_the_text_key() {
+        let overrides = [
+            ("TEXT_API_KEY", "key"),
+            ("SAFETY_BASE_URL", "http://127.0.0.1:4/v1"),
+        ];
+        assert!(load_config(&overrides).unwrap().safety.api_key.is_none());
+    }
+
+    #[test]
+    fn speech_is_optional() {
+        assert!(load_config(&[]).unwrap().speech.is_none());
+    }
+
+    #[test]
+    fn errors_name_the_variable() {
+        for (name, value) in [
+            ("IMAGE_BASE_URL", " "),
+            ("TEXT_BASE_URL", "localhost:8080"),
+            ("TEXT_CONCURRENCY", "0"),
+            ("SAFETY_EXTRA_BODY", "[1]"),
+        ] {
+            let message = load_config(&[(name, value)]).unwrap_err().to_string();
+            assert!(message.starts_with(name), "{message}");
+        }
+    }
+}

@@ -1,5 +1,15 @@
+import { respondWithSafetyVerdict } from './safetyVerdict.ts';
+import { respondWithStoryPages } from './storyPages.ts';
+import { respondWithStoryScene } from './storyScene.ts';
+import { respondWithTranslation } from './translation.ts';
+
 /** Turns the data of a chat request (its last user message, parsed) into the reply that a model would give. */
 export type Responder = (input: never) => object;
 
 /** By the request's JSON schema name. */
-export const responders: Record<string, Responder> = {};
+export const responders: Record<string, Responder> = {
+  safety_verdict: respondWithSafetyVerdict,
+  story_pages: respondWithStoryPages,
+  story_scene: respondWithStoryScene,
+  story_translation: respondWithTranslation,
+};

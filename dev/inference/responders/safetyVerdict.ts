@@ -1,0 +1,3 @@
+export function respondWithSafetyVerdict(): object {
+  return { verdict: 'safe' };
+}

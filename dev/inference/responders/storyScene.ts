@@ -1,0 +1,3 @@
+export function respondWithStoryScene({ previousScene }: { previousScene: string }): object {
+  return { scene: previousScene };
+}

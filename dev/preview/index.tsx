@@ -17,6 +17,9 @@ if (!apiBaseUrl || !printServerUrl) {
 }
 if (fontScale !== undefined) applyFontScale(fontScale);
 
+// A multi-line input grows with its text on a phone, and a textarea does not by default.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 function Preview(props: { device: Promise<Device>; apiBaseUrl: string }) {
   return <App device={use(props.device)} apiBaseUrl={props.apiBaseUrl} />;
 }

@@ -6,12 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { textSizePreference, ToastProvider } from './components';
 import { DeviceContext, useDevice, type Device } from './device';
+import { pdfUpload } from './features/pdf';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
 import { SessionProvider, uiLanguagePreference, usePreference } from './session';
 import { SyncProvider, type SyncOperation } from './sync';
 import { TextSizeContext } from './theme';
 
-const syncOperations: SyncOperation[] = [];
+const syncOperations: SyncOperation[] = [pdfUpload];
 
 export interface AppEnvironment {
   device: Device;

@@ -27,6 +27,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLengt
   minHeight?: number;
   icon?: Icon;
   accessory?: ReactNode;
+  /** A new value replaces the text with `defaultValue`. Unlike a new `key`, it leaves `accessory` mounted. */
+  inputKey?: string | number;
   language?: Language;
   textVariant?: TextVariant;
   /** Draws no box, for editing text in place. */
@@ -48,6 +50,7 @@ export function TextField({
   minHeight,
   icon: LeadingIcon,
   accessory,
+  inputKey,
   language,
   textVariant = 'body',
   bare = false,
@@ -62,9 +65,14 @@ export function TextField({
   const { touchTarget } = useSizeMode();
   const { lineHeight, ...fontStyle } = useTextStyle(textVariant, language);
   // React Native writes a changed `defaultValue` into the input, which would end a composition too.
-  const [initialText] = useState(defaultValue);
+  const [initial, setInitial] = useState({ inputKey, text: defaultValue });
   const [text, setText] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
+  if (inputKey !== initial.inputKey) {
+    setInitial({ inputKey, text: defaultValue });
+    setText(defaultValue);
+    setIsFocused(false);
+  }
 
   const extras = (characterLimit !== undefined || accessory) && (
     <View style={[styles.extras, multiline && styles.extrasBelow]}>
@@ -84,9 +92,10 @@ export function TextField({
         <View style={styles.line}>
           {LeadingIcon && <LeadingIcon color={colors.textMuted} size={20} />}
           <TextInput
+            key={initial.inputKey}
             aria-label={label}
             accessibilityHint={error ?? hint}
-            defaultValue={initialText}
+            defaultValue={initial.text}
             multiline={multiline}
             lineBreakStrategyIOS="hangul-word"
             placeholderTextColor={colors.textMuted}

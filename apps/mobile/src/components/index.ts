@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { CodeField } from './CodeField';
 export { ConfirmDialog, Dialog } from './Dialog';
+export { DiscardChangesDialog } from './DiscardChangesDialog';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice, ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';

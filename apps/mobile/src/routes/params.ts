@@ -18,7 +18,8 @@ export type RootStackParamList = {
   ChildForm: { childId?: string } | undefined;
 
   NewStory: { childId?: string } | undefined;
-  Story: { storyId: string };
+  /** `retryAfterSeconds` starts the countdown of a draft that the server was too busy to begin. */
+  Story: { storyId: string; retryAfterSeconds?: number };
   StoryPdf: { storyId: string };
   StoryFromEssay: { essayId: string };
 

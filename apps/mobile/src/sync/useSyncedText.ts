@@ -2,8 +2,8 @@ import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import type { SyncItem, SyncRecord, SyncStatus } from './syncItem';
-import { useSyncItems, useSyncQueue } from './SyncQueueContext';
-import { areTextsEquivalent, type TextEditOperation, type TextField } from './textEdit';
+import { useFilteredSyncItems, useSyncQueue } from './SyncQueueContext';
+import { areTextsEquivalent, type TextEditOperation, type TextEditPayload, type TextField } from './textEdit';
 
 export interface SyncedText {
   /** The unsent text if there is one, else the server's. */
@@ -28,7 +28,11 @@ export function useSyncedText<Target>(
   const queue = useSyncQueue();
   const queryClient = useQueryClient();
   const targetKey = hashKey([target]);
-  const item = useSyncItems(operation, record.id).findLast(({ payload }) => hashKey([payload.target]) === targetKey);
+  // Subscribes to this field's items only, so that typing in another field does not render this one.
+  const items = useFilteredSyncItems(
+    ({ kind, payload }) => kind === operation.kind && hashKey([(payload as TextEditPayload).target]) === targetKey,
+  ) as SyncItem<TextEditPayload>[];
+  const item = items.at(-1);
   // When a saved item leaves the queue, the cache has its result but `serverField` can still be one render behind.
   const sourceText = item?.payload.text ?? (operation.getCachedField(queryClient, target) ?? serverField).text;
   const [input, setInput] = useState({ text: sourceText, replacementCount: 0 });

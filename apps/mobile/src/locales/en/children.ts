@@ -102,10 +102,4 @@ export const children = {
     title: 'Delete {{name}}’s profile?',
     message: 'This child’s stories, photos and mood entries will be deleted too. This can’t be undone.',
   },
-  discard: {
-    title: 'Leave without saving?',
-    message: 'Your changes to this profile will be lost.',
-    confirm: 'Leave',
-    cancel: 'Keep editing',
-  },
 };

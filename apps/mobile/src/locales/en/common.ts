@@ -25,6 +25,12 @@ export const common = {
   age: 'Age {{count}}',
   characterCount: '{{used}} of {{limit}} characters',
   tabs: { home: 'Home', library: 'Library', moods: 'Moods', settings: 'Settings' },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'What you entered here will be lost.',
+    confirm: 'Leave',
+    cancel: 'Keep editing',
+  },
   offline: {
     title: 'Offline.',
     message: 'Your books are still here.',

@@ -26,8 +26,6 @@ export const stories = {
     openEssay: 'Read the original memory',
   },
   progress: {
-    title: 'A story for {{name}}',
-    label: 'Book progress',
     writing: 'Writing page {{number}} of {{total}}',
     painting: 'Painting page {{number}} of {{total}}',
     canLeave: 'You can leave. The book will be in your Library.',
@@ -60,11 +58,10 @@ export const stories = {
     label: 'Page {{number}}',
     position: 'Page {{number}} of {{total}}',
     list: 'Pages',
+    unwritten: 'This page is on its way…',
     textLabel: 'Text of page {{number}}',
     textPlaceholder: 'Write this page in your own words',
-    editHint: 'Tap the words to edit',
-    saving: 'Saving…',
-    saved: 'Saved',
+    editHint: 'Tap to edit',
     savedOnPhone: 'Kept on this phone',
   },
   picture: {

@@ -104,10 +104,4 @@ export const children = {
     title: '{{name}}のプロフィールを削除しますか？',
     message: 'このお子さまのおはなし、写真、きもちの記録も削除されます。元には戻せません。',
   },
-  discard: {
-    title: '保存せずに戻りますか？',
-    message: 'プロフィールへの変更は失われます。',
-    confirm: '保存せずに戻る',
-    cancel: '編集を続ける',
-  },
 } satisfies typeof source;

@@ -27,6 +27,12 @@ export const common = {
   age: '{{count}}さい',
   characterCount: '{{limit}}文字中{{used}}文字',
   tabs: { home: 'ホーム', library: '本だな', moods: 'きもち', settings: '設定' },
+  discard: {
+    title: '保存せずに戻りますか？',
+    message: '入力した内容は失われます。',
+    confirm: '保存せずに戻る',
+    cancel: '編集を続ける',
+  },
   offline: {
     title: 'オフラインです。',
     message: '本はそのまま読めます。',

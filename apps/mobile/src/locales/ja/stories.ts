@@ -28,8 +28,6 @@ export const stories = {
     openEssay: 'もとのエッセイを読む',
   },
   progress: {
-    title: '{{name}}の おはなし',
-    label: '絵本づくりの進み具合',
     writing: '{{number}}ページ目を書いています（全{{total}}ページ）',
     painting: '{{number}}ページ目を描いています（全{{total}}ページ）',
     canLeave: '画面を閉じても大丈夫です。絵本は本棚に入ります。',
@@ -62,11 +60,10 @@ export const stories = {
     label: '{{number}}ページ',
     position: '{{number}} / {{total}}ページ',
     list: 'ページ一覧',
+    unwritten: 'このページは もうすぐ できます…',
     textLabel: '{{number}}ページの文章',
     textPlaceholder: 'このページの文章を書いてみましょう',
-    editHint: '文章をタップして編集',
-    saving: '保存しています…',
-    saved: '保存しました',
+    editHint: 'タップで編集',
     savedOnPhone: 'この端末に保存しました',
   },
   picture: {

@@ -104,10 +104,4 @@ export const children = {
     title: '{{name}} 프로필을 삭제할까요?',
     message: '이 아이의 이야기, 사진, 기분 기록도 함께 삭제돼요. 되돌릴 수 없어요.',
   },
-  discard: {
-    title: '저장하지 않고 나갈까요?',
-    message: '프로필에 입력한 내용이 사라져요.',
-    confirm: '나가기',
-    cancel: '계속 입력',
-  },
 } satisfies typeof source;

@@ -27,6 +27,12 @@ export const common = {
   age: '{{count}}살',
   characterCount: '{{limit}}자 중 {{used}}자',
   tabs: { home: '홈', library: '책장', moods: '기분', settings: '설정' },
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '입력한 내용이 사라져요.',
+    confirm: '나가기',
+    cancel: '계속 입력',
+  },
   offline: {
     title: '오프라인이에요.',
     message: '책은 그대로 있어요.',

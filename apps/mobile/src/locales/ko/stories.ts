@@ -28,8 +28,6 @@ export const stories = {
     openEssay: '원래 에세이 읽기',
   },
   progress: {
-    title: '{{name}}의 이야기',
-    label: '책 만들기 진행률',
     writing: '{{total}}쪽 중 {{number}}쪽을 쓰고 있어요',
     painting: '{{total}}쪽 중 {{number}}쪽을 그리고 있어요',
     canLeave: '나가도 괜찮아요. 책은 책장에 담겨요.',
@@ -62,11 +60,10 @@ export const stories = {
     label: '{{number}}쪽',
     position: '{{number}} / {{total}}쪽',
     list: '쪽 목록',
+    unwritten: '이 쪽은 곧 도착해요…',
     textLabel: '{{number}}쪽 글',
     textPlaceholder: '이 쪽의 글을 직접 써 보세요',
-    editHint: '글을 누르면 고칠 수 있어요',
-    saving: '저장 중…',
-    saved: '저장됨',
+    editHint: '눌러서 고치기',
     savedOnPhone: '이 휴대폰에 저장됨',
   },
   picture: {

@@ -104,10 +104,4 @@ export const children = {
     title: '要删除{{name}}的档案吗？',
     message: '这个孩子的故事、照片和心情记录也会一并删除，且无法恢复。',
   },
-  discard: {
-    title: '不保存就离开吗？',
-    message: '对档案的修改将会丢失。',
-    confirm: '离开',
-    cancel: '继续编辑',
-  },
 } satisfies typeof source;

@@ -27,6 +27,12 @@ export const common = {
   age: '{{count}}岁',
   characterCount: '已输入{{used}}字，最多{{limit}}字',
   tabs: { home: '首页', library: '书架', moods: '心情', settings: '设置' },
+  discard: {
+    title: '不保存就离开吗？',
+    message: '刚才填写的内容将会丢失。',
+    confirm: '离开',
+    cancel: '继续编辑',
+  },
   offline: {
     title: '当前离线。',
     message: '书都还在。',

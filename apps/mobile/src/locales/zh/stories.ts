@@ -28,8 +28,6 @@ export const stories = {
     openEssay: '阅读回忆原文',
   },
   progress: {
-    title: '{{name}}的故事',
-    label: '绘本制作进度',
     writing: '正在写第 {{number}} 页，共 {{total}} 页',
     painting: '正在画第 {{number}} 页，共 {{total}} 页',
     canLeave: '可以先离开，绘本会放进书架。',
@@ -62,11 +60,10 @@ export const stories = {
     label: '第 {{number}} 页',
     position: '第 {{number}} / {{total}} 页',
     list: '页面列表',
+    unwritten: '这一页马上就来…',
     textLabel: '第 {{number}} 页的文字',
     textPlaceholder: '用自己的话写这一页',
     editHint: '点文字即可修改',
-    saving: '保存中…',
-    saved: '已保存',
     savedOnPhone: '已保存在本机',
   },
   picture: {

@@ -1,0 +1,119 @@
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../api';
+import { Button, ButtonRow, ErrorState, LoadingState, Notice, Screen, Text, useToast } from '../../components';
+import { type FilePath, useDevice } from '../../device';
+import type { Language } from '../../locales';
+import { useAppNavigation } from '../../routes';
+import { Mascot } from '../../sprites';
+import { layout, spacing, surfaces } from '../../theme';
+import { A4_PAPER } from './pdfDocument';
+import { PdfPages } from './PdfPages';
+import { type PdfSource, usePdfFile } from './usePdfFile';
+
+interface PdfPreviewProps {
+  source: PdfSource;
+  titleLanguage?: Language;
+  senior?: boolean;
+}
+
+/** The whole preview screen of a story, an essay or an essay collection. */
+export function PdfPreview({ source, titleLanguage, senior }: PdfPreviewProps) {
+  const { t } = useTranslation(['pdf', 'common']);
+  const { shareSheet } = useDevice();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const file = usePdfFile(source);
+  const { title } = source;
+
+  const openLibrary = () => navigation.popTo('Tabs', { screen: 'Library' });
+  const share = useMutation({
+    mutationFn: (path: FilePath) => shareSheet.share({ path, title }),
+    onSuccess: openLibrary,
+  });
+  const save = useMutation({
+    mutationFn: (path: FilePath) => shareSheet.saveToDevice({ path, title }),
+    onSuccess: (result) => {
+      if (result === 'cancelled') return;
+      showToast(t('saved'), { tone: 'success' });
+      openLibrary();
+    },
+  });
+  const isExportDisabled = !isOnline || share.isPending || save.isPending;
+
+  return (
+    <Screen
+      title={title}
+      titleLanguage={titleLanguage}
+      senior={senior}
+      scroll={false}
+      padded={false}
+      headerRight={<Button variant="text" size="small" label={t('common:done')} onPress={openLibrary} />}
+      footer={
+        file.isSuccess && (
+          <>
+            {(share.isError || save.isError) && <Notice tone="danger" message={t('exportFailed')} />}
+            {!isOnline && (
+              <Text variant="caption" color="textMuted" align="center">
+                {t('offlineReason')}
+              </Text>
+            )}
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                icon={Download}
+                label={t('save')}
+                disabled={isExportDisabled}
+                onPress={() => save.mutate(file.data)}
+              />
+              <Button
+                icon={Share}
+                label={t('common:share')}
+                disabled={isExportDisabled}
+                onPress={() => share.mutate(file.data)}
+              />
+            </ButtonRow>
+          </>
+        )
+      }
+    >
+      {file.isSuccess && <PdfPages path={file.data} title={title} />}
+      {file.isError && (
+        <View style={styles.state}>
+          <ErrorState title={t('failed')} error={file.error} onRetry={() => void file.refetch()} />
+        </View>
+      )}
+      {file.isPending && (
+        <View style={styles.state}>
+          <LoadingState>
+            <View style={styles.sheet}>
+              <Mascot scale={3} />
+              <Text color="textMuted" align="center">
+                {t('preparing')}
+              </Text>
+            </View>
+          </LoadingState>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flex: 1, justifyContent: 'center', padding: layout.gutter },
+  sheet: {
+    ...surfaces.raised,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+    width: 240,
+    aspectRatio: A4_PAPER.width / A4_PAPER.height,
+  },
+});

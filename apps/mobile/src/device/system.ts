@@ -7,7 +7,7 @@ export interface NetworkMonitor {
 }
 
 export interface AppLifecycle {
-  /** Stays true under a permission dialog or another system overlay. */
+  /** On Android it is also false under a permission dialog, a picker or the share sheet. */
   isForeground: () => boolean;
   subscribe: Subscribe<boolean>;
 }

@@ -1,0 +1,73 @@
+import { getLocales } from 'expo-localization';
+import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import { startAudioActivity } from '../audioActivity';
+import type { AudioFocus } from '../audioFocus';
+import type { RecognitionRequest, SpeechLanguage, SpeechRecognizer } from '../speech';
+
+const LOCALE_PATTERNS: Record<SpeechLanguage, RegExp> = {
+  ko: /^ko\b/,
+  en: /^en\b/,
+  zh: /^(zh|cmn)(-Hans)?-CN$/,
+  ja: /^ja\b/,
+};
+/** These end a dictation without anything having gone wrong. */
+const BENIGN_ERRORS = ['aborted', 'interrupted', 'no-speech', 'speech-timeout'];
+
+/**
+ * Returns a locale of `language` that has a model on the phone, or null. `requiresOnDeviceRecognition` is not enough:
+ * without a model, iOS drops the flag and sends the audio to Apple.
+ */
+async function findOnDeviceLocale(language: SpeechLanguage): Promise<string | null> {
+  if (!recognition.supportsOnDeviceRecognition()) return null;
+  // Android lists none before version 13. iOS lists every locale, but has confirmed a model only for the phone's own.
+  const { installedLocales } = await recognition.getSupportedLocales({}).catch(() => ({ installedLocales: [] }));
+  const { languageCode, regionCode } = getLocales()[0];
+  const isConfirmed = (locale: string) => Platform.OS !== 'ios' || locale === `${languageCode}-${regionCode}`;
+  return installedLocales.find((locale) => LOCALE_PATTERNS[language].test(locale) && isConfirmed(locale)) ?? null;
+}
+
+async function recognizeSpeech(audioFocus: AudioFocus, locale: string, onSegment: RecognitionRequest['onSegment']) {
+  let interimText = '';
+  const activity = startAudioActivity(audioFocus, (outcome) => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    if (outcome !== 'finished') recognition.abort();
+    if (interimText !== '') onSegment({ text: interimText, isFinal: true });
+  });
+  const subscriptions = [
+    recognition.addListener('result', ({ results, isFinal }) => {
+      const text = results[0]?.transcript.trim() || interimText;
+      interimText = isFinal ? '' : text;
+      if (text !== '') onSegment({ text, isFinal });
+    }),
+    recognition.addListener('error', ({ error }) => {
+      if (!BENIGN_ERRORS.includes(error)) activity.fail(new Error(`Speech recognition failed with "${error}".`));
+    }),
+    recognition.addListener('end', activity.finish),
+  ];
+  recognition.start({
+    lang: locale,
+    requiresOnDeviceRecognition: true,
+    continuous: true,
+    interimResults: true,
+    addsPunctuation: true,
+    // The default mode, `measurement`, leaves later playback quiet.
+    iosCategory: { category: 'playAndRecord', categoryOptions: ['defaultToSpeaker', 'allowBluetooth'], mode: 'default' },
+  });
+  await activity.result;
+}
+
+export function createSpeechRecognizer(audioFocus: AudioFocus): SpeechRecognizer {
+  return {
+    isAvailable: async (language) => (await findOnDeviceLocale(language)) !== null,
+    async listen({ language, onSegment }) {
+      const locale = await findOnDeviceLocale(language);
+      if (locale === null) throw new Error(`No on-device recognition model is installed for language "${language}".`);
+      if (!(await recognition.requestMicrophonePermissionsAsync()).granted) return 'denied';
+      await recognizeSpeech(audioFocus, locale, onSegment);
+      return 'finished';
+    },
+    stop: () => recognition.stop(),
+  };
+}

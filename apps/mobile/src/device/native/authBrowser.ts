@@ -44,7 +44,10 @@ export function createAuthBrowser(secureStore: KeyValueStore): AuthBrowser {
       const extraParams = Object.fromEntries(searchParams);
       const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri: REDIRECT_URI, extraParams });
       await request.makeAuthUrlAsync(discovery);
-      await secureStore.setItem(PENDING_KEY, JSON.stringify({ state: request.state, codeVerifier: request.codeVerifier }));
+      await secureStore.setItem(
+        PENDING_KEY,
+        JSON.stringify({ state: request.state, codeVerifier: request.codeVerifier }),
+      );
       const result = await request.promptAsync(discovery);
       if ('url' in result) await completeAuthorization(result.url);
     },

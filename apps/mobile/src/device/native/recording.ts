@@ -48,7 +48,10 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
   const releaseRecorder = async (endState: 'finished' | 'failed') => {
     clearInterval(pollTimer);
     subscription.remove();
-    const state = await recorder.stop().then(() => endState, () => 'failed' as const);
+    const state = await recorder.stop().then(
+      () => endState,
+      () => 'failed' as const,
+    );
     recorder.release();
     await onEnd();
     updateStatus({ state, level: 0 });

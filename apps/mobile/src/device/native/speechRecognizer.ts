@@ -53,7 +53,11 @@ async function recognizeSpeech(audioFocus: AudioFocus, locale: string, onSegment
     interimResults: true,
     addsPunctuation: true,
     // The default mode, `measurement`, leaves later playback quiet.
-    iosCategory: { category: 'playAndRecord', categoryOptions: ['defaultToSpeaker', 'allowBluetooth'], mode: 'default' },
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+      mode: 'default',
+    },
   });
   await activity.result;
 }

@@ -43,7 +43,8 @@ async function startUtterance(utterance: Utterance, activity: AudioActivity, onS
 export function createSpeechSynthesizer(audioFocus: AudioFocus): SpeechSynthesizer {
   let currentActivity: AudioActivity | undefined;
   return {
-    getVoices: async (language) => (await listVoices(language)).map(({ identifier, name }) => ({ id: identifier, name })),
+    getVoices: async (language) =>
+      (await listVoices(language)).map(({ identifier, name }) => ({ id: identifier, name })),
     async speak(utterance) {
       const activity = startAudioActivity(audioFocus, (outcome) => {
         clearTimeout(startTimer);

@@ -69,5 +69,6 @@ export function createSpeechRecognizer(audioFocus: AudioFocus, recorder: AudioRe
       return 'finished';
     },
     stop: () => activity?.finish(),
+    transcribeFile: async () => getOptions().dictationSegments?.join(' ') ?? '',
   };
 }

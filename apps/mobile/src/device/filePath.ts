@@ -12,6 +12,7 @@ const MIME_TYPES: Record<string, string> = {
   mp3: 'audio/mpeg',
   pdf: 'application/pdf',
   png: 'image/png',
+  txt: 'text/plain',
   wav: 'audio/wav',
   webp: 'image/webp',
   zip: 'application/zip',

@@ -1,4 +1,5 @@
 import type { OutputResult } from './audio';
+import type { FilePath } from './filePath';
 
 export const SPEECH_LOCALES = { ko: 'ko-KR', en: 'en-US', zh: 'zh-CN', ja: 'ja-JP' } as const;
 
@@ -32,10 +33,25 @@ export interface RecognitionRequest {
   onSegment: (segment: { text: string; isFinal: boolean }) => void;
 }
 
-/** Dictation on the device only: audio never leaves the phone. */
+export interface FileTranscriptionRequest {
+  /** A recording made by this app. */
+  path: FilePath;
+  language: SpeechLanguage;
+  signal: AbortSignal;
+}
+
+/** Recognition on the device only: audio never leaves the phone. */
 export interface SpeechRecognizer {
   isAvailable: (language: SpeechLanguage) => Promise<boolean>;
   /** Asks for the microphone permission and resolves when listening ends. Rejects while a recording is open. */
   listen: (request: RecognitionRequest) => Promise<'finished' | 'denied'>;
   stop: () => void;
+  /** Resolves to the text so far when `signal` or another audio activity ends it early. */
+  transcribeFile: (request: FileTranscriptionRequest) => Promise<string>;
+}
+
+/** Joins recognized `segment` to `text`, with a space in the languages that separate words. */
+export function appendSegment(text: string, segment: string, language: SpeechLanguage): string {
+  const needsSpace = (language === 'en' || language === 'ko') && /\S$/.test(text);
+  return `${text}${needsSpace ? ' ' : ''}${segment.trim()}`;
 }

@@ -45,6 +45,7 @@ export function createFakeSpeechSynthesizer(audioFocus: AudioFocus): FakeSpeechS
 export interface FakeSpeechRecognizer extends SpeechRecognizer {
   /** False by default, as on most phones. */
   isInstalled: boolean;
+  fileTranscript: string;
   /** The open request, or null while not listening. */
   request: RecognitionRequest | null;
   emitSegment: (text: string, options?: { isFinal: boolean }) => void;
@@ -55,7 +56,9 @@ export function createFakeSpeechRecognizer(audioFocus: AudioFocus, recorder: Aud
   let activity: AudioActivity | undefined;
   const recognizer: FakeSpeechRecognizer = {
     isInstalled: false,
+    fileTranscript: '',
     request: null,
+    transcribeFile: async () => recognizer.fileTranscript,
     isAvailable: async () => recognizer.isInstalled,
     async listen(request) {
       if ((await recorder.requestPermission()) !== 'granted') return 'denied';

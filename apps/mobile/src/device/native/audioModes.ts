@@ -11,3 +11,6 @@ export const PLAYBACK_MODE: AudioMode = {
 };
 
 export const RECORDING_MODE: AudioMode = { ...PLAYBACK_MODE, allowsRecording: true, allowsBackgroundRecording: true };
+
+/** Speech needs no more. iOS fails to prepare AAC at this rate with a high bit rate, so it records at 44.1 kHz. */
+export const ANDROID_SAMPLE_RATE = 16_000;

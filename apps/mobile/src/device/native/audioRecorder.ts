@@ -14,7 +14,7 @@ import { Platform } from 'react-native';
 import type { AudioRecorder, PermissionStatus } from '../audio';
 import type { AudioFocus } from '../audioFocus';
 import type { WakeLock } from '../system';
-import { PLAYBACK_MODE, RECORDING_MODE } from './audioModes';
+import { ANDROID_SAMPLE_RATE, PLAYBACK_MODE, RECORDING_MODE } from './audioModes';
 import { createRecording } from './recording';
 
 /** ADTS has no index at its end, so unlike M4A it stays playable when the app is killed while recording. */
@@ -22,7 +22,7 @@ function getRecorderOptions(): Partial<RecordingOptions> {
   const platformOptions: RecordingOptions['ios' | 'android'] =
     Platform.OS === 'ios'
       ? { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH, sampleRate: 44_100 }
-      : { outputFormat: 'aac_adts', audioEncoder: 'aac', sampleRate: 16_000 };
+      : { outputFormat: 'aac_adts', audioEncoder: 'aac', sampleRate: ANDROID_SAMPLE_RATE };
   // The constructor reads the platform's options from the top level.
   return {
     directory: 'document',

@@ -1,10 +1,12 @@
 import { getLocales } from 'expo-localization';
-import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognition';
+import { ExpoSpeechRecognitionModule as recognition, type ExpoSpeechRecognitionOptions } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-import { startAudioActivity } from '../audioActivity';
+import { startAudioActivity, type AudioActivity } from '../audioActivity';
 import type { AudioFocus } from '../audioFocus';
-import type { RecognitionRequest, SpeechLanguage, SpeechRecognizer } from '../speech';
+import { appendSegment, type RecognitionRequest, type SpeechLanguage, type SpeechRecognizer } from '../speech';
+import { ANDROID_SAMPLE_RATE } from './audioModes';
+import { getExistingFile } from './files';
 
 const LOCALE_PATTERNS: Record<SpeechLanguage, RegExp> = {
   ko: /^ko\b/,
@@ -28,7 +30,17 @@ async function findOnDeviceLocale(language: SpeechLanguage): Promise<string | nu
   return installedLocales.find((locale) => LOCALE_PATTERNS[language].test(locale) && isConfirmed(locale)) ?? null;
 }
 
-async function recognizeSpeech(audioFocus: AudioFocus, locale: string, onSegment: RecognitionRequest['onSegment']) {
+async function requireOnDeviceLocale(language: SpeechLanguage): Promise<string> {
+  const locale = await findOnDeviceLocale(language);
+  if (locale === null) throw new Error(`No on-device recognition model is installed for language "${language}".`);
+  return locale;
+}
+
+function startRecognition(
+  audioFocus: AudioFocus,
+  options: Pick<ExpoSpeechRecognitionOptions, 'lang' | 'audioSource'>,
+  onSegment: RecognitionRequest['onSegment'],
+): AudioActivity {
   let interimText = '';
   const activity = startAudioActivity(audioFocus, (outcome) => {
     subscriptions.forEach((subscription) => subscription.remove());
@@ -47,7 +59,7 @@ async function recognizeSpeech(audioFocus: AudioFocus, locale: string, onSegment
     recognition.addListener('end', activity.finish),
   ];
   recognition.start({
-    lang: locale,
+    ...options,
     requiresOnDeviceRecognition: true,
     continuous: true,
     interimResults: true,
@@ -59,19 +71,31 @@ async function recognizeSpeech(audioFocus: AudioFocus, locale: string, onSegment
       mode: 'default',
     },
   });
-  await activity.result;
+  return activity;
 }
 
 export function createSpeechRecognizer(audioFocus: AudioFocus): SpeechRecognizer {
   return {
     isAvailable: async (language) => (await findOnDeviceLocale(language)) !== null,
     async listen({ language, onSegment }) {
-      const locale = await findOnDeviceLocale(language);
-      if (locale === null) throw new Error(`No on-device recognition model is installed for language "${language}".`);
+      const lang = await requireOnDeviceLocale(language);
       if (!(await recognition.requestMicrophonePermissionsAsync()).granted) return 'denied';
-      await recognizeSpeech(audioFocus, locale, onSegment);
+      await startRecognition(audioFocus, { lang }, onSegment).result;
       return 'finished';
     },
     stop: () => recognition.stop(),
+    async transcribeFile({ path, language, signal }) {
+      const lang = await requireOnDeviceLocale(language);
+      let transcript = '';
+      if (signal.aborted) return transcript;
+      // Only Android reads the format from these options, and it does not resample.
+      const audioSource = { uri: getExistingFile(path).uri, audioChannels: 1, sampleRate: ANDROID_SAMPLE_RATE };
+      const activity = startRecognition(audioFocus, { lang, audioSource }, ({ text, isFinal }) => {
+        if (isFinal) transcript = appendSegment(transcript, text, language);
+      });
+      signal.addEventListener('abort', activity.stop);
+      await activity.result;
+      return transcript;
+    },
   };
 }

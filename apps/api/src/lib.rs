@@ -1,5 +1,33 @@
-//! The Dotori API server.
+//! The Dotori API: accounts, media, picture books, essays and narration.
 
+pub mod auth;
+pub mod background;
+pub mod children;
+pub mod client_address;
+pub mod config;
+pub mod consent;
+pub mod cpu_pool;
+pub mod database;
+pub mod error;
+pub mod events;
+pub mod health;
 pub mod inference;
+pub mod jobs;
+pub mod json;
 pub mod language;
+pub mod limits;
+pub mod mail;
+pub mod media;
+pub mod moods;
+pub mod notifications;
+pub mod openapi;
+pub mod photos;
+pub mod quota;
+pub mod rate_limit;
+pub mod routes;
+pub mod schema;
+pub mod startup;
+pub mod state;
+pub mod telemetry;
 pub mod text;
+pub mod users;

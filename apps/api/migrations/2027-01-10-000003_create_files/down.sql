@@ -1,0 +1,2 @@
+DROP FUNCTION track_file_column, count_file_references;
+DROP TABLE files;

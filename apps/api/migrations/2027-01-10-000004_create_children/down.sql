@@ -1,0 +1,1 @@
+DROP TABLE mood_entries, children;

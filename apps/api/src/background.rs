@@ -1,0 +1,108 @@
+//! Everything that runs outside a request: job workers, sweeps, file deletion and notification delivery.
+
+use std::sync::Arc;
+
+use tokio::sync::Notify;
+use tokio::sync::mpsc::UnboundedReceiver;
+use tokio_cron_scheduler::JobScheduler;
+use tokio_util::task::AbortOnDropHandle;
+
+use crate::jobs::{JobRegistry, Sweep, Worker, start_sweeps};
+use crate::notifications::{self, Notification};
+use crate::state::AppState;
+use crate::{auth, consent, media, rate_limit};
+
+const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
+
+fn register_jobs() -> JobRegistry {
+    JobRegistry::default().register::<consent::SendConsentConfirmation>()
+}
+
+fn list_sweeps() -> Vec<Sweep> {
+    vec![
+        Sweep::new(
+            "expired_credentials",
+            EVERY_TEN_MINUTES,
+            auth::delete_expired_credentials,
+        ),
+        Sweep::new(
+            "expired_challenges",
+            EVERY_TEN_MINUTES,
+            consent::delete_expired_challenges,
+        ),
+        Sweep::new(
+            "expired_rate_limits",
+            EVERY_TEN_MINUTES,
+            rate_limit::delete_expired_windows,
+        ),
+        Sweep::new(
+            "expired_files",
+            "0 * * * * *",
+            media::request_expired_file_deletion,
+        ),
+        Sweep::new(
+            "temporary_files",
+            EVERY_TEN_MINUTES,
+            media::delete_abandoned_temporary_files,
+        ),
+    ]
+}
+
+pub struct Background {
+    worker: Arc<Worker>,
+    scheduler: JobScheduler,
+    _tasks: [AbortOnDropHandle<()>; 2],
+}
+
+impl Background {
+    pub async fn start(state: Arc<AppState>) -> anyhow::Result<Self> {
+        let notifications = notifications::start_listener(&state.config.database_url)?;
+        let worker = Worker::start(state.clone(), register_jobs());
+        let scheduler = start_sweeps(&state, list_sweeps()).await?;
+        let file_release = Arc::new(Notify::new());
+        let tasks = [
+            tokio::spawn(media::run_file_deletion(
+                state.clone(),
+                file_release.clone(),
+            )),
+            tokio::spawn(dispatch_notifications(
+                notifications,
+                state,
+                worker.clone(),
+                file_release,
+            )),
+        ];
+        Ok(Self {
+            worker,
+            scheduler,
+            _tasks: tasks.map(AbortOnDropHandle::new),
+        })
+    }
+
+    pub async fn stop(mut self) {
+        if let Err(error) = self.scheduler.shutdown().await {
+            tracing::warn!(%error, "cannot stop the sweep scheduler");
+        }
+        self.worker.drain().await;
+    }
+}
+
+async fn dispatch_notifications(
+    mut notifications: UnboundedReceiver<Notification>,
+    state: Arc<AppState>,
+    worker: Arc<Worker>,
+    file_release: Arc<Notify>,
+) {
+    while let Some(notification) = notifications.recv().await {
+        match notification {
+            Notification::User { user_id, signal } => state.events.deliver(user_id, signal),
+            Notification::JobEnqueued { kind } => worker.wake(&kind),
+            Notification::JobCancelled { lease_id } => worker.abort(lease_id),
+            Notification::FileReleased => file_release.notify_one(),
+            Notification::ListenerReconnected => {
+                state.events.interrupt_all();
+                file_release.notify_one();
+            }
+        }
+    }
+}

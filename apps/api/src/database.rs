@@ -1,0 +1,95 @@
+//! Synchronous Diesel behind an async interface.
+
+use std::num::NonZeroU32;
+use std::sync::Arc;
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use diesel::data_types::PgInterval;
+use diesel::prelude::*;
+use diesel::r2d2::{ConnectionManager, Pool};
+use diesel::sql_types::{BigInt, Text};
+use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
+use secrecy::{ExposeSecret, SecretString};
+use tokio::sync::Semaphore;
+use tokio::time::timeout;
+
+use crate::cpu_pool::run_with_permit;
+use crate::error::{ApiError, ApiResult, ErrorCode};
+
+const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
+const CONNECTION_TIMEOUT: Duration = Duration::from_secs(5);
+const QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
+
+define_sql_function!(fn hashtextextended(value: Text, seed: BigInt) -> BigInt);
+define_sql_function!(fn pg_try_advisory_xact_lock(key: BigInt) -> Bool);
+
+#[derive(Clone)]
+pub struct Database {
+    pool: Pool<ConnectionManager<PgConnection>>,
+    /// Callers wait here, not in the pool, so that a burst does not occupy one thread per caller.
+    permits: Arc<Semaphore>,
+}
+
+impl Database {
+    pub fn new(url: &SecretString, pool_size: NonZeroU32) -> Self {
+        let pool = Pool::builder()
+            .max_size(pool_size.get())
+            .min_idle(Some(0))
+            .connection_timeout(CONNECTION_TIMEOUT)
+            .build_unchecked(ConnectionManager::new(url.expose_secret()));
+        let permits = Arc::new(Semaphore::new(pool_size.get() as usize));
+        Self { pool, permits }
+    }
+
+    /// Runs `queries` on a pooled connection, committing each statement separately.
+    pub async fn run<T: Send + 'static>(
+        &self,
+        queries: impl FnOnce(&mut PgConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        let permit = timeout(QUEUE_TIMEOUT, self.permits.clone().acquire_owned())
+            .await
+            .map_err(|_| {
+                ApiError::new(ErrorCode::ServiceUnavailable, "database pool is exhausted")
+            })?
+            .map_err(ApiError::internal)?;
+        let pool = self.pool.clone();
+        run_with_permit(permit, move || queries(&mut *pool.get()?)).await
+    }
+
+    /// Runs `queries` in one transaction, which is rolled back if they return an error.
+    pub async fn transaction<T: Send + 'static>(
+        &self,
+        queries: impl FnOnce(&mut PgConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        self.run(|connection| connection.transaction(queries)).await
+    }
+}
+
+/// Applies pending migrations. Replicas that start together wait for each other.
+pub fn run_migrations(url: &str) -> anyhow::Result<()> {
+    let mut connection = PgConnection::establish(url).context("cannot connect to DATABASE_URL")?;
+    // The lock is released when the connection closes.
+    diesel::sql_query("SELECT pg_advisory_lock(hashtextextended('migrations', 0))")
+        .execute(&mut connection)?;
+    connection
+        .run_pending_migrations(MIGRATIONS)
+        .map_err(|error| anyhow!("migration failed: {error}"))?;
+    Ok(())
+}
+
+/// Takes the lock called `name` until the transaction ends. Returns false if another transaction holds it.
+pub fn try_advisory_lock(connection: &mut PgConnection, name: &str) -> ApiResult<bool> {
+    let key = hashtextextended(name, 0);
+    Ok(diesel::select(pg_try_advisory_xact_lock(key)).get_result(connection)?)
+}
+
+pub fn to_interval(duration: Duration) -> PgInterval {
+    PgInterval::from_microseconds(duration.as_micros().try_into().unwrap_or(i64::MAX))
+}
+
+/// The database's clock. Deadlines that replicas share use it, since their own clocks may differ.
+pub fn get_current_time() -> diesel::dsl::AsExprOf<diesel::dsl::now, diesel::sql_types::Timestamptz>
+{
+    diesel::dsl::now.into_sql::<diesel::sql_types::Timestamptz>()
+}

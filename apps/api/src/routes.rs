@@ -1,0 +1,13 @@
+use utoipa_actix_web::service_config::ServiceConfig;
+
+/// Registers every route, for both the server and the OpenAPI document.
+pub fn configure(config: &mut ServiceConfig) {
+    crate::auth::configure(config);
+    crate::children::configure(config);
+    crate::consent::configure(config);
+    crate::events::configure(config);
+    crate::health::configure(config);
+    crate::media::configure(config);
+    crate::photos::configure(config);
+    crate::users::configure(config);
+}

@@ -65,3 +65,9 @@ export async function createStory(account: Account, fields: StoryFields): Promis
 export function finishStory({ client }: Account, id: string): Promise<Story> {
   return readData(client.POST('/stories/{id}/finish', { params: { path: { id } } }));
 }
+
+/** Adds a second language and returns the story once that is translated. */
+export async function translateStory(account: Account, id: string, language: Story['language']): Promise<Story> {
+  await readData(account.client.POST('/stories/{id}/translation', { params: { path: { id } }, body: { language } }));
+  return waitForStory(account, id, (story) => story.translation?.status === 'ready');
+}

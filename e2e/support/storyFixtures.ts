@@ -1,0 +1,72 @@
+import { writeFile } from 'node:fs/promises';
+
+import type { Schemas } from '@dotori/api-types';
+
+import { readData } from '../../dev/client/account.ts';
+import { createChild, createStory, getStory, waitForStory } from '../../dev/client/stories.ts';
+import { test as base } from './fixtures.ts';
+
+export { expect } from './fixtures.ts';
+
+type Story = Schemas['Story'];
+
+export const CHILD_NAMES = { en: 'Mina', ko: '미나', zh: '米娜', ja: 'みな' };
+
+interface StoryFixtures {
+  /** A five-year-old, named in `language`. */
+  child: Schemas['Child'];
+  /** A ready, illustrated story of six pages in `language`. */
+  story: Story;
+  /** Presses the button whose name is the translation of `key`. */
+  pressButton: (key: string, values?: Record<string, unknown>) => Promise<void>;
+  /** Starts the app and goes from Home to New Story. */
+  openNewStory: () => Promise<void>;
+  /** Starts the app and opens the book on Home whose title contains `title`. */
+  openBook: (title: string) => Promise<void>;
+  /** Edits a page through the API, as a second device would. */
+  writePage: (storyId: string, index: number, text: string) => Promise<Story>;
+  /** Waits for the app's upload of the story's PDF, and keeps the file in the test's output directory. */
+  downloadPdf: (storyId: string) => Promise<Buffer>;
+}
+
+export const test = base.extend<StoryFixtures>({
+  child: async ({ account, language }, provide) => provide(await createChild(account, { name: CHILD_NAMES[language] })),
+
+  story: async ({ account, child, language }, provide) => provide(await createStory(account, { childId: child.id, language })),
+
+  pressButton: async ({ page, t }, provide) => {
+    await provide((key, values) => page.getByRole('button', { name: t(key, values), exact: true }).last().click());
+  },
+
+  openNewStory: async ({ page, t, openApp }, provide) => {
+    await provide(async () => {
+      await openApp();
+      await page.getByRole('button', { name: t('home:kids.description') }).click();
+    });
+  },
+
+  openBook: async ({ page, openApp }, provide) => {
+    await provide(async (title) => {
+      await openApp();
+      await page.getByRole('button', { name: title }).first().click();
+    });
+  },
+
+  writePage: async ({ account }, provide) => {
+    await provide(async (id, index, text) => {
+      const baseRevision = (await getStory(account, id)).pages[index]?.revision ?? 0;
+      const params = { path: { id, index } };
+      return readData(account.client.PUT('/stories/{id}/pages/{index}', { params, body: { text, baseRevision } }));
+    });
+  },
+
+  downloadPdf: async ({ account }, provide, testInfo) => {
+    await provide(async (storyId) => {
+      const { pdfKey } = await waitForStory(account, storyId, (story) => story.pdfKey !== null);
+      const params = { path: { key: String(pdfKey) } };
+      const pdf = Buffer.from(await readData(account.client.GET('/media/{key}', { params, parseAs: 'arrayBuffer' })));
+      await writeFile(testInfo.outputPath('book.pdf'), pdf);
+      return pdf;
+    });
+  },
+});

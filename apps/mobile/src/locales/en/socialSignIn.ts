@@ -1,1 +1,1 @@
-export const socialSignIn = {};
+export const socialSignIn = { divider: 'or continue with', continueWith: 'Continue with {{provider}}' };

@@ -1,3 +1,7 @@
 import type { crashReports as source } from '../en/crashReports';
 
-export const crashReports = {} satisfies typeof source;
+export const crashReports = {
+  title: 'おっと、問題が起きました',
+  message: 'この画面を表示できませんでした。本や録音はそのまま残っています。',
+  restart: '最初からひらく',
+} satisfies typeof source;

@@ -1,3 +1,83 @@
 import type { guardian as source } from '../en/guardian';
 
-export const guardian = {} satisfies typeof source;
+export const guardian = {
+  invitation: {
+    title: 'ここからは保護者の方専用です',
+    message: '暗証番号で、お子さまの気持ちや写真を守ります。設定は1分ほどで終わります。',
+    action: '保護者の確認をする',
+  },
+  verification: { title: '保護者の確認', step: 'ステップ{{step}}／{{total}}' },
+  gate: {
+    title: '保護者の方ですか？',
+    message: '写真と気持ちのレポートは、保護者の方だけが使えます。2つの質問にお答えください。',
+    birthYear: '生まれた年（西暦）',
+    birthYearPlaceholder: '4けたの数字',
+    question: '{{multiplicand}} × {{multiplier}} はいくつですか？',
+    answerPlaceholder: '答え',
+    invalidYear: '生まれた年を西暦4けたで入力してください。',
+    tooYoung: '保護者は{{age}}歳以上の方に限ります。',
+    missingAnswer: '答えを入力してください。',
+    wrongAnswer: '答えが違います。もう一度ご確認ください。',
+    newQuestion: '時間が過ぎたため問題が変わりました。もう一度お答えください。',
+  },
+  newPin: {
+    title: '暗証番号を決めてください',
+    message: 'お子さまに推測されにくい4けたの数字にしてください。',
+    label: '新しい暗証番号',
+    repeatTitle: 'もう一度入力してください',
+    repeatMessage: '確認のため、同じ4けたを入力してください。',
+    repeatLabel: '新しい暗証番号（確認）',
+    mismatch: '暗証番号が一致しません。最初から入力してください。',
+  },
+  consent: {
+    screenTitle: '写真の利用への同意',
+    title: '家族に似た主人公を',
+    message: '同意いただくと、お子さまや保護者の方の写真を参考に絵を描けます。同意は任意です。',
+    purpose: {
+      title: 'ご家族の本だけに使います',
+      detail: '写真は、DotoriのAIが登場人物を描くためだけにアップロードされます。',
+    },
+    privacy: {
+      title: 'ほかの人には公開されません',
+      detail: 'ほかの利用者には見えません。位置情報はあらかじめ削除します。',
+    },
+    deletion: {
+      title: 'いつでも取り消せます',
+      detail: '「設定」で取り消すと、24時間以内にすべての写真を削除します。できあがった絵は残ります。',
+    },
+    checkbox: '子どもの保護者として、上記の写真の利用に同意します。',
+    agree: '同意して続ける',
+    skip: '写真を使わずに続ける',
+    unchecked: '同意欄にチェックを入れてください。',
+  },
+  unlock: {
+    title: '保護者の方へ',
+    gateMessage: '暗証番号を入力すると表示されます。',
+    actionMessage: '続けるには暗証番号を入力してください。',
+    label: '保護者の暗証番号',
+    checking: '確認しています…',
+    forgotten: '暗証番号をお忘れの方',
+    lockedFor: 'あと{{time}}で入力できます。',
+  },
+  reset: {
+    action: '暗証番号を設定し直す',
+    message: 'このあと、メールで届く確認コードを入力します。',
+    codeTitle: 'ご本人の確認',
+  },
+  code: {
+    message: 'ログインに使うメールアドレスに、6けたの確認コードをお送りします。',
+    send: '確認コードを受け取る',
+    sent: 'お送りしたメールの6けたの確認コードを入力してください。',
+    label: '6けたの確認コード',
+    resend: 'コードを再送する',
+    resendIn: 'あと{{time}}で再送できます',
+  },
+  change: {
+    title: '暗証番号の変更',
+    currentTitle: '現在の暗証番号を入力',
+    currentMessage: '確認のあと、新しい番号を決められます。',
+    newTitle: '新しい暗証番号を入力',
+    offline: '現在の暗証番号はそのまま使えます。',
+    done: '暗証番号を変更しました。',
+  },
+} satisfies typeof source;

@@ -1,3 +1,6 @@
 import type { socialSignIn as source } from '../en/socialSignIn';
 
-export const socialSignIn = {} satisfies typeof source;
+export const socialSignIn = {
+  divider: 'ほかの方法で続ける',
+  continueWith: '{{provider}}で続ける',
+} satisfies typeof source;

@@ -1,3 +1,76 @@
 import type { guardian as source } from '../en/guardian';
 
-export const guardian = {} satisfies typeof source;
+export const guardian = {
+  invitation: {
+    title: '보호자만 볼 수 있어요',
+    message: '보호자 PIN으로 아이의 기분과 사진을 안전하게 지켜요. 1분이면 설정할 수 있어요.',
+    action: '보호자 확인하기',
+  },
+  verification: { title: '보호자 확인', step: '{{total}}단계 중 {{step}}단계' },
+  gate: {
+    title: '보호자이신가요?',
+    message: '사진과 기분 리포트는 보호자만 이용할 수 있어요. 두 가지만 여쭤볼게요.',
+    birthYear: '태어난 해',
+    birthYearPlaceholder: '숫자 4자리',
+    question: '{{multiplicand}} × {{multiplier}} = ?',
+    answerPlaceholder: '답',
+    invalidYear: '태어난 해를 숫자 4자리로 입력해 주세요.',
+    tooYoung: '보호자는 {{age}}세 이상이어야 해요.',
+    missingAnswer: '답을 입력해 주세요.',
+    wrongAnswer: '답이 맞지 않아요. 다시 확인해 주세요.',
+    newQuestion: '시간이 지나 문제가 바뀌었어요. 새 문제에 답해 주세요.',
+  },
+  newPin: {
+    title: '보호자 PIN을 정해 주세요',
+    message: '아이가 짐작하기 어려운 숫자 4자리로 정해 주세요.',
+    label: '새 PIN',
+    repeatTitle: '한 번 더 입력해 주세요',
+    repeatMessage: '확인을 위해 같은 숫자 4자리를 입력해 주세요.',
+    repeatLabel: '새 PIN 확인',
+    mismatch: '두 PIN이 서로 달라요. 처음부터 다시 입력해 주세요.',
+  },
+  consent: {
+    screenTitle: '사진 사용 동의',
+    title: '우리 가족을 닮은 주인공',
+    message: '동의하시면 아이나 보호자의 사진을 참고해 그림을 그려요. 동의는 선택이에요.',
+    purpose: {
+      title: '우리 책에만 써요',
+      detail: '사진은 Dotori의 AI가 주인공을 그릴 수 있도록 업로드되고, 다른 데는 쓰지 않아요.',
+    },
+    privacy: { title: '내 계정에서만 보여요', detail: '다른 이용자는 볼 수 없고, 위치 정보는 미리 지워요.' },
+    deletion: {
+      title: '언제든 철회할 수 있어요',
+      detail: '설정에서 철회하면 24시간 안에 사진을 모두 삭제해요. 이미 그린 그림은 남아요.',
+    },
+    checkbox: '아이의 보호자로서 위와 같은 사진 사용에 동의해요.',
+    agree: '동의하고 계속하기',
+    skip: '사진 없이 계속하기',
+    unchecked: '동의란에 체크해 주세요.',
+  },
+  unlock: {
+    title: '보호자 확인이 필요해요',
+    gateMessage: '보호자 PIN을 입력하면 볼 수 있어요.',
+    actionMessage: '계속하려면 보호자 PIN을 입력해 주세요.',
+    label: '보호자 PIN',
+    checking: '확인 중…',
+    forgotten: 'PIN을 잊으셨나요?',
+    lockedFor: '{{time}} 뒤에 다시 입력할 수 있어요.',
+  },
+  reset: { action: '새 PIN 정하기', message: '이메일로 받는 인증 번호로 확인할게요.', codeTitle: '본인 확인' },
+  code: {
+    message: '로그인에 쓰는 이메일로 6자리 인증 번호를 보내 드려요.',
+    send: '인증 번호 받기',
+    sent: '방금 보내 드린 이메일의 6자리 인증 번호를 입력해 주세요.',
+    label: '6자리 인증 번호',
+    resend: '인증 번호 다시 받기',
+    resendIn: '{{time}} 뒤에 다시 받기',
+  },
+  change: {
+    title: 'PIN 변경',
+    currentTitle: '지금 쓰는 PIN을 입력해 주세요',
+    currentMessage: '확인한 뒤 새 PIN을 정할 수 있어요.',
+    newTitle: '새 PIN을 정해 주세요',
+    offline: '그동안 지금 쓰는 PIN은 그대로 쓸 수 있어요.',
+    done: 'PIN을 바꿨어요.',
+  },
+} satisfies typeof source;

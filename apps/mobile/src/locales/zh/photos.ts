@@ -1,3 +1,46 @@
 import type { photos as source } from '../en/photos';
 
-export const photos = {} satisfies typeof source;
+export const photos = {
+  title: '照片与授权',
+  subject: { child: '孩子', parent: '家长' },
+  photoOf: '{{name}}的照片',
+  row: { add: '添加照片', chosen: '照片' },
+  picker: {
+    title: '这是谁的照片？',
+    subjectLabel: '照片中的人',
+    effect: { child: '绘本主角会画得像你的孩子。', parent: '一位长得像家长的角色会走进故事里。' },
+    camera: '拍照',
+    library: '从相册选择',
+    checking: '正在检查照片…',
+    tip: '请选择光线明亮的单人正脸照。上传之前，会先在本机确认人脸数量。',
+    saved: '已保存的照片',
+    skip: '不用照片，继续',
+  },
+  denied: { title: 'Dotori 无法使用相机。', hint: '可以在设置中开启权限、从相册选择，或不用照片继续。' },
+  unreadable: { title: '无法打开这张照片。', hint: '请换一张试试。' },
+  allowed: { title: '已同意使用照片', message: '照片只用于绘制你们家的绘本。' },
+  blocked: {
+    title: '未使用照片',
+    message: 'Dotori 没有保存你家人的照片。经监护人同意后，角色可以画得像你们。',
+    action: '同意使用照片',
+  },
+  empty: { title: '还没有照片', message: '创作故事时添加的照片会保存在这里，下次还能用。', action: '创作故事' },
+  retention: '照片删除后会立即消失，文件将在 24 小时内彻底清除。',
+  deleteOne: { label: '删除{{name}}的照片', title: '删除这张照片？', message: '根据它画好的插画会保留在绘本里。' },
+  deleteAll: {
+    label: '删除全部照片',
+    title: '删除全部照片？',
+    message: '孩子和家长的所有照片都会被删除，已画好的插画会保留在绘本里。',
+    confirm: '全部删除',
+    done: '照片已全部删除。',
+    failed: '照片未能删除。',
+  },
+  revoke: {
+    label: '撤回授权',
+    title: '撤回照片授权？',
+    message: '所有照片都会被删除，也无法再添加新照片。绘本、插画和监护人密码不受影响。',
+    confirm: '撤回并删除',
+    done: '已撤回授权，照片已删除。',
+    failed: '未能撤回授权。',
+  },
+} satisfies typeof source;

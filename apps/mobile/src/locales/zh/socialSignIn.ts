@@ -1,3 +1,6 @@
 import type { socialSignIn as source } from '../en/socialSignIn';
 
-export const socialSignIn = {} satisfies typeof source;
+export const socialSignIn = {
+  divider: '或通过以下方式登录',
+  continueWith: '通过 {{provider}} 登录',
+} satisfies typeof source;

@@ -1,0 +1,2 @@
+export { appendSegment } from '../../device';
+export { DictationButton } from './DictationButton';

@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api';
+import { Button, ErrorNotice, QueryState, Screen } from '../../components';
+import { FormIntro } from './FormIntro';
+import { FormSkeleton } from './FormSkeleton';
+import { GateFields } from './GateFields';
+import { GuardianEmblem } from './GuardianEmblem';
+import { NewPinForm } from './NewPinForm';
+import { PhotoConsentForm } from './PhotoConsentForm';
+import { StepIndicator } from './StepIndicator';
+import { useVerificationForm, VERIFICATION_STEPS } from './useVerificationForm';
+
+export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
+  const { t } = useTranslation(['guardian', 'common']);
+  const isOnline = useIsOnline();
+  const form = useVerificationForm(onVerified);
+  const { step } = form;
+
+  const footers = {
+    gate: form.challenge.data && <Button label={t('common:continue')} onPress={form.submitGate} />,
+    pin: null,
+    consent: (
+      <>
+        <ErrorNotice error={form.error} />
+        <Button
+          label={t(form.photoConsent ? 'consent.agree' : 'consent.skip')}
+          variant={form.photoConsent ? 'primary' : 'secondary'}
+          loading={form.isPending}
+          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          onPress={form.submitVerification}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <Screen
+      title={t('verification.title')}
+      onBack={step === 'gate' ? undefined : form.goToPreviousStep}
+      footer={footers[step]}
+    >
+      <StepIndicator stepIndex={VERIFICATION_STEPS.indexOf(step)} stepCount={VERIFICATION_STEPS.length} />
+      {step === 'gate' && (
+        <QueryState query={form.challenge} skeleton={<FormSkeleton />}>
+          {(challenge) => (
+            <>
+              <GuardianEmblem icon={ShieldCheck} />
+              <FormIntro title={t('gate.title')} message={t('gate.message')} />
+              <GateFields
+                challenge={challenge}
+                answers={form.answers}
+                errors={form.gateErrors}
+                onChange={form.changeAnswer}
+                onSubmit={form.submitGate}
+              />
+            </>
+          )}
+        </QueryState>
+      )}
+      {step === 'pin' && (
+        <>
+          <GuardianEmblem icon={Lock} />
+          <NewPinForm title={t('newPin.title')} message={t('newPin.message')} onChosen={form.choosePin} />
+        </>
+      )}
+      {step === 'consent' && <PhotoConsentForm isChecked={form.photoConsent} onChange={form.setPhotoConsent} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export { ChangePinScreen } from './ChangePinScreen';
+export { GuardianProvider } from './GuardianProvider';
+export { GuardianVerificationScreen } from './GuardianVerificationScreen';
+export { PinGate } from './PinGate';
+export { useGuardian, useSetPhotoConsent } from './queries';
+export { useGuardianAction } from './useGuardianAction';

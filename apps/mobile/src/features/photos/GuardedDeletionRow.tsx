@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDescribeError, useIsOnline } from '../../api';
+import { ConfirmDialog, Row, useToast, type Icon } from '../../components';
+import { useGuardianAction } from '../guardian';
+
+interface GuardedDeletionRowProps {
+  /** Selects the texts. */
+  kind: 'deleteAll' | 'revoke';
+  icon: Icon;
+  onDelete: () => Promise<unknown>;
+}
+
+/** A destructive row that asks for a confirmation, then for the PIN, and reports the outcome in a toast. */
+export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowProps) {
+  const { t } = useTranslation(['photos', 'common']);
+  const isOnline = useIsOnline();
+  const describeError = useDescribeError();
+  const showToast = useToast();
+  const runGuardianAction = useGuardianAction();
+  const [dialogState, setDialogState] = useState<'closed' | 'open' | 'confirmed'>('closed');
+
+  const deleteAndReport = async () => {
+    try {
+      await onDelete();
+      showToast(t(`${kind}.done`), { tone: 'success' });
+    } catch (error) {
+      showToast(`${t(`${kind}.failed`)} ${describeError(error).message}`, { tone: 'danger' });
+    }
+  };
+
+  const handleDialogHidden = () => {
+    if (dialogState !== 'confirmed') return;
+    setDialogState('closed');
+    runGuardianAction('unlockIfPinSet', () => void deleteAndReport());
+  };
+
+  return (
+    <>
+      <Row
+        icon={icon}
+        label={t(`${kind}.label`)}
+        destructive
+        disabledReason={isOnline ? undefined : t('common:offline.reason')}
+        onPress={() => setDialogState('open')}
+      />
+      <ConfirmDialog
+        visible={dialogState === 'open'}
+        title={t(`${kind}.title`)}
+        message={t(`${kind}.message`)}
+        confirmLabel={t(`${kind}.confirm`)}
+        destructive
+        onConfirm={() => setDialogState('confirmed')}
+        onClose={() => setDialogState('closed')}
+        onHidden={handleDialogHidden}
+      />
+    </>
+  );
+}

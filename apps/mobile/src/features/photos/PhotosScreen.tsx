@@ -1,0 +1,91 @@
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../api';
+import { EmptyState, Notice, QueryState, RowGroup, Screen, Skeleton } from '../../components';
+import type { ScreenProps } from '../../routes';
+import { spacing } from '../../theme';
+import { useGuardian, useSetPhotoConsent } from '../guardian';
+import { DeleteAllPhotosRow } from './DeleteAllPhotosRow';
+import { GuardedDeletionRow } from './GuardedDeletionRow';
+import { PhotoGrid } from './PhotoGrid';
+import { usePhotos, useUpdatePhotos } from './queries';
+
+function GridSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton aspectRatio={0.75} style={styles.skeletonCard} />
+      <Skeleton aspectRatio={0.75} style={styles.skeletonCard} />
+    </View>
+  );
+}
+
+function SavedPhotos({ onCreateStory }: { onCreateStory: () => void }) {
+  const { t } = useTranslation('photos');
+  const photos = usePhotos();
+  const updatePhotos = useUpdatePhotos();
+  const setPhotoConsent = useSetPhotoConsent();
+
+  const revokeConsent = async () => {
+    await setPhotoConsent.mutateAsync(false);
+    await updatePhotos(() => []);
+  };
+
+  return (
+    <>
+      <Notice tone="success" title={t('allowed.title')} message={t('allowed.message')} />
+      <QueryState query={photos} skeleton={<GridSkeleton />}>
+        {(savedPhotos) =>
+          savedPhotos.length > 0 ? (
+            <PhotoGrid photos={savedPhotos} />
+          ) : (
+            <EmptyState
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('empty.action'), onPress: onCreateStory }}
+            />
+          )
+        }
+      </QueryState>
+      <RowGroup footer={t('retention')} style={styles.actions}>
+        {Boolean(photos.data?.length) && <DeleteAllPhotosRow />}
+        <GuardedDeletionRow kind="revoke" icon={ShieldOff} onDelete={revokeConsent} />
+      </RowGroup>
+    </>
+  );
+}
+
+export function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
+  const { t } = useTranslation(['photos', 'common']);
+  const isOnline = useIsOnline();
+  const guardian = useGuardian();
+
+  return (
+    <Screen title={t('title')}>
+      <QueryState query={guardian} skeleton={<GridSkeleton />}>
+        {({ hasPhotoConsent }) =>
+          hasPhotoConsent ? (
+            <SavedPhotos onCreateStory={() => navigation.navigate('NewStory')} />
+          ) : (
+            <EmptyState
+              title={t('blocked.title')}
+              message={t('blocked.message')}
+              action={{
+                label: t('blocked.action'),
+                disabledReason: isOnline ? undefined : t('common:offline.reason'),
+                onPress: () => navigation.navigate('GuardianVerification'),
+              }}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flexDirection: 'row', gap: spacing.lg },
+  skeletonCard: { flex: 1 },
+  actions: { marginTop: spacing.sm },
+});

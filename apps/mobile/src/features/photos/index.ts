@@ -1,0 +1,3 @@
+export { AddPhotoRow } from './AddPhotoRow';
+export { DeleteAllPhotosRow } from './DeleteAllPhotosRow';
+export { PhotosScreen } from './PhotosScreen';

@@ -1,0 +1,1 @@
+export { SocialSignInButtons } from './SocialSignInButtons';

@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { textSizePreference, ToastProvider } from './components';
 import { DeviceContext, useDevice, type Device } from './device';
+import { CrashBoundary } from './features/crashReports';
+import { GuardianProvider } from './features/guardian';
 import { pdfUpload } from './features/pdf';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
 import { SessionProvider, uiLanguagePreference, usePreference } from './session';
@@ -28,9 +30,13 @@ export function AppProviders({ device, apiBaseUrl, children }: AppEnvironment & 
           <KeyboardProvider>
             <SessionProvider apiBaseUrl={apiBaseUrl}>
               <ReadingPreferencesProvider>
-                <SyncProvider operations={syncOperations}>
-                  <ToastProvider>{children}</ToastProvider>
-                </SyncProvider>
+                <CrashBoundary>
+                  <SyncProvider operations={syncOperations}>
+                    <ToastProvider>
+                      <GuardianProvider>{children}</GuardianProvider>
+                    </ToastProvider>
+                  </SyncProvider>
+                </CrashBoundary>
               </ReadingPreferencesProvider>
             </SessionProvider>
           </KeyboardProvider>

@@ -11,6 +11,7 @@ import { Scene } from '../../scenes';
 import { uiLanguagePreference, usePreference, useSession } from '../../session';
 import { Mascot } from '../../sprites';
 import { colors, layout, spacing } from '../../theme';
+import { SocialSignInButtons } from '../socialSignIn';
 import { EmailForm } from './EmailForm';
 
 /** Keeps the button under the e-mail field above the keyboard too. */
@@ -47,6 +48,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <LanguagePicker centered value={language} onChange={(choice) => void setLanguage(choice)} />
         {hasExpired && <Notice tone="warning" message={t('sessionExpired')} />}
         <EmailForm onCodeSent={(request) => navigation.navigate('SignInCode', request)} />
+        <SocialSignInButtons />
       </View>
     </KeyboardAwareScrollView>
   );

@@ -1,4 +1,5 @@
 export { ChangePinScreen } from './ChangePinScreen';
+export { useGuardianLock } from './GuardianContext';
 export { GuardianProvider } from './GuardianProvider';
 export { GuardianVerificationScreen } from './GuardianVerificationScreen';
 export { PinGate } from './PinGate';

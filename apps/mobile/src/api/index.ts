@@ -11,3 +11,4 @@ export { getRetryDelayMs } from './retryDelay';
 export { toApiError } from './toApiError';
 export { useDescribeError } from './useDescribeError';
 export { useMediaFile } from './useMediaFile';
+export { useMediaPlayback } from './useMediaPlayback';

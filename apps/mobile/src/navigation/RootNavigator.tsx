@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
+import { UnsentWorkScreen } from '../features/unsentWork';
 import type { RootStackParamList } from '../routes';
 import { useSession } from '../session';
 import { TabNavigator } from './TabNavigator';
@@ -19,6 +20,7 @@ export function RootNavigator() {
       ) : (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -18,7 +18,6 @@ import { photos } from './photos';
 import { settings } from './settings';
 import { socialSignIn } from './socialSignIn';
 import { stories } from './stories';
-import { sync } from './sync';
 import { unsentWork } from './unsentWork';
 
 export const en = {
@@ -42,6 +41,5 @@ export const en = {
   settings,
   socialSignIn,
   stories,
-  sync,
   unsentWork,
 };

@@ -18,7 +18,6 @@ import { photos } from './photos';
 import { settings } from './settings';
 import { socialSignIn } from './socialSignIn';
 import { stories } from './stories';
-import { sync } from './sync';
 import { unsentWork } from './unsentWork';
 
 export const ja = {
@@ -42,6 +41,5 @@ export const ja = {
   settings,
   socialSignIn,
   stories,
-  sync,
   unsentWork,
 };

@@ -18,7 +18,6 @@ import { photos } from './photos';
 import { settings } from './settings';
 import { socialSignIn } from './socialSignIn';
 import { stories } from './stories';
-import { sync } from './sync';
 import { unsentWork } from './unsentWork';
 
 export const ko = {
@@ -42,6 +41,5 @@ export const ko = {
   settings,
   socialSignIn,
   stories,
-  sync,
   unsentWork,
 };

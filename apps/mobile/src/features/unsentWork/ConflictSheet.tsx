@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, Card, Sheet, Text } from '../../components';
+import type { Language } from '../../locales';
+import { keepLocalText, useSyncQueue, type SyncItem } from '../../sync';
+import { spacing } from '../../theme';
+
+interface ConflictSheetProps {
+  item: SyncItem;
+  language?: Language;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ConflictSheet({ item, language, visible, onClose }: ConflictSheetProps) {
+  const { t } = useTranslation('unsentWork');
+  const queue = useSyncQueue();
+  const content = queue.getContent(item);
+  const versions = [
+    { name: 'local', text: content?.type === 'text' ? content.text : '', keep: () => keepLocalText(queue, item) },
+    { name: 'remote', text: item.remoteText, keep: () => void queue.discard(({ id }) => id === item.id) },
+  ] as const;
+
+  return (
+    <Sheet visible={visible} title={t('conflict.choose')} onClose={onClose}>
+      {versions.map(({ name, text, keep }) => (
+        <Card key={name} style={styles.version}>
+          <Text variant="captionLabel" color="textMuted">
+            {t(`conflict.${name}.title`)}
+          </Text>
+          <ScrollView nestedScrollEnabled tabIndex={0} style={styles.text}>
+            <Text language={language}>{text || t('emptyText')}</Text>
+          </ScrollView>
+          <Button variant="secondary" label={t(`conflict.${name}.keep`)} onPress={keep} />
+        </Card>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  version: { gap: spacing.md },
+  text: { maxHeight: 180 },
+});

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaCache } from '../../api';
+import { Button, ConfirmDialog, ErrorNotice } from '../../components';
+import { useDevice, type FilePath } from '../../device';
+import { useAppNavigation } from '../../routes';
+import { useSyncQueue, type SyncItem } from '../../sync';
+import { spacing } from '../../theme';
+import { isRecoverable } from './syncIssues';
+
+const SHARED_TEXT_PATH: FilePath = 'cache/unsent/text.txt';
+
+export function RefusedItemActions({ item }: { item: SyncItem }) {
+  const { t } = useTranslation(['unsentWork', 'common']);
+  const { fileSystem, shareSheet } = useDevice();
+  const navigation = useAppNavigation();
+  const mediaCache = useMediaCache();
+  const queue = useSyncQueue();
+  const content = queue.getContent(item);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const share = useMutation({
+    mutationFn: async () => {
+      if (content?.type === 'text') await fileSystem.writeText(SHARED_TEXT_PATH, content.text);
+      const path = content?.type === 'audio' ? mediaCache.getPath(content.mediaKey) : SHARED_TEXT_PATH;
+      await shareSheet.share({ path, title: t('fileName') });
+    },
+  });
+
+  async function discardItem() {
+    await queue.discard(({ id }) => id === item.id);
+    if (content?.type === 'audio') await mediaCache.remove(content.mediaKey);
+  }
+
+  return (
+    <>
+      <View style={styles.actions}>
+        {isRecoverable(item) && (
+          <Button
+            size="small"
+            label={t('keepInNewEssay')}
+            onPress={() => navigation.push('NewEssay', { recoveredRecordId: item.record.id })}
+          />
+        )}
+        {item.status === 'rejected' && (
+          <Button variant="secondary" size="small" label={t('sendAgain')} onPress={() => queue.retry(item.id)} />
+        )}
+        <Button variant="secondary" size="small" label={t('common:share')} onPress={() => share.mutate()} />
+        <Button variant="secondary" size="small" label={t('discard.action')} onPress={() => setIsConfirming(true)} />
+      </View>
+      <ErrorNotice error={share.error} />
+      <ConfirmDialog
+        visible={isConfirming}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.action')}
+        destructive
+        onConfirm={() => void discardItem()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

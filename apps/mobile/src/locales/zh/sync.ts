@@ -1,3 +1,0 @@
-import type { sync as source } from '../en/sync';
-
-export const sync = {} satisfies typeof source;

@@ -1,0 +1,20 @@
+/** Colors that several parts share. */
+export const paints = {
+  ink: '#3D3229',
+  cream: '#FFF8EA',
+  snow: '#FBFCFF',
+  blush: '#EE8F7B',
+  pink: '#F5B8B8',
+  lip: '#A1502F',
+  skin: '#F7DBBE',
+  gold: '#F7C948',
+  glow: '#FCEFC0',
+  orange: '#EE8B3E',
+  red: '#D0432F',
+  straw: '#E2BC6B',
+  strawShade: '#C3994A',
+  wood: '#8C5A3C',
+  bark: '#6B4832',
+  leaf: '#6F9A5E',
+  water: '#A9D4EE',
+} as const;

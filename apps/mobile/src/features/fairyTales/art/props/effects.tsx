@@ -106,9 +106,9 @@ export function MudFountain(placement: PlacementProps) {
   const mud = '#8A6844';
   return (
     <Placement {...placement}>
-      <Splash y={-62} scale={1.7} color={mud} />
-      <Path d="M-30 0Q-10-30-16-64C-54-44-62-96-26-94C-20-120 22-120 28-94C64-96 56-44 16-64Q10-30 30 0z" fill={mud} />
-      <Stroke d="M-2-14V-66q-4-16-22-14M8-78q6-10 18-6" color="#A9845A" width={3.5} />
+      <Stroke d="M-4-2C-8-70-44-84-56-40M4-2C10-90 56-100 76-52M0-2Q-2-60-8-92" color={mud} width={15} />
+      <Stroke d="M-6-16C-12-60-34-70-46-58M8-24C16-74 44-84 60-72" color="#B08C60" width={3} />
+      <Stroke d="M-60-20v3M84-32l1 3M-14-112l-1-3M22-104l2-3M-44-92l-2-2M88-10v2" color={mud} width={9} />
     </Placement>
   );
 }

@@ -62,8 +62,8 @@ export const uglyDucklingScenes = [
   </Landscape>,
   <Landscape key="page-7" palette="dusk" horizon="forest" water="lake" sky={<Moon x={200} y={150} scale={1.4} />}>
     <FlyingSwan x={310} y={150} scale={0.55} isFlipped />
-    <Swan x={118} y={342} scale={1.4} expression="serene" />
-    <Swan x={276} y={348} scale={1.35} expression="joyful" isFlipped />
+    <Swan x={112} y={342} scale={1.35} expression="serene" />
+    <Swan x={284} y={348} scale={1.3} expression="joyful" isFlipped />
     <WaterLily x={198} y={372} />
     <Cattails x={34} y={320} scale={1.1} color="#2F5244" />
   </Landscape>,

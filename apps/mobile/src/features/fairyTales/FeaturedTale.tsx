@@ -1,0 +1,61 @@
+import dayjs from 'dayjs';
+import Play from 'lucide-react-native/icons/play';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Text } from '../../components';
+import { useLanguage } from '../../locales';
+import { colors, radius, spacing, useIsCompact } from '../../theme';
+import { useListeningPositions } from '../narration';
+import { fairyTales, findTale } from './catalog';
+import { TaleScene } from './TaleScene';
+
+/** The latest unfinished tale, or else a suggestion that changes daily. */
+export function FeaturedTale({ onOpen }: { onOpen: (taleId: string) => void }) {
+  const { t } = useTranslation(['fairyTales', 'narration']);
+  const language = useLanguage();
+  const isCompact = useIsCompact();
+  const [suggestedTale] = useState(() => fairyTales[dayjs().date() % fairyTales.length]);
+  const position = useListeningPositions().positions.find(({ bookId }) => findTale(bookId) !== undefined);
+  const tale = position ? findTale(position.bookId) : suggestedTale;
+  if (tale === undefined) return null;
+
+  const { title, origin, pages } = tale.editions[language];
+  const heading = t(position ? 'continueListening' : 'tonight');
+  const detail = position ? t('narration:player.pageOf', { page: position.pageIndex + 1, pageCount: pages.length }) : origin;
+
+  return (
+    <Card variant="raised" padded={false} backgroundColor={colors.night} aria-label={`${heading}, ${title}, ${detail}`} onPress={() => onOpen(tale.id)} style={styles.card}>
+      <View style={isCompact ? styles.compactArt : styles.art}>
+        <TaleScene tale={tale} pageIndex={position?.pageIndex ?? tale.coverPageIndex} framing="cover" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="captionLabel" color="highlight">
+          {heading}
+        </Text>
+        <Text role="none" variant="heading" color="nightText" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <View style={styles.footer}>
+          <Text variant="caption" color="nightTextMuted" style={styles.detail}>
+            {detail}
+          </Text>
+          <View style={styles.playMark}>
+            <Play color={colors.night} fill={colors.night} size={18} />
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', minHeight: 144 },
+  art: { maxWidth: 176, width: '40%' },
+  compactArt: { width: '32%' },
+  texts: { flex: 1, gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
+  footer: { alignItems: 'flex-end', flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
+  detail: { flex: 1 },
+  playMark: { alignItems: 'center', backgroundColor: colors.highlight, borderRadius: radius.pill, height: 40, justifyContent: 'center', width: 40 },
+});

@@ -1,0 +1,2 @@
+export { FairyTalePlayerScreen } from './FairyTalePlayerScreen';
+export { FairyTalesScreen } from './FairyTalesScreen';

@@ -1,0 +1,63 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { definePreference, usePreference } from '../../../session';
+import { colors, layout } from '../../../theme';
+import type { NarratedBook, Playlist } from '../book';
+import { selectBook } from '../playback/narratorState';
+import { useNarrator } from '../playback/useNarrator';
+import { EndPanel } from './EndPanel';
+import { FailureDialog } from './FailureDialog';
+import { PageArt } from './PageArt';
+import { PageSwipe } from './PageSwipe';
+import { PageText } from './PageText';
+import { PlayerControls } from './PlayerControls';
+import { PlayerHeader } from './PlayerHeader';
+
+const silentReadingPreference = definePreference('isReadingSilently', false, 'account');
+
+interface NarrationPlayerProps {
+  playlist: Playlist;
+  /** Returns a picture that fills its parent. */
+  renderArt: (book: NarratedBook, pageIndex: number) => ReactNode;
+  /** A control shown above the text, such as a bilingual book's language switch. */
+  accessory?: ReactNode;
+}
+
+/** The whole screen of the bedtime player. */
+export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPlayerProps) {
+  const insets = useSafeAreaInsets();
+  const [isSilent, setIsSilent] = usePreference(silentReadingPreference);
+  const narrator = useNarrator(playlist, isSilent);
+  const book = useStore(narrator.store, selectBook);
+  const pageIndex = useStore(narrator.store, (state) => state.pageIndex);
+  const isFinished = useStore(narrator.store, (state) => state.phase === 'finished');
+  const pageKey = `${book.id}/${pageIndex}`;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <StatusBar style="light" />
+      <PlayerHeader book={book} pageIndex={pageIndex} />
+      <PageSwipe onNext={narrator.goToNextPage} onPrevious={narrator.goToPreviousPage}>
+        <PageArt pageKey={pageKey}>{renderArt(book, pageIndex)}</PageArt>
+        <View style={[styles.column, styles.page]}>
+          {accessory}
+          {isFinished ? <EndPanel narrator={narrator} isSilent={isSilent} /> : <PageText key={pageKey} narrator={narrator} isSilent={isSilent} />}
+        </View>
+      </PageSwipe>
+      <View style={styles.column}>
+        <PlayerControls narrator={narrator} isSilent={isSilent} onChangeSilent={(value) => void setIsSilent(value)} />
+      </View>
+      <FailureDialog narrator={narrator} onReadSilently={() => void setIsSilent(true)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.night, flex: 1, overflow: 'hidden' },
+  column: { alignSelf: 'center', maxWidth: layout.maxContentWidth, width: '100%' },
+  page: { flex: 1 },
+});

@@ -1,0 +1,42 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, useIsCompact } from '../../../theme';
+
+const TABLET_WIDTH = 600;
+/** The pictures are square; a wider frame would crop their subjects. */
+const MAX_ASPECT_RATIO = 1.45;
+const HEADER_SHADE_HEIGHT = 104;
+
+const { night } = colors;
+
+function useArtSize(): { width: number; height: number } {
+  const window = useWindowDimensions();
+  const isCompact = useIsCompact();
+  const regularShare = window.width >= TABLET_WIDTH ? 0.58 : 0.49;
+  const height = Math.min(window.width * 1.1, window.height * (isCompact ? 0.41 : regularShare));
+  return { height, width: Math.min(window.width, height * MAX_ASPECT_RATIO) };
+}
+
+/** The page's picture. It darkens behind the header, so that the title stays legible, and fades into the text below. */
+export function PageArt({ pageKey, children }: { pageKey: string; children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.frame, useArtSize()]}>
+      <Animated.View key={pageKey} entering={FadeIn.duration(450)} style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+      <LinearGradient colors={[`${night}D9`, `${night}A6`, `${night}33`, `${night}00`]} locations={[0, 0.42, 0.76, 1]} style={[styles.shade, { height: insets.top + HEADER_SHADE_HEIGHT, top: 0 }]} />
+      <LinearGradient colors={[`${night}00`, `${night}40`, `${night}CC`, night]} style={[styles.shade, styles.bottomShade]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', overflow: 'hidden' },
+  shade: { left: 0, position: 'absolute', right: 0 },
+  bottomShade: { bottom: -1, height: '13%' },
+});

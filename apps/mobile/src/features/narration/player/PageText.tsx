@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { Text } from '../../../components';
+import { colors, layout, spacing } from '../../../theme';
+import type { Narrator } from '../playback/narrator';
+import { selectPage } from '../playback/narratorState';
+import { splitSentences } from '../text/splitSentences';
+
+/** Scrolls a page that is taller than its viewport along with the voice, until the user scrolls it. */
+function useFollowingScroll({ store }: Narrator) {
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [textHeight, setTextHeight] = useState(0);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const step = viewportHeight / 3;
+  const targetY = useStore(store, ({ pageProgress }) => {
+    if (step === 0 || textHeight <= viewportHeight) return 0;
+    return Math.max(0, Math.floor((pageProgress * textHeight) / step) - 1) * step;
+  });
+
+  useEffect(() => {
+    if (isFollowing) scrollRef.current?.scrollTo({ y: targetY, animated: !isMotionReduced });
+  }, [isFollowing, isMotionReduced, targetY]);
+
+  return { scrollRef, setViewportHeight, setTextHeight, stopFollowing: () => setIsFollowing(false) };
+}
+
+/** The page, with what is being read highlighted: all of it for server audio, one sentence for the device voice. */
+export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent: boolean }) {
+  const page = useStore(narrator.store, selectPage);
+  const source = useStore(narrator.store, (state) => (isSilent ? null : state.source));
+  const sentenceIndex = useStore(narrator.store, (state) => state.sentenceIndex);
+  const { scrollRef, setViewportHeight, setTextHeight, stopFollowing } = useFollowingScroll(narrator);
+  if (page === undefined) return null;
+
+  const segments = source === 'device' ? splitSentences(page.text) : [page.text];
+  const highlightedIndex = source && { server: 0, device: sentenceIndex }[source];
+
+  return (
+    <ScrollView ref={scrollRef} tabIndex={0} indicatorStyle="white" onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)} onScrollBeginDrag={stopFollowing} contentContainerStyle={styles.content}>
+      <View onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>
+        <Text variant="book" language={page.language} color={source === 'device' ? 'nightTextMuted' : 'nightText'}>
+          {segments.map((segment, index) =>
+            index === highlightedIndex ? (
+              <Text key={index} testID="highlighted-text" color="nightText" style={styles.highlight}>
+                {segment}
+              </Text>
+            ) : (
+              segment
+            ),
+          )}
+        </Text>
+      </View>
+      {page.parallelPassage && (
+        <Text language={page.parallelPassage.language} color="nightTextMuted">
+          {page.parallelPassage.text}
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: layout.gutter + spacing.xs, paddingVertical: spacing.sm },
+  highlight: { backgroundColor: `${colors.highlight}2E` },
+});

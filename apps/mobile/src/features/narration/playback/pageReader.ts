@@ -41,10 +41,11 @@ export function createPageReader(store: StoreApi<NarratorState>, options: PageRe
 
   async function loadAudio(request: AudioRequest): Promise<FilePath | undefined> {
     if (hasServerFailed) return audioStore.findInAnyVoice(request);
+    const { signal } = requestController;
     try {
-      return await audioStore.load(request, requestController.signal);
+      return await audioStore.load(request, signal);
     } catch {
-      hasServerFailed = true;
+      hasServerFailed = !signal.aborted;
       return audioStore.findInAnyVoice(request);
     }
   }

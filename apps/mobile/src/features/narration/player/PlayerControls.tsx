@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Touchable, type Icon } from '../../../components';
+import { Touchable } from '../../../components';
 import { colors, layout, radius, spacing, useIsCompact } from '../../../theme';
 import { selectBook } from '../playback/narratorState';
 import { controlStyles } from './controlStyles';
@@ -40,7 +40,7 @@ export function PlayerControls(props: ModeProps) {
 }
 
 interface PageButtonProps {
-  icon: Icon;
+  icon: typeof SkipBack;
   label: string;
   isWide: boolean;
   disabled: boolean;

@@ -2,7 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, LoadingState, QueryState, Screen, Skeleton } from '../../../components';
+import { hasErrorCode } from '../../../api';
+import { EmptyState, ErrorState, LoadingState, QueryState, Screen, Skeleton } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { colors, spacing } from '../../../theme';
 
@@ -14,6 +15,9 @@ interface PlayerLoaderProps<Data> {
 
 /** The player's screen until its record has loaded, and when the record has nothing to read. */
 export function PlayerLoader<Data>({ query, hasText, children }: PlayerLoaderProps<Data>) {
+  if (hasErrorCode(query.error, 'not_found')) {
+ return (<Screen><ErrorState error={query.error} /></Screen>);
+}
   if (query.data !== undefined && hasText(query.data)) return children(query.data);
   if (query.data === undefined && (!query.error || query.isFetching)) return <PlayerSkeleton />;
   return (
@@ -24,7 +28,7 @@ export function PlayerLoader<Data>({ query, hasText, children }: PlayerLoaderPro
 }
 
 function NothingToRead() {
-  const { t } = useTranslation(['narration', 'common']);
+  const { t } = useTranslation('narration');
   const navigation = useAppNavigation();
   return <EmptyState title={t('empty.title')} message={t('empty.message')} action={{ label: t('empty.action'), onPress: () => navigation.goBack() }} />;
 }

@@ -10,7 +10,9 @@ import { createFakeDevice, type FakeDevice } from './device';
 /** Offers the voices `warm` and `bright`, and answers each narration request with the bytes of its text. */
 export function mockSpeechServer(): MockApi {
   const server = mockApi();
-  server.on('get', '/voices', { items: languages.flatMap((language) => ['warm', 'bright'].map((id) => ({ id, language }))) });
+  server.on('get', '/voices', {
+    items: languages.flatMap((language) => ['warm', 'bright'].map((id) => ({ id, language }))),
+  });
   restoreSpeech(server);
   return server;
 }
@@ -62,6 +64,16 @@ export function createBook(texts: string[], fields: Partial<NarratedBook> = {}):
 export function createTestAudioStore(maxCacheBytes?: number) {
   const server = mockSpeechServer();
   const device = createFakeDevice();
-  const api = createApiClient({ baseUrl: TEST_API_BASE_URL, token: 'token', device, onUnauthorized: jest.fn(), onReachabilityChange: jest.fn() });
-  return { server, device, audioStore: createAudioStore({ api, device, directory: 'documents/narration', maxCacheBytes }) };
+  const api = createApiClient({
+    baseUrl: TEST_API_BASE_URL,
+    token: 'token',
+    device,
+    onUnauthorized: jest.fn(),
+    onReachabilityChange: jest.fn(),
+  });
+  return {
+    server,
+    device,
+    audioStore: createAudioStore({ api, device, directory: 'documents/narration', maxCacheBytes }),
+  };
 }

@@ -25,13 +25,13 @@ interface CoverProps {
 /** A picture book: its illustration, or a painted scene while it has none. */
 export function PictureCover({ imageKey, ...coverProps }: CoverProps & { imageKey: string | null }) {
   return (
-    <Binding {...coverProps}>
+    <BookBinding {...coverProps}>
       {imageKey === null ? (
         <Scene name={pickBySeed(fallbackScenes, coverProps.seed)} />
       ) : (
         <MediaImage mediaKey={imageKey} alt="" fallback={<Mascot scale={2} />} style={styles.picture} />
       )}
-    </Binding>
+    </BookBinding>
   );
 }
 
@@ -40,7 +40,7 @@ export function ClothCover({ title, language, ...coverProps }: CoverProps & { ti
   const [width, setWidth] = useState(0);
   const fontSize = Math.min(Math.max(Math.round(width * 0.115), 8), 22);
   return (
-    <Binding {...coverProps}>
+    <BookBinding {...coverProps}>
       <View
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.cloth, { backgroundColor: pickBySeed(clothColors, coverProps.seed) }]}
@@ -62,12 +62,18 @@ export function ClothCover({ title, language, ...coverProps }: CoverProps & { ti
           </View>
         </View>
       </View>
-    </Binding>
+    </BookBinding>
   );
 }
 
 /** Covers are decorative: the title and status belong in the label of the control that holds one. */
-function Binding({ badge, badgeTone, aspectRatio, style, children }: CoverProps & { children: ReactNode }) {
+export function BookBinding({
+  badge,
+  badgeTone,
+  aspectRatio,
+  style,
+  children,
+}: Omit<CoverProps, 'seed'> & { children: ReactNode }) {
   return (
     <View aria-hidden style={[styles.binding, { aspectRatio: aspectRatio ?? COVER_ASPECT_RATIO }, style]}>
       {children}

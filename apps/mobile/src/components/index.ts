@@ -1,5 +1,5 @@
 export { Badge } from './Badge';
-export { ClothCover, COVER_ASPECT_RATIO, PictureCover } from './BookCover';
+export { BookBinding, ClothCover, COVER_ASPECT_RATIO, PictureCover } from './BookCover';
 export { Button, type ButtonProps } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
@@ -20,6 +20,7 @@ export { ProgressRing } from './ProgressRing';
 export { QueryState } from './QueryState';
 export { Row, RowGroup } from './Row';
 export { Screen } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

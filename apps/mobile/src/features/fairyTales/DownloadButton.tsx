@@ -28,25 +28,57 @@ export function DownloadButton({ book }: { book: NarratedBook }) {
     if (!isOnline) return showToast(t('download.offline'), { tone: 'danger' });
     download.mutate(undefined, {
       onSuccess: () => showToast(t('download.finished', { title })),
-      onError: (error) => showToast(`${t('download.failed')} ${describeError(error).message}`, { tone: 'danger', action: { label: t('common:retry'), onPress: startDownload } }),
+      onError: (error) =>
+        showToast(`${t('download.failed')} ${describeError(error).message}`, {
+          tone: 'danger',
+          action: { label: t('common:retry'), onPress: startDownload },
+        }),
     });
   }
 
   if (download.isPending) {
     const percent = Math.round(progress * 100);
     return (
-      <View accessible role="progressbar" aria-label={t('download.running', { title })} aria-valuenow={percent} style={styles.target}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('download.running', { title })}
+        aria-valuenow={percent}
+        style={styles.target}
+      >
         <View style={styles.mark}>
-          <CircularProgress size={22} width={3} rotation={0} lineCap="round" fill={Math.max(percent, MIN_RING_PERCENT)} tintColor={colors.primary} backgroundColor={colors.hairline} />
+          <CircularProgress
+            size={22}
+            width={3}
+            rotation={0}
+            lineCap="round"
+            fill={Math.max(percent, MIN_RING_PERCENT)}
+            tintColor={colors.primary}
+            backgroundColor={colors.hairline}
+          />
         </View>
       </View>
     );
   }
   return (
     <>
-      <Touchable aria-label={t(isDownloaded ? 'download.remove' : 'download.start', { title })} onPress={isDownloaded ? () => setIsConfirmingRemoval(true) : startDownload} style={styles.target}>
-        <View style={[styles.mark, isDownloaded && styles.downloadedMark, !isDownloaded && !isOnline && styles.unavailableMark]}>
-          {isDownloaded ? <Check color={colors.onPrimary} size={18} strokeWidth={3} /> : <Download color={colors.text} size={17} />}
+      <Touchable
+        aria-label={t(isDownloaded ? 'download.remove' : 'download.start', { title })}
+        onPress={isDownloaded ? () => setIsConfirmingRemoval(true) : startDownload}
+        style={styles.target}
+      >
+        <View
+          style={[
+            styles.mark,
+            isDownloaded && styles.downloadedMark,
+            !isDownloaded && !isOnline && styles.unavailableMark,
+          ]}
+        >
+          {isDownloaded ? (
+            <Check color={colors.onPrimary} size={18} strokeWidth={3} />
+          ) : (
+            <Download color={colors.text} size={17} />
+          )}
         </View>
       </Touchable>
       <ConfirmDialog
@@ -64,7 +96,14 @@ export function DownloadButton({ book }: { book: NarratedBook }) {
 
 const styles = StyleSheet.create({
   target: { alignItems: 'center', height: 48, justifyContent: 'center', width: 48 },
-  mark: { alignItems: 'center', backgroundColor: colors.surface, borderRadius: radius.pill, height: MARK_SIZE, justifyContent: 'center', width: MARK_SIZE },
+  mark: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: radius.pill,
+    height: MARK_SIZE,
+    justifyContent: 'center',
+    width: MARK_SIZE,
+  },
   downloadedMark: { backgroundColor: colors.success, borderColor: colors.surface, borderWidth: 2 },
   unavailableMark: { opacity: 0.5 },
 });

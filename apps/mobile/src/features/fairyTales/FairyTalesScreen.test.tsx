@@ -1,7 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../test/device';
-import { failSpeech, finishAudio, getPlayingText, listNarrationFiles, listRequestedTexts, mockSpeechServer, restoreSpeech } from '../../../test/narration';
+import {
+  failSpeech,
+  finishAudio,
+  getPlayingText,
+  listNarrationFiles,
+  listRequestedTexts,
+  mockSpeechServer,
+  restoreSpeech,
+} from '../../../test/narration';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
 import { resources, type Language } from '../../locales';
 import { FairyTalePlayerScreen } from './FairyTalePlayerScreen';

@@ -22,11 +22,24 @@ export function FairyTalesScreen({ navigation }: ScreenProps<'FairyTales'>) {
   const openTale = (taleId: string) => navigation.navigate('FairyTalePlayer', { taleId });
 
   return (
-    <Screen title={t('title')} headerRight={<IconButton icon={Speech} label={t('narration:voices.title')} onPress={() => navigation.navigate('VoiceSettings')} />}>
+    <Screen
+      title={t('title')}
+      headerRight={
+        <IconButton
+          icon={Speech}
+          label={t('narration:voices.title')}
+          onPress={() => navigation.navigate('VoiceSettings')}
+        />
+      }
+    >
       <FeaturedTale onOpen={openTale} />
       <View style={styles.sections}>
         {traditionOrders[language].map((tradition) => (
-          <Section key={tradition} title={t(`traditions.${tradition}`)} style={hasPairedSections ? styles.half : styles.full}>
+          <Section
+            key={tradition}
+            title={t(`traditions.${tradition}`)}
+            style={hasPairedSections ? styles.half : styles.full}
+          >
             <View style={styles.tales}>
               {listTales(tradition).map((tale) => (
                 <TaleCard key={tale.id} tale={tale} onOpen={openTale} style={isStacked ? styles.full : styles.half} />
@@ -40,7 +53,13 @@ export function FairyTalesScreen({ navigation }: ScreenProps<'FairyTales'>) {
 }
 
 const styles = StyleSheet.create({
-  sections: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginTop: spacing.sm, rowGap: spacing.xl },
+  sections: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: spacing.sm,
+    rowGap: spacing.xl,
+  },
   tales: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.lg },
   half: { width: '47.5%' },
   full: { width: '100%' },

@@ -23,10 +23,19 @@ export function FeaturedTale({ onOpen }: { onOpen: (taleId: string) => void }) {
 
   const { title, origin, pages } = tale.editions[language];
   const heading = t(position ? 'continueListening' : 'tonight');
-  const detail = position ? t('narration:player.pageOf', { page: position.pageIndex + 1, pageCount: pages.length }) : origin;
+  const detail = position
+    ? t('narration:player.pageOf', { page: position.pageIndex + 1, pageCount: pages.length })
+    : origin;
 
   return (
-    <Card variant="raised" padded={false} backgroundColor={colors.night} aria-label={`${heading}, ${title}, ${detail}`} onPress={() => onOpen(tale.id)} style={styles.card}>
+    <Card
+      variant="raised"
+      padded={false}
+      backgroundColor={colors.night}
+      aria-label={`${heading}, ${title}, ${detail}`}
+      onPress={() => onOpen(tale.id)}
+      style={styles.card}
+    >
       <View style={isCompact ? styles.compactArt : styles.art}>
         <TaleScene tale={tale} pageIndex={position?.pageIndex ?? tale.coverPageIndex} framing="cover" />
       </View>
@@ -57,5 +66,12 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
   footer: { alignItems: 'flex-end', flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
   detail: { flex: 1 },
-  playMark: { alignItems: 'center', backgroundColor: colors.highlight, borderRadius: radius.pill, height: 40, justifyContent: 'center', width: 40 },
+  playMark: {
+    alignItems: 'center',
+    backgroundColor: colors.highlight,
+    borderRadius: radius.pill,
+    height: 40,
+    justifyContent: 'center',
+    width: 40,
+  },
 });

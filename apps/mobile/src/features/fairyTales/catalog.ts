@@ -31,13 +31,37 @@ export interface FairyTale {
 }
 
 export const fairyTales: readonly FairyTale[] = [
-  { id: 'tiger-and-persimmon', tradition: 'korea', editions: tigerAndPersimmon, scenes: tigerAndPersimmonScenes, coverPageIndex: 3 },
-  { id: 'heungbu-and-swallow', tradition: 'korea', editions: heungbuAndSwallow, scenes: heungbuAndSwallowScenes, coverPageIndex: 2 },
+  {
+    id: 'tiger-and-persimmon',
+    tradition: 'korea',
+    editions: tigerAndPersimmon,
+    scenes: tigerAndPersimmonScenes,
+    coverPageIndex: 3,
+  },
+  {
+    id: 'heungbu-and-swallow',
+    tradition: 'korea',
+    editions: heungbuAndSwallow,
+    scenes: heungbuAndSwallowScenes,
+    coverPageIndex: 2,
+  },
   { id: 'nian', tradition: 'china', editions: nian, scenes: nianScenes, coverPageIndex: 4 },
-  { id: 'monkeys-and-moon', tradition: 'china', editions: monkeysAndMoon, scenes: monkeysAndMoonScenes, coverPageIndex: 5 },
+  {
+    id: 'monkeys-and-moon',
+    tradition: 'china',
+    editions: monkeysAndMoon,
+    scenes: monkeysAndMoonScenes,
+    coverPageIndex: 5,
+  },
   { id: 'moon-rabbit', tradition: 'japan', editions: moonRabbit, scenes: moonRabbitScenes, coverPageIndex: 0 },
   { id: 'kasa-jizo', tradition: 'japan', editions: kasaJizo, scenes: kasaJizoScenes, coverPageIndex: 3 },
-  { id: 'bremen-musicians', tradition: 'europe', editions: bremenMusicians, scenes: bremenMusiciansScenes, coverPageIndex: 4 },
+  {
+    id: 'bremen-musicians',
+    tradition: 'europe',
+    editions: bremenMusicians,
+    scenes: bremenMusiciansScenes,
+    coverPageIndex: 4,
+  },
   { id: 'ugly-duckling', tradition: 'europe', editions: uglyDuckling, scenes: uglyDucklingScenes, coverPageIndex: 0 },
 ];
 

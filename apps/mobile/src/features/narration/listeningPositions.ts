@@ -16,7 +16,9 @@ export function useListeningPositions() {
   /** Page 0 needs no entry, so saving it clears the book's position. */
   function savePosition(position: ListeningPosition): Promise<void> {
     const otherPositions = positions.filter(({ bookId }) => bookId !== position.bookId);
-    return setPositions(position.pageIndex === 0 ? otherPositions : [position, ...otherPositions].slice(0, MAX_POSITION_COUNT));
+    return setPositions(
+      position.pageIndex === 0 ? otherPositions : [position, ...otherPositions].slice(0, MAX_POSITION_COUNT),
+    );
   }
 
   return { positions, savePosition };

@@ -1,24 +1,24 @@
 import type { fairyTales as source } from '../en/fairyTales';
 
 export const fairyTales = {
-  "title": "むかしばなし",
-  "tonight": "今夜のおはなし",
-  "continueListening": "つづきから聞く",
-  "length": "約{{minutes}}分・{{pageCount}}ページ",
-  "traditions": {
-    "korea": "韓国のおはなし",
-    "china": "中国のおはなし",
-    "japan": "日本のおはなし",
-    "europe": "ヨーロッパのおはなし"
+  title: 'むかしばなし',
+  tonight: '今夜のおはなし',
+  continueListening: 'つづきから聞く',
+  length: '約{{minutes}}分・{{pageCount}}ページ',
+  traditions: {
+    korea: '韓国のおはなし',
+    china: '中国のおはなし',
+    japan: '日本のおはなし',
+    europe: 'ヨーロッパのおはなし',
   },
-  "download": {
-    "start": "「{{title}}」をダウンロード",
-    "running": "「{{title}}」をダウンロード中",
-    "finished": "「{{title}}」をオフラインでも聞けるようになりました。",
-    "failed": "ダウンロードが止まりました。",
-    "offline": "ダウンロードにはインターネット接続が必要です。今はスマホの声で聞けます。",
-    "remove": "「{{title}}」のダウンロードを削除",
-    "removeTitle": "ダウンロードを削除しますか？",
-    "removeMessage": "「{{title}}」は本だなに残ります。オフラインではスマホの声で読みます。"
-  }
+  download: {
+    start: '「{{title}}」をダウンロード',
+    running: '「{{title}}」をダウンロード中',
+    finished: '「{{title}}」をオフラインでも聞けるようになりました。',
+    failed: 'ダウンロードが止まりました。',
+    offline: 'ダウンロードにはインターネット接続が必要です。今はスマホの声で聞けます。',
+    remove: '「{{title}}」のダウンロードを削除',
+    removeTitle: 'ダウンロードを削除しますか？',
+    removeMessage: '「{{title}}」は本だなに残ります。オフラインではスマホの声で読みます。',
+  },
 } satisfies typeof source;

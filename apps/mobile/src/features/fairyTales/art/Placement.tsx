@@ -12,7 +12,15 @@ export interface PlacementProps {
   opacity?: number;
 }
 
-export function Placement({ x = 0, y = 0, scale = 1, rotation = 0, isFlipped = false, opacity, children }: PlacementProps & { children: ReactNode }) {
+export function Placement({
+  x = 0,
+  y = 0,
+  scale = 1,
+  rotation = 0,
+  isFlipped = false,
+  opacity,
+  children,
+}: PlacementProps & { children: ReactNode }) {
   const horizontalScale = isFlipped ? -scale : scale;
   return (
     <G transform={`translate(${x} ${y}) rotate(${rotation}) scale(${horizontalScale} ${scale})`} opacity={opacity}>

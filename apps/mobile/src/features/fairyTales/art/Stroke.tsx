@@ -9,7 +9,17 @@ interface StrokeProps {
 
 /** A brush line with round ends: limbs, tails, stems and whiskers. */
 export function Stroke({ d, color, width, opacity }: StrokeProps) {
-  return <Path d={d} fill="none" stroke={color} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round" opacity={opacity} />;
+  return (
+    <Path
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      opacity={opacity}
+    />
+  );
 }
 
 /** A filled shape whose corners are rounded by a stroke of its own color. */

@@ -33,22 +33,32 @@ interface AudioStoreOptions {
 }
 
 /** Files are named `<book>.<language>.<text digest>.<voice digest>.wav`, so edited text never finds stale audio. */
-export function createAudioStore({ api, device, directory, maxCacheBytes = MAX_CACHE_BYTES }: AudioStoreOptions): AudioStore {
+export function createAudioStore({
+  api,
+  device,
+  directory,
+  maxCacheBytes = MAX_CACHE_BYTES,
+}: AudioStoreOptions): AudioStore {
   const { fileSystem, crypto } = device;
   const cacheDirectory: FilePath = `${directory}/cache`;
   const downloadDirectory: FilePath = `${directory}/downloads`;
   const pendingFetches = new Map<string, Promise<FilePath>>();
 
   const getDigest = async (text: string) => (await crypto.hashText(text)).slice(0, DIGEST_LENGTH);
-  const getTextPrefix = async ({ book, language, text }: AudioRequest) => `${book.id}.${language}.${await getDigest(text)}.`;
-  const getName = async (request: AudioRequest) => `${await getTextPrefix(request)}${await getDigest(request.voiceId ?? '')}.wav`;
+  const getTextPrefix = async ({ book, language, text }: AudioRequest) =>
+    `${book.id}.${language}.${await getDigest(text)}.`;
+  const getName = async (request: AudioRequest) =>
+    `${await getTextPrefix(request)}${await getDigest(request.voiceId ?? '')}.wav`;
 
   function listFiles(prefix: string, directories = [downloadDirectory, cacheDirectory]): FileInfo[] {
-    return directories.flatMap((path) => fileSystem.listFiles(path)).filter(({ path }) => getFileName(path).startsWith(prefix));
+    return directories
+      .flatMap((path) => fileSystem.listFiles(path))
+      .filter(({ path }) => getFileName(path).startsWith(prefix));
   }
 
   function findFile(name: string): FilePath | undefined {
-    return (fileSystem.getInfo(`${downloadDirectory}/${name}`) ?? fileSystem.getInfo(`${cacheDirectory}/${name}`))?.path;
+    return (fileSystem.getInfo(`${downloadDirectory}/${name}`) ?? fileSystem.getInfo(`${cacheDirectory}/${name}`))
+      ?.path;
   }
 
   /** Deletes the oldest files until `reservedBytes` more fit in the cache. */
@@ -62,7 +72,11 @@ export function createAudioStore({ api, device, directory, maxCacheBytes = MAX_C
     }
   }
 
-  async function fetchFile({ book, text, language, voiceId }: AudioRequest, name: string, signal?: AbortSignal): Promise<FilePath> {
+  async function fetchFile(
+    { book, text, language, voiceId }: AudioRequest,
+    name: string,
+    signal?: AbortSignal,
+  ): Promise<FilePath> {
     const owner = { bundled: {}, story: { storyId: book.id }, essay: { essayId: book.id } }[book.kind];
     const bytes = await api.postForBytes('/tts', { body: { text, language, voice: voiceId, ...owner }, signal });
     const path: FilePath = `${cacheDirectory}/${name}`;
@@ -75,14 +89,16 @@ export function createAudioStore({ api, device, directory, maxCacheBytes = MAX_C
     const name = await getName(request);
     const storedPath = findFile(name);
     if (storedPath !== undefined) return storedPath;
-    const pendingFetch = pendingFetches.get(name) ?? fetchFile(request, name, signal).finally(() => pendingFetches.delete(name));
+    const pendingFetch =
+      pendingFetches.get(name) ?? fetchFile(request, name, signal).finally(() => pendingFetches.delete(name));
     pendingFetches.set(name, pendingFetch);
     return pendingFetch;
   }
 
   return {
     load,
-    findInAnyVoice: async (request) => findFile(await getName(request)) ?? listFiles(await getTextPrefix(request))[0]?.path,
+    findInAnyVoice: async (request) =>
+      findFile(await getName(request)) ?? listFiles(await getTextPrefix(request))[0]?.path,
     async download(request) {
       const path = await load(request);
       const downloadPath: FilePath = `${downloadDirectory}/${getFileName(path)}`;

@@ -9,5 +9,8 @@ export function useAudioStore(): AudioStore {
   const api = useApi();
   const device = useDevice();
   const { directory } = useAccountStorage();
-  return useMemo(() => createAudioStore({ api, device, directory: `${directory}/narration` }), [api, device, directory]);
+  return useMemo(
+    () => createAudioStore({ api, device, directory: `${directory}/narration` }),
+    [api, device, directory],
+  );
 }

@@ -1,4 +1,13 @@
-import { createBook, createTestAudioStore, failSpeech, flushPromises, getPlayingText, listNarrationFiles, listRequestedTexts, restoreSpeech } from '../../../../test/narration';
+import {
+  createBook,
+  createTestAudioStore,
+  failSpeech,
+  flushPromises,
+  getPlayingText,
+  listNarrationFiles,
+  listRequestedTexts,
+  restoreSpeech,
+} from '../../../../test/narration';
 import { createNarrator, type NarratorOptions } from './narrator';
 
 const PAGES = ['Owl woke. She stretched.', 'Owl flew. She sang.', 'Owl slept.'];
@@ -6,7 +15,16 @@ const DEVICE_VOICE = { voiceChoices: { en: { source: 'device', id: 'voice-en' } 
 
 function createTestNarrator(options: Partial<NarratorOptions> = {}) {
   const { audioStore, server, device } = createTestAudioStore();
-  const narrator = createNarrator({ device, audioStore, playlist: [createBook(PAGES)], pageIndex: 0, rate: 1, voiceChoices: {}, artist: 'Dotori', ...options });
+  const narrator = createNarrator({
+    device,
+    audioStore,
+    playlist: [createBook(PAGES)],
+    pageIndex: 0,
+    rate: 1,
+    voiceChoices: {},
+    artist: 'Dotori',
+    ...options,
+  });
   const listSpokenTexts = () => device.speechSynthesizer.utterances.map(({ text }) => text);
   return { narrator, getState: narrator.store.getState, server, device, listSpokenTexts, ...device };
 }
@@ -245,7 +263,12 @@ describe('sleep timer', () => {
 
   test('pauses after the page during which it expires', async () => {
     const { narrator, getState, device } = createTestNarrator();
-    await runSteps(narrator.play, () => narrator.setSleepTimer(5), () => advanceClock(5), device.audioPlayer.finish);
+    await runSteps(
+      narrator.play,
+      () => narrator.setSleepTimer(5),
+      () => advanceClock(5),
+      device.audioPlayer.finish,
+    );
     expect(getState()).toMatchObject({ phase: 'paused', pageIndex: 1, sleepTimer: null });
     expect(getPlayingText(device)).toBeNull();
   });
@@ -264,7 +287,11 @@ describe('sleep timer', () => {
 
   test('turns off when play is pressed after its deadline', async () => {
     const { narrator, getState } = createTestNarrator();
-    await runSteps(() => narrator.setSleepTimer(5), () => advanceClock(6), narrator.play);
+    await runSteps(
+      () => narrator.setSleepTimer(5),
+      () => advanceClock(6),
+      narrator.play,
+    );
     expect(getState().sleepTimer).toBeNull();
   });
 });

@@ -1,7 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Playlist } from '../book';
-import { clampPageIndex, getStateAfterPage, PAGE_START, selectBook, selectIsActive, selectPage, type NarratorState } from './narratorState';
+import {
+  clampPageIndex,
+  getStateAfterPage,
+  PAGE_START,
+  selectBook,
+  selectIsActive,
+  selectPage,
+  type NarratorState,
+} from './narratorState';
 import { createPageReader, type PageReaderOptions } from './pageReader';
 
 export interface NarratorOptions extends PageReaderOptions {
@@ -111,7 +119,8 @@ export function createNarrator({ playlist, pageIndex, rate, ...readerOptions }: 
       const previousPage = selectPage(getState());
       setState({ playlist: nextPlaylist });
       const page = selectPage(getState());
-      if (page?.text !== previousPage?.text || page?.language !== previousPage?.language) openPage(getState().pageIndex);
+      if (page?.text !== previousPage?.text || page?.language !== previousPage?.language)
+        openPage(getState().pageIndex);
     },
     setRate(nextRate) {
       setState({ rate: nextRate });
@@ -119,7 +128,8 @@ export function createNarrator({ playlist, pageIndex, rate, ...readerOptions }: 
       if (source === 'server') audioPlayer.setRate(nextRate);
       else if (source === 'device' && phase === 'playing') startReading();
     },
-    setSleepTimer: (minutes) => setState({ sleepTimer: minutes === null ? null : { minutes, deadlineMs: Date.now() + minutes * 60_000 } }),
+    setSleepTimer: (minutes) =>
+      setState({ sleepTimer: minutes === null ? null : { minutes, deadlineMs: Date.now() + minutes * 60_000 } }),
     dismissFailure: () => setState({ failure: null }),
     stop() {
       stopReading(selectIsActive(getState()) ? { phase: 'paused' } : {});

@@ -36,7 +36,9 @@ export function createPageReader(store: StoreApi<NarratorState>, options: PageRe
     const page = book.pages[pageIndex];
     if (page === undefined || page.text.trim() === '') return undefined;
     const voice = getVoiceChoice(voiceChoices, page.language);
-    return voice.source === 'server' ? { book, text: page.text, language: page.language, voiceId: voice.id } : undefined;
+    return voice.source === 'server'
+      ? { book, text: page.text, language: page.language, voiceId: voice.id }
+      : undefined;
   }
 
   async function loadAudio(request: AudioRequest): Promise<FilePath | undefined> {
@@ -89,8 +91,18 @@ export function createPageReader(store: StoreApi<NarratorState>, options: PageRe
     const firstIndex = store.getState().sentenceIndex;
     for (const [sentenceIndex, sentence] of sentences.entries()) {
       if (sentenceIndex < firstIndex) continue;
-      store.setState({ phase: 'playing', source: 'device', sentenceIndex, pageProgress: (sentenceIndex + 0.5) / sentences.length });
-      const result = await speechSynthesizer.speak({ text: sentence.trim(), language, voiceId, rate: store.getState().rate });
+      store.setState({
+        phase: 'playing',
+        source: 'device',
+        sentenceIndex,
+        pageProgress: (sentenceIndex + 0.5) / sentences.length,
+      });
+      const result = await speechSynthesizer.speak({
+        text: sentence.trim(),
+        language,
+        voiceId,
+        rate: store.getState().rate,
+      });
       if (signal.aborted || result === 'stopped') return 'stopped';
     }
     return 'finished';
@@ -103,7 +115,8 @@ export function createPageReader(store: StoreApi<NarratorState>, options: PageRe
       return await speakSentences(page, signal);
     } catch {
       const voices = await speechSynthesizer.getVoices(page.language).catch(() => []);
-      if (!signal.aborted) store.setState({ source: null, failure: voices.length === 0 ? 'missingVoice' : 'engineFailed' });
+      if (!signal.aborted)
+        store.setState({ source: null, failure: voices.length === 0 ? 'missingVoice' : 'engineFailed' });
       return 'stopped';
     }
   }

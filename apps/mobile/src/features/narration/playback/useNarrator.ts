@@ -23,7 +23,8 @@ function useSavedPosition({ store }: Narrator): void {
   const saveChange = useEffectEvent((state: NarratorState, previousState: NarratorState) => {
     const pageIndex = selectResumeIndex(state);
     // Moving on to the next book clears the position of the one that was left.
-    if (pageIndex !== selectResumeIndex(previousState)) void savePosition({ bookId: selectBook(previousState).id, pageIndex });
+    if (pageIndex !== selectResumeIndex(previousState))
+      void savePosition({ bookId: selectBook(previousState).id, pageIndex });
   });
   useEffect(() => store.subscribe((state, previousState) => saveChange(state, previousState)), [store]);
 }

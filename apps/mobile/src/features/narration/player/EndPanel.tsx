@@ -26,12 +26,26 @@ export function EndPanel({ narrator, isSilent }: { narrator: Narrator; isSilent:
       <Text color="nightTextMuted" align="center">
         {t(isEssay ? 'end.essayMessage' : 'end.bedtimeMessage')}
       </Text>
-      {nextBook && <Button variant="secondary" size="small" label={t('end.nextBook', { title: nextBook.title })} onPress={startNextBook} style={styles.button} />}
+      {nextBook && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('end.nextBook', { title: nextBook.title })}
+          onPress={startNextBook}
+          style={styles.button}
+        />
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', flexGrow: 1, gap: spacing.xs, justifyContent: 'center', paddingHorizontal: layout.gutter },
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: layout.gutter,
+  },
   button: { marginTop: spacing.md, maxWidth: '100%' },
 });

@@ -29,7 +29,12 @@ export function FailureDialog({ narrator, onReadSilently }: { narrator: Narrator
   return (
     <>
       <Dialog visible={failure === 'missingVoice'} {...installHint} {...dialogProps} />
-      <Dialog visible={failure === 'engineFailed'} title={t('engineFailed.title')} message={t('engineFailed.message')} {...dialogProps} />
+      <Dialog
+        visible={failure === 'engineFailed'}
+        title={t('engineFailed.title')}
+        message={t('engineFailed.message')}
+        {...dialogProps}
+      />
     </>
   );
 }

@@ -31,7 +31,13 @@ export function ModeBar({ narrator, isSilent, onChangeSilent }: ModeProps) {
       {(isLoading || isDeviceVoice) && (
         <Animated.View entering={FadeIn.delay(LOADING_DELAY_MS)} style={styles.status}>
           {isLoading && <ActivityIndicator aria-hidden color={colors.nightTextMuted} size="small" />}
-          <Text variant="caption" color="nightTextMuted" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.statusText}>
+          <Text
+            variant="caption"
+            color="nightTextMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            style={styles.statusText}
+          >
             {t(isLoading ? 'player.preparingVoice' : 'player.deviceVoice')}
           </Text>
         </Animated.View>
@@ -50,5 +56,13 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, justifyContent: 'flex-end' },
   status: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
   statusText: { flexShrink: 1 },
-  toggle: { alignItems: 'center', backgroundColor: colors.nightSurface, borderRadius: radius.pill, flexDirection: 'row', gap: spacing.sm, minHeight: 36, paddingHorizontal: spacing.md },
+  toggle: {
+    alignItems: 'center',
+    backgroundColor: colors.nightSurface,
+    borderRadius: radius.pill,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+  },
 });

@@ -64,7 +64,9 @@ describe('with a speech server', () => {
   test('turns the page on a swipe to the left', async () => {
     await renderPlayingPlayer();
 
-    await act(async () => fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX: 0 }, { translationX: -120 }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX: 0 }, { translationX: -120 }]),
+    );
 
     expect(await screen.findByLabelText('Page 2 of 2')).toBeOnTheScreen();
   });

@@ -38,14 +38,20 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
   const pageKey = `${book.id}/${pageIndex}`;
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      style={[styles.screen, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <StatusBar style="light" />
       <PlayerHeader book={book} pageIndex={pageIndex} />
       <PageSwipe onNext={narrator.goToNextPage} onPrevious={narrator.goToPreviousPage}>
         <PageArt pageKey={pageKey}>{renderArt(book, pageIndex)}</PageArt>
         <View style={[styles.column, styles.page]}>
           {accessory}
-          {isFinished ? <EndPanel narrator={narrator} isSilent={isSilent} /> : <PageText key={pageKey} narrator={narrator} isSilent={isSilent} />}
+          {isFinished ? (
+            <EndPanel narrator={narrator} isSilent={isSilent} />
+          ) : (
+            <PageText key={pageKey} narrator={narrator} isSilent={isSilent} />
+          )}
         </View>
       </PageSwipe>
       <View style={styles.column}>

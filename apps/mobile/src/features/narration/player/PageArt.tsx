@@ -29,8 +29,15 @@ export function PageArt({ pageKey, children }: { pageKey: string; children: Reac
       <Animated.View key={pageKey} entering={FadeIn.duration(450)} style={StyleSheet.absoluteFill}>
         {children}
       </Animated.View>
-      <LinearGradient colors={[`${night}D9`, `${night}A6`, `${night}33`, `${night}00`]} locations={[0, 0.42, 0.76, 1]} style={[styles.shade, { height: insets.top + HEADER_SHADE_HEIGHT, top: 0 }]} />
-      <LinearGradient colors={[`${night}00`, `${night}40`, `${night}CC`, night]} style={[styles.shade, styles.bottomShade]} />
+      <LinearGradient
+        colors={[`${night}D9`, `${night}A6`, `${night}33`, `${night}00`]}
+        locations={[0, 0.42, 0.76, 1]}
+        style={[styles.shade, { height: insets.top + HEADER_SHADE_HEIGHT, top: 0 }]}
+      />
+      <LinearGradient
+        colors={[`${night}00`, `${night}40`, `${night}CC`, night]}
+        style={[styles.shade, styles.bottomShade]}
+      />
     </View>
   );
 }

@@ -11,9 +11,19 @@ export function PageProgress({ pageIndex, pageCount }: { pageIndex: number; page
   const page = pageIndex + 1;
   const isSegmented = pageCount <= MAX_SEGMENT_COUNT;
   return (
-    <View accessible role="progressbar" aria-label={t('player.pageOf', { page, pageCount })} aria-valuemin={0} aria-valuemax={pageCount} aria-valuenow={page} style={[styles.bar, !isSegmented && styles.segment]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('player.pageOf', { page, pageCount })}
+      aria-valuemin={0}
+      aria-valuemax={pageCount}
+      aria-valuenow={page}
+      style={[styles.bar, !isSegmented && styles.segment]}
+    >
       {isSegmented ? (
-        Array.from({ length: pageCount }, (_, index) => <View key={index} style={[styles.segment, styles.equalShare, index < page && styles.filled]} />)
+        Array.from({ length: pageCount }, (_, index) => (
+          <View key={index} style={[styles.segment, styles.equalShare, index < page && styles.filled]} />
+        ))
       ) : (
         <View style={[styles.segment, styles.filled, { width: `${(page / pageCount) * 100}%` }]} />
       )}

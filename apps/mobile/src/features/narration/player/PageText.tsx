@@ -41,7 +41,14 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
   const highlightedIndex = source && { server: 0, device: sentenceIndex }[source];
 
   return (
-    <ScrollView ref={scrollRef} tabIndex={0} indicatorStyle="white" onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)} onScrollBeginDrag={stopFollowing} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      indicatorStyle="white"
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      onScrollBeginDrag={stopFollowing}
+      contentContainerStyle={styles.content}
+    >
       <View onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>
         <Text variant="book" language={page.language} color={source === 'device' ? 'nightTextMuted' : 'nightText'}>
           {segments.map((segment, index) =>

@@ -23,12 +23,21 @@ export function PlayButton({ narrator }: { narrator: Narrator }) {
   const isActive = useStore(narrator.store, selectIsActive);
   const { label, icon: ButtonIcon, fill } = appearances[useStore(narrator.store, (state) => state.phase)];
   return (
-    <Touchable aria-label={t(label)} onPress={isActive ? narrator.pause : narrator.play} style={[styles.button, { height: size, width: size }]}>
+    <Touchable
+      aria-label={t(label)}
+      onPress={isActive ? narrator.pause : narrator.play}
+      style={[styles.button, { height: size, width: size }]}
+    >
       <ButtonIcon color={colors.night} fill={fill} size={30} strokeWidth={2.4} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', backgroundColor: colors.highlight, borderRadius: radius.pill, justifyContent: 'center' },
+  button: {
+    alignItems: 'center',
+    backgroundColor: colors.highlight,
+    borderRadius: radius.pill,
+    justifyContent: 'center',
+  },
 });

@@ -30,9 +30,21 @@ export function PlayerControls(props: ModeProps) {
       <PageProgress pageIndex={pageIndex} pageCount={pageCount} />
       <View style={styles.buttons}>
         {!isSilent && <SpeedButton />}
-        <PageButton icon={isSilent ? ArrowLeft : SkipBack} label={t('player.previousPage')} isWide={isSilent} disabled={pageIndex === 0 && !isFinished} onPress={narrator.goToPreviousPage} />
+        <PageButton
+          icon={isSilent ? ArrowLeft : SkipBack}
+          label={t('player.previousPage')}
+          isWide={isSilent}
+          disabled={pageIndex === 0 && !isFinished}
+          onPress={narrator.goToPreviousPage}
+        />
         {!isSilent && <PlayButton narrator={narrator} />}
-        <PageButton icon={isSilent ? ArrowRight : SkipForward} label={t('player.nextPage')} isWide={isSilent} disabled={isFinished} onPress={narrator.goToNextPage} />
+        <PageButton
+          icon={isSilent ? ArrowRight : SkipForward}
+          label={t('player.nextPage')}
+          isWide={isSilent}
+          disabled={isFinished}
+          onPress={narrator.goToNextPage}
+        />
         {!isSilent && <SleepTimerButton narrator={narrator} />}
       </View>
     </View>
@@ -49,16 +61,32 @@ interface PageButtonProps {
 
 function PageButton({ icon: ButtonIcon, label, isWide, disabled, onPress }: PageButtonProps) {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={[controlStyles.button, isWide && styles.wideButton, disabled && styles.disabled]}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[controlStyles.button, isWide && styles.wideButton, disabled && styles.disabled]}
+    >
       <ButtonIcon color={colors.nightText} fill={isWide ? 'none' : colors.nightText} size={26} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, paddingBottom: spacing.xl, paddingHorizontal: layout.gutter + spacing.xs, paddingTop: spacing.sm },
+  controls: {
+    gap: spacing.md,
+    paddingBottom: spacing.xl,
+    paddingHorizontal: layout.gutter + spacing.xs,
+    paddingTop: spacing.sm,
+  },
   compact: { gap: spacing.sm, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
-  buttons: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, justifyContent: 'space-between', marginTop: spacing.xs },
+  buttons: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    justifyContent: 'space-between',
+    marginTop: spacing.xs,
+  },
   wideButton: { backgroundColor: colors.nightSurface, borderRadius: radius.pill, height: 60, width: '48%' },
   disabled: { opacity: 0.35 },
 });

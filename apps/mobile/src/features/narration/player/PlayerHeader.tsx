@@ -11,13 +11,25 @@ export function PlayerHeader({ book, pageIndex }: { book: NarratedBook; pageInde
   const insets = useSafeAreaInsets();
   // Screen readers get the page from the progress bar.
   const counter = (
-    <Text aria-hidden variant="label" color="nightText" language="en" maxFontSizeMultiplier={1.3} style={styles.counter}>
+    <Text
+      aria-hidden
+      variant="label"
+      color="nightText"
+      language="en"
+      maxFontSizeMultiplier={1.3}
+      style={styles.counter}
+    >
       {`${pageIndex + 1} / ${book.pages.length}`}
     </Text>
   );
   return (
     <View style={[styles.header, { left: insets.left, right: insets.right, top: insets.top }]}>
-      <ScreenHeader night title={book.title || t('untitled')} titleLanguage={book.titleLanguage} headerRight={counter} />
+      <ScreenHeader
+        night
+        title={book.title || t('untitled')}
+        titleLanguage={book.titleLanguage}
+        headerRight={counter}
+      />
     </View>
   );
 }

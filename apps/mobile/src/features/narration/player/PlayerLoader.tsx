@@ -16,8 +16,12 @@ interface PlayerLoaderProps<Data> {
 /** The player's screen until its record has loaded, and when the record has nothing to read. */
 export function PlayerLoader<Data>({ query, hasText, children }: PlayerLoaderProps<Data>) {
   if (hasErrorCode(query.error, 'not_found')) {
- return (<Screen><ErrorState error={query.error} /></Screen>);
-}
+    return (
+      <Screen>
+        <ErrorState error={query.error} />
+      </Screen>
+    );
+  }
   if (query.data !== undefined && hasText(query.data)) return children(query.data);
   if (query.data === undefined && (!query.error || query.isFetching)) return <PlayerSkeleton />;
   return (
@@ -30,7 +34,13 @@ export function PlayerLoader<Data>({ query, hasText, children }: PlayerLoaderPro
 function NothingToRead() {
   const { t } = useTranslation('narration');
   const navigation = useAppNavigation();
-  return <EmptyState title={t('empty.title')} message={t('empty.message')} action={{ label: t('empty.action'), onPress: () => navigation.goBack() }} />;
+  return (
+    <EmptyState
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{ label: t('empty.action'), onPress: () => navigation.goBack() }}
+    />
+  );
 }
 
 function PlayerSkeleton() {

@@ -20,8 +20,16 @@ export function SleepTimerButton({ narrator }: { narrator: Narrator }) {
 
   return (
     <>
-      <Touchable aria-label={sleepTimer ? t('sleepTimer.running', { minutes: remainingMinutes }) : t('sleepTimer.title')} onPress={() => setIsSheetVisible(true)} style={controlStyles.button}>
-        <Moon color={sleepTimer ? colors.highlight : colors.nightText} fill={sleepTimer ? colors.highlight : 'none'} size={22} />
+      <Touchable
+        aria-label={sleepTimer ? t('sleepTimer.running', { minutes: remainingMinutes }) : t('sleepTimer.title')}
+        onPress={() => setIsSheetVisible(true)}
+        style={controlStyles.button}
+      >
+        <Moon
+          color={sleepTimer ? colors.highlight : colors.nightText}
+          fill={sleepTimer ? colors.highlight : 'none'}
+          size={22}
+        />
         {sleepTimer && (
           <Text variant="captionLabel" color="highlight" numberOfLines={1} maxFontSizeMultiplier={1}>
             {t('sleepTimer.remaining', { minutes: remainingMinutes })}
@@ -32,7 +40,10 @@ export function SleepTimerButton({ narrator }: { narrator: Narrator }) {
         visible={isSheetVisible}
         title={t('sleepTimer.title')}
         message={t(hasNextBook ? 'sleepTimer.playlistMessage' : 'sleepTimer.message')}
-        options={[{ value: null, label: t('sleepTimer.off') }, ...DURATIONS_MINUTES.map((minutes) => ({ value: minutes, label: t('sleepTimer.duration', { minutes }) }))]}
+        options={[
+          { value: null, label: t('sleepTimer.off') },
+          ...DURATIONS_MINUTES.map((minutes) => ({ value: minutes, label: t('sleepTimer.duration', { minutes }) })),
+        ]}
         value={sleepTimer?.minutes ?? null}
         onChange={narrator.setSleepTimer}
         onClose={() => setIsSheetVisible(false)}

@@ -23,7 +23,11 @@ export function SpeedButton() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <Touchable aria-label={t('speed.button', { rate: formatRate(rate) })} onPress={() => setIsSheetVisible(true)} style={controlStyles.button}>
+      <Touchable
+        aria-label={t('speed.button', { rate: formatRate(rate) })}
+        onPress={() => setIsSheetVisible(true)}
+        style={controlStyles.button}
+      >
         <Text variant="label" color={rate === 1 ? 'nightText' : 'highlight'} language="en" maxFontSizeMultiplier={1.15}>
           {formatRate(rate)}
         </Text>
@@ -31,7 +35,11 @@ export function SpeedButton() {
       <OptionSheet<number>
         visible={isSheetVisible}
         title={t('speed.title')}
-        options={SPEEDS.map((speed) => ({ value: speed.rate, label: formatRate(speed.rate), description: t(`speed.${speed.name}`) }))}
+        options={SPEEDS.map((speed) => ({
+          value: speed.rate,
+          label: formatRate(speed.rate),
+          description: t(`speed.${speed.name}`),
+        }))}
         value={rate}
         onChange={(value) => void setRate(value)}
         onClose={() => setIsSheetVisible(false)}

@@ -32,12 +32,16 @@ export function VoiceList({ language }: { language: Language }) {
     choice: { source: 'server', id: index === 0 ? undefined : id },
     label: t('voices.storyteller', { number: index + 1 }),
   }));
-  const deviceOptions = (deviceVoices.data ?? []).map(({ id, name }): VoiceOption => ({ choice: { source: 'device', id }, label: name }));
+  const deviceOptions = (deviceVoices.data ?? []).map(({ id, name }): VoiceOption => ({
+    choice: { source: 'device', id },
+    label: name,
+  }));
   const selectedOption = findEffectiveOption([...serverOptions, ...deviceOptions], getVoiceChoice(choices, language));
 
   const renderOption = (option: VoiceOption) => {
     const { choice, label } = option;
-    const isPlaying = sample.isPending && sample.variables.source === choice.source && sample.variables.id === choice.id;
+    const isPlaying =
+      sample.isPending && sample.variables.source === choice.source && sample.variables.id === choice.id;
     return (
       <Row
         key={choice.id ?? 'default'}
@@ -61,7 +65,9 @@ export function VoiceList({ language }: { language: Language }) {
           <Skeleton height={128} />
         </LoadingState>
       )}
-      {serverVoices.isLoadingError && isOnline && <ErrorNotice error={serverVoices.error} onRetry={() => void serverVoices.refetch()} />}
+      {serverVoices.isLoadingError && isOnline && (
+        <ErrorNotice error={serverVoices.error} onRetry={() => void serverVoices.refetch()} />
+      )}
       {serverVoices.isLoadingError && !isOnline && <Notice tone="info" message={t('voices.serverOffline')} />}
       <View role="radiogroup" aria-label={t('voices.title')} style={styles.groups}>
         {serverOptions.length > 0 && (
@@ -83,13 +89,24 @@ export function VoiceList({ language }: { language: Language }) {
 function SampleIcon({ isPlaying }: { isPlaying: boolean }) {
   return (
     <View style={[styles.sampleIcon, isPlaying && styles.playingIcon]}>
-      {isPlaying ? <AudioLines color={colors.onPrimary} size={18} /> : <Play color={colors.primary} fill={colors.primary} size={16} />}
+      {isPlaying ? (
+        <AudioLines color={colors.onPrimary} size={18} />
+      ) : (
+        <Play color={colors.primary} fill={colors.primary} size={16} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   groups: { gap: spacing.xl },
-  sampleIcon: { alignItems: 'center', backgroundColor: colors.primaryTint, borderRadius: radius.pill, height: 40, justifyContent: 'center', width: 40 },
+  sampleIcon: {
+    alignItems: 'center',
+    backgroundColor: colors.primaryTint,
+    borderRadius: radius.pill,
+    height: 40,
+    justifyContent: 'center',
+    width: 40,
+  },
   playingIcon: { backgroundColor: colors.primary },
 });

@@ -68,7 +68,9 @@ test('makes the player read in the chosen voice', async () => {
 
   await renderComponent(<NarrationPlayer playlist={[createBook(['Owl woke.'])]} renderArt={() => null} />, { device });
 
-  await waitFor(() => expect(server.getRequests('post', '/tts').at(-1)?.body).toMatchObject({ text: 'Owl woke.', voice: 'bright' }));
+  await waitFor(() =>
+    expect(server.getRequests('post', '/tts').at(-1)?.body).toMatchObject({ text: 'Owl woke.', voice: 'bright' }),
+  );
 });
 
 test('keeps the choice when its sample fails', async () => {

@@ -27,9 +27,24 @@ const eyes: Record<Expression, ReactElement> = {
   joyful: <Stroke d="M-3.5 1.5q3.5-6 7 0" color={paints.ink} width={1.9} />,
   serene: <Stroke d="M-3.5 0q3.5 4 7 0" color={paints.ink} width={1.8} />,
   surprised: wideEye,
-  scared: <>{wideEye}{raisedBrow}</>,
-  sad: <>{openEye}{raisedBrow}</>,
-  grumpy: <>{openEye}<Stroke d="M-4-4.5 4-8" color={paints.ink} width={2.2} /></>,
+  scared: (
+    <>
+      {wideEye}
+      {raisedBrow}
+    </>
+  ),
+  sad: (
+    <>
+      {openEye}
+      {raisedBrow}
+    </>
+  ),
+  grumpy: (
+    <>
+      {openEye}
+      <Stroke d="M-4-4.5 4-8" color={paints.ink} width={2.2} />
+    </>
+  ),
   crying: (
     <>
       <Stroke d="M3-3-3 0 3 2" color={paints.ink} width={1.8} />

@@ -12,7 +12,11 @@ const headCoverings = {
 };
 
 /** A roadside stone statue in a red bib. */
-export function Jizo({ expression = 'serene', headCovering, ...placement }: CharacterProps & { headCovering: keyof typeof headCoverings }) {
+export function Jizo({
+  expression = 'serene',
+  headCovering,
+  ...placement
+}: CharacterProps & { headCovering: keyof typeof headCoverings }) {
   return (
     <Placement {...placement}>
       <GroundShadow radius={27} />

@@ -12,14 +12,38 @@ type ArmCurve = readonly [elbowX: number, elbowY: number, handX: number, handY: 
 
 /** The arm on the viewer's left, then the one on the right. */
 const armPoses = {
-  resting: [[-25, -54, -26, -38], [25, -54, 26, -38]],
-  waving: [[-25, -54, -26, -38], [32, -66, 39, -88]],
-  cheering: [[-32, -68, -38, -92], [32, -68, 38, -92]],
-  holding: [[-30, -42, -12, -40], [30, -42, 12, -40]],
-  offering: [[-6, -40, 24, -46], [26, -52, 40, -54]],
-  akimbo: [[-44, -50, -21, -40], [44, -50, 21, -40]],
-  startled: [[-36, -56, -23, -76], [36, -56, 23, -76]],
-  hanging: [[-36, -84, -26, -124], [36, -84, 26, -124]],
+  resting: [
+    [-25, -54, -26, -38],
+    [25, -54, 26, -38],
+  ],
+  waving: [
+    [-25, -54, -26, -38],
+    [32, -66, 39, -88],
+  ],
+  cheering: [
+    [-32, -68, -38, -92],
+    [32, -68, 38, -92],
+  ],
+  holding: [
+    [-30, -42, -12, -40],
+    [30, -42, 12, -40],
+  ],
+  offering: [
+    [-6, -40, 24, -46],
+    [26, -52, 40, -54],
+  ],
+  akimbo: [
+    [-44, -50, -21, -40],
+    [44, -50, 21, -40],
+  ],
+  startled: [
+    [-36, -56, -23, -76],
+    [36, -56, 23, -76],
+  ],
+  hanging: [
+    [-36, -84, -26, -124],
+    [36, -84, 26, -124],
+  ],
 } satisfies Record<string, readonly [ArmCurve, ArmCurve]>;
 
 const legPoses = {
@@ -50,9 +74,20 @@ function Clothes({ appearance, legs }: { appearance: Appearance; legs: keyof typ
     <>
       <Stroke d={legPoses[legs].shoes} color="#5A4030" width={7} />
       {garment === 'trousers' && <Stroke d={legPoses[legs].legs} color={bottomColor} width={15} />}
-      {garment === 'skirt' && <Path d={`M-16-56H16Q34-36 33 ${hem}Q0 ${hem + 9}-33 ${hem}Q-34-36-16-56`} fill={bottomColor} />}
+      {garment === 'skirt' && (
+        <Path d={`M-16-56H16Q34-36 33 ${hem}Q0 ${hem + 9}-33 ${hem}Q-34-36-16-56`} fill={bottomColor} />
+      )}
       {garment === 'robe' && <SoftShape d={`M-18-44H18L25 ${hem}Q0 ${hem + 5}-25 ${hem}z`} color={bottomColor} />}
-      <SoftShape d={{ trousers: 'M-13-70H13L21-33Q0-28-21-33z', skirt: 'M-13-70H13L18-52Q0-48-18-52z', robe: 'M-13-70H13L19-42H-19z' }[garment]} color={topColor} />
+      <SoftShape
+        d={
+          {
+            trousers: 'M-13-70H13L21-33Q0-28-21-33z',
+            skirt: 'M-13-70H13L18-52Q0-48-18-52z',
+            robe: 'M-13-70H13L19-42H-19z',
+          }[garment]
+        }
+        color={topColor}
+      />
       <Stroke d={hasButtons ? 'M0-60h.1M0-52h.1' : 'M-9-71 1-57M10-71-4-52'} color={paints.cream} width={3.4} />
       {garment === 'skirt' ? (
         <Stroke d="M1-55h8M1-55l-2 20M1-55l5 16" color={trimColor} width={3} />
@@ -63,7 +98,16 @@ function Clothes({ appearance, legs }: { appearance: Appearance; legs: keyof typ
   );
 }
 
-export function Person({ character, expression, arms = 'resting', legs = 'standing', headTilt = 0, hasShadow = true, children, ...placement }: PersonProps) {
+export function Person({
+  character,
+  expression,
+  arms = 'resting',
+  legs = 'standing',
+  headTilt = 0,
+  hasShadow = true,
+  children,
+  ...placement
+}: PersonProps) {
   const appearance: Appearance = cast[character];
   const [left, right] = armPoses[arms];
   const sleeves = `M-13-63Q${left.join(' ')}M13-63Q${right.join(' ')}`;

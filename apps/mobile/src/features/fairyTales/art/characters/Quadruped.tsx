@@ -8,9 +8,24 @@ import type { CharacterProps } from './Face';
 
 /** `drop` lowers the body; `feet` are the last points of the four legs. */
 const gaits = {
-  standing: { far: 'M-22-36v29M38-36v29', near: 'M-38-36v30M22-36v30', feet: 'M-22-6h1M38-6h1M-38-5h1M22-5h1', drop: 0 },
-  walking: { far: 'M-28-36-16-7M26-36 14-7', near: 'M-34-36-48-6M28-36q16 8 20 26', feet: 'M-16-6h1M14-6h1M-48-5h1M48-9h1', drop: 0 },
-  running: { far: 'M-28-38-54-16M30-38 58-18', near: 'M-36-42-70-30M32-40 72-32', feet: 'M-55-15h1M58-17h1M-71-29h1M72-32h1', drop: 0 },
+  standing: {
+    far: 'M-22-36v29M38-36v29',
+    near: 'M-38-36v30M22-36v30',
+    feet: 'M-22-6h1M38-6h1M-38-5h1M22-5h1',
+    drop: 0,
+  },
+  walking: {
+    far: 'M-28-36-16-7M26-36 14-7',
+    near: 'M-34-36-48-6M28-36q16 8 20 26',
+    feet: 'M-16-6h1M14-6h1M-48-5h1M48-9h1',
+    drop: 0,
+  },
+  running: {
+    far: 'M-28-38-54-16M30-38 58-18',
+    near: 'M-36-42-70-30M32-40 72-32',
+    feet: 'M-55-15h1M58-17h1M-71-29h1M72-32h1',
+    drop: 0,
+  },
   lying: { far: 'M30-30h34', near: 'M-36-29h22M20-28h26', feet: 'M64-30h1M-14-29h1M46-28h1', drop: 22 },
 };
 
@@ -28,7 +43,16 @@ interface QuadrupedProps extends Omit<AnimalProps, 'expression'> {
   children: ReactNode;
 }
 
-export function Quadruped({ gait = 'standing', hasShadow = true, coatColor, footColor, legWidth, tail, children, ...placement }: QuadrupedProps) {
+export function Quadruped({
+  gait = 'standing',
+  hasShadow = true,
+  coatColor,
+  footColor,
+  legWidth,
+  tail,
+  children,
+  ...placement
+}: QuadrupedProps) {
   const { far, near, feet, drop } = gaits[gait];
   return (
     <Placement {...placement}>

@@ -7,7 +7,11 @@ import { Cheek, Eye, type CharacterProps } from './Face';
 
 const swallowBlue = '#2F3F73';
 
-export function PerchedSwallow({ expression, isBandaged = false, ...placement }: CharacterProps & { isBandaged?: boolean }) {
+export function PerchedSwallow({
+  expression,
+  isBandaged = false,
+  ...placement
+}: CharacterProps & { isBandaged?: boolean }) {
   return (
     <Placement {...placement}>
       <Stroke d="M-3-10V0h4M6-10V0h4" color={paints.bark} width={2} />
@@ -54,7 +58,11 @@ export function Rooster({ expression, ...placement }: CharacterProps) {
       <Stroke d="M6-70l-2-6M13-72v-8M19-70l4-6" color={paints.red} width={7.5} />
       <Stroke d="M10-38 13-58" color={paints.cream} width={23} />
       <Stroke d="M23-51v4" color={paints.red} width={6.5} />
-      <SoftShape d={expression === 'joyful' ? 'M24-62 35-66 26-58 34-54 24-55z' : 'M24-62 34-58 24-55z'} color={paints.gold} radius={1} />
+      <SoftShape
+        d={expression === 'joyful' ? 'M24-62 35-66 26-58 34-54 24-55z' : 'M24-62 34-58 24-55z'}
+        color={paints.gold}
+        radius={1}
+      />
       <Eye expression={expression} x={16} y={-61} scale={0.9} />
     </Placement>
   );

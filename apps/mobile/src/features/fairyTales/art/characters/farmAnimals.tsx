@@ -18,7 +18,13 @@ function TuftedTail({ color, tuftColor }: { color: string; tuftColor: string }) 
 export function Ox({ expression, ...body }: AnimalProps) {
   const coat = '#C08A52';
   return (
-    <Quadruped {...body} coatColor={coat} footColor={paints.bark} legWidth={15} tail={<TuftedTail color={coat} tuftColor={paints.bark} />}>
+    <Quadruped
+      {...body}
+      coatColor={coat}
+      footColor={paints.bark}
+      legWidth={15}
+      tail={<TuftedTail color={coat} tuftColor={paints.bark} />}
+    >
       <Placement x={46} y={-72}>
         <Stroke d="M-15-20q-13-4-10-17M15-20q13-4 10-17" color={paints.cream} width={7} />
         <Stroke d="M-24-10-37-6M24-10 37-6" color="#A8733F" width={12} />
@@ -35,7 +41,13 @@ export function Donkey({ expression, ...body }: AnimalProps) {
   const coat = '#A39CA8';
   const mane = '#574E5E';
   return (
-    <Quadruped {...body} coatColor={coat} footColor={mane} legWidth={12} tail={<TuftedTail color={coat} tuftColor={mane} />}>
+    <Quadruped
+      {...body}
+      coatColor={coat}
+      footColor={mane}
+      legWidth={12}
+      tail={<TuftedTail color={coat} tuftColor={mane} />}
+    >
       <SoftShape d="M-26-71H10v22q-18 6-36 0z" color="#C15F3C" />
       <Stroke d="M-26-53q18 6 36 0" color={paints.gold} width={2.5} />
       <Stroke d="M26-70 42-102" color={mane} width={13} />
@@ -57,7 +69,13 @@ export function Dog({ expression, ...body }: AnimalProps) {
   const coat = '#E3B478';
   const patch = '#94603A';
   return (
-    <Quadruped {...body} coatColor={coat} footColor={paints.cream} legWidth={16} tail={<Stroke d="M-46-58q-22-6-20-30" color={patch} width={10} />}>
+    <Quadruped
+      {...body}
+      coatColor={coat}
+      footColor={paints.cream}
+      legWidth={16}
+      tail={<Stroke d="M-46-58q-22-6-20-30" color={patch} width={10} />}
+    >
       <Path d="M-30-72H2q0 24-17 24t-15-24" fill={patch} />
       <Stroke d="M22-56q20 14 40-2" color={paints.red} width={7} />
       <Placement x={44} y={-82}>
@@ -75,7 +93,13 @@ export function Cat({ expression, ...body }: AnimalProps) {
   const coat = '#EE9550';
   const stripe = '#C96C2E';
   return (
-    <Quadruped {...body} coatColor={coat} footColor={paints.cream} legWidth={15} tail={<Stroke d="M-46-56C-84-60-52-104-78-114" color={coat} width={11} />}>
+    <Quadruped
+      {...body}
+      coatColor={coat}
+      footColor={paints.cream}
+      legWidth={15}
+      tail={<Stroke d="M-46-56C-84-60-52-104-78-114" color={coat} width={11} />}
+    >
       <Stroke d="M-32-68v14M-16-69v18M0-69v14" color={stripe} width={6} />
       <Placement x={44} y={-82}>
         <SoftShape d="M-32-10-30-46-4-26zM32-10 30-46 4-26z" color={coat} radius={3} />

@@ -30,7 +30,17 @@ interface SeatedBodyProps extends Omit<ForestAnimalProps, 'expression'> {
   head: ReactNode;
 }
 
-function SeatedBody({ arms = 'resting', hasShadow = true, coatColor, bellyColor, limbColor, tail, head, children, ...placement }: SeatedBodyProps) {
+function SeatedBody({
+  arms = 'resting',
+  hasShadow = true,
+  coatColor,
+  bellyColor,
+  limbColor,
+  tail,
+  head,
+  children,
+  ...placement
+}: SeatedBodyProps) {
   return (
     <Placement {...placement}>
       {hasShadow && <GroundShadow radius={29} />}
@@ -63,7 +73,16 @@ export function Rabbit({ expression, ...body }: ForestAnimalProps) {
       <Ellipse cy={5} rx={2} ry={1.4} fill={paints.blush} />
     </>
   );
-  return <SeatedBody {...body} coatColor="#EDE3D5" bellyColor="#F6EFE4" limbColor={fur} head={head} tail={<Circle cx={-25} cy={-12} r={8} fill="#FFFFFF" />} />;
+  return (
+    <SeatedBody
+      {...body}
+      coatColor="#EDE3D5"
+      bellyColor="#F6EFE4"
+      limbColor={fur}
+      head={head}
+      tail={<Circle cx={-25} cy={-12} r={8} fill="#FFFFFF" />}
+    />
+  );
 }
 
 export function Fox({ expression, ...body }: ForestAnimalProps) {
@@ -84,7 +103,9 @@ export function Fox({ expression, ...body }: ForestAnimalProps) {
       <Ellipse cy={8} rx={3.2} ry={2.4} fill={paints.ink} />
     </>
   );
-  return <SeatedBody {...body} coatColor={coat} bellyColor={paints.cream} limbColor="#C96C2E" head={head} tail={tail} />;
+  return (
+    <SeatedBody {...body} coatColor={coat} bellyColor={paints.cream} limbColor="#C96C2E" head={head} tail={tail} />
+  );
 }
 
 const monkeyCoats = {

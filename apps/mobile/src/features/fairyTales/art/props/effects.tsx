@@ -91,7 +91,11 @@ export function MoonReflection({ isBroken = false, ...placement }: PlacementProp
     <Placement {...placement}>
       <Ellipse rx={58} ry={30} fill={paints.glow} opacity={0.14} />
       {isBroken ? (
-        <Stroke d="M-30-16h16M6-18h20M-50-4h22M-12-3H4M26-5h26M-36 9h14M-4 11h26M40 10h6M-18 22h14M14 23h8" color={paints.glow} width={5.5} />
+        <Stroke
+          d="M-30-16h16M6-18h20M-50-4h22M-12-3H4M26-5h26M-36 9h14M-4 11h26M40 10h6M-18 22h14M14 23h8"
+          color={paints.glow}
+          width={5.5}
+        />
       ) : (
         <>
           <Ellipse rx={38} ry={22} fill={paints.glow} />

@@ -19,7 +19,9 @@ export function PersimmonString(placement: PlacementProps) {
   return (
     <Placement {...placement}>
       <Stroke d="M0 0V84" color={paints.bark} width={1.5} />
-      {[28, 56, 84].map((y) => <Persimmon key={y} y={y} scale={0.9} />)}
+      {[28, 56, 84].map((y) => (
+        <Persimmon key={y} y={y} scale={0.9} />
+      ))}
     </Placement>
   );
 }
@@ -28,7 +30,11 @@ export function PersimmonString(placement: PlacementProps) {
 export function PersimmonMonster(placement: PlacementProps) {
   return (
     <Placement {...placement}>
-      <Stroke d="M-32 4q-18-2-20-22m0 0-6-4m6 4 3-7M32 4q18-2 20-22m0 0 6-4m-6 4-3-7M-12 34v12h-6M12 34v12h6" color="#C9621E" width={5} />
+      <Stroke
+        d="M-32 4q-18-2-20-22m0 0-6-4m6 4 3-7M32 4q18-2 20-22m0 0 6-4m-6 4-3-7M-12 34v12h-6M12 34v12h6"
+        color="#C9621E"
+        width={5}
+      />
       <Persimmon scale={3.3} />
       <Face expression="grumpy" scale={1.45} />
     </Placement>

@@ -59,7 +59,9 @@ export function Eggshell(placement: PlacementProps) {
 export function HatStack(placement: PlacementProps) {
   return (
     <Placement {...placement}>
-      {[0, -9, -18, -27, -36].map((y) => <StrawHat key={y} y={y} />)}
+      {[0, -9, -18, -27, -36].map((y) => (
+        <StrawHat key={y} y={y} />
+      ))}
     </Placement>
   );
 }

@@ -24,7 +24,16 @@ interface LandscapeProps {
 
 const distantRidge = 'M90 290Q150 206 180 210T236 244Q290 180 320 190T400 240V300z';
 
-const forestTrees = [[18, 262, 0.9], [58, 250, 0.65], [104, 246, 0.8], [150, 250, 0.5], [262, 282, 0.6], [304, 286, 0.85], [346, 280, 0.65], [386, 268, 1]] as const;
+const forestTrees = [
+  [18, 262, 0.9],
+  [58, 250, 0.65],
+  [104, 246, 0.8],
+  [150, 250, 0.5],
+  [262, 282, 0.6],
+  [304, 286, 0.85],
+  [346, 280, 0.65],
+  [386, 268, 1],
+] as const;
 
 /** An outdoor background. Characters stand between y = 300 and y = 355. */
 export function Landscape({ palette, horizon = 'mountains', water, isSnowing = false, sky, children }: LandscapeProps) {
@@ -59,10 +68,22 @@ export function Landscape({ palette, horizon = 'mountains', water, isSnowing = f
       {water ? (
         <>
           <SoftShape d={waterShapes[water]} color={colors.water} />
-          <Stroke d="M150 312h30M330 304h34M140 366h22M320 376h40M348 340h20" color={paints.snow} width={2} opacity={0.3} />
+          <Stroke
+            d="M150 312h30M330 304h34M140 366h22M320 376h40M348 340h20"
+            color={paints.snow}
+            width={2}
+            opacity={0.3}
+          />
         </>
       ) : (
-        !colors.isSnowy && <Stroke d="M70 366l-3-7m3 7 3-8M196 378l-3-7m3 7 3-8M322 368l-3-7m3 7 3-8M28 318l-2-5m2 5 2-6M372 318l-2-5m2 5 2-6" color={colors.foliage} width={1.8} opacity={0.6} />
+        !colors.isSnowy && (
+          <Stroke
+            d="M70 366l-3-7m3 7 3-8M196 378l-3-7m3 7 3-8M322 368l-3-7m3 7 3-8M28 318l-2-5m2 5 2-6M372 318l-2-5m2 5 2-6"
+            color={colors.foliage}
+            width={1.8}
+            opacity={0.6}
+          />
+        )
       )}
       {children}
       {!colors.isSnowy && (

@@ -20,7 +20,11 @@ export function Room({ rugColor, windowView, children }: RoomProps) {
       <Rect width={400} height={400} fill="#EBCB9C" />
       <Rect y={246} width={400} height={50} fill="#DDB682" />
       <Rect y={292} width={400} height={108} fill="#B98654" />
-      <Stroke d="M0 322H400M0 360H400M90 292l-14 30M310 292l14 30M40 360l-20 40M360 360l20 40" color="#A47344" width={2} />
+      <Stroke
+        d="M0 322H400M0 360H400M90 292l-14 30M310 292l14 30M40 360l-20 40M360 360l20 40"
+        color="#A47344"
+        width={2}
+      />
       <Path d="M0 0H400V62H0zM0 0H22V294H0zM378 0H400V294H378z" fill={paints.wood} />
       <Stroke d="M0 20H400M0 42H400M0 293H400" color={paints.bark} width={4} />
       <Placement x={286} y={170}>

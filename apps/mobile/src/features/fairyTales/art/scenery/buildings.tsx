@@ -18,7 +18,11 @@ function TimberWalls({ wallColor, doorColor }: { wallColor: string; doorColor: s
       <Rect x={-40} y={-50} width={32} height={43} fill={doorColor} />
       <Rect x={10} y={-48} width={32} height={24} fill="#FADB7E" />
       <Stroke d="M-55-60V-8M55-60V-8" color={paints.wood} width={5} />
-      <Stroke d="M-40-50h32V-8h-32zM-24-50V-8M10-48h32v24H10zM21-48v24M31-48v24M10-36h32" color={paints.wood} width={1.8} />
+      <Stroke
+        d="M-40-50h32V-8h-32zM-24-50V-8M10-48h32v24H10zM21-48v24M31-48v24M10-36h32"
+        color={paints.wood}
+        width={1.8}
+      />
     </>
   );
 }
@@ -28,13 +32,26 @@ export function ThatchedHouse({ isSnowy = false, ...placement }: HouseProps) {
     <Placement {...placement}>
       <TimberWalls wallColor="#EBD5AC" doorColor="#FBE7AE" />
       <Path d="M-74-56C-70-120 70-120 74-56Q0-48-74-56" fill={paints.straw} />
-      <Stroke d="M-50-57q4-24 18-40M-18-54q0-26 7-48M18-54q0-26-7-48M50-57q-4-24-18-40M-64-72Q0-62 64-72" color={paints.strawShade} width={1.6} />
-      {isSnowy && <Path d="M-72-68C-60-122 60-122 72-68q-12 4-22-6q-12 10-26 0q-12 10-26 0q-12 10-26 0q-12 9-22 0q-10 10-22 6" fill={paints.snow} />}
+      <Stroke
+        d="M-50-57q4-24 18-40M-18-54q0-26 7-48M18-54q0-26-7-48M50-57q-4-24-18-40M-64-72Q0-62 64-72"
+        color={paints.strawShade}
+        width={1.6}
+      />
+      {isSnowy && (
+        <Path
+          d="M-72-68C-60-122 60-122 72-68q-12 4-22-6q-12 10-26 0q-12 10-26 0q-12 10-26 0q-12 9-22 0q-10 10-22 6"
+          fill={paints.snow}
+        />
+      )}
     </Placement>
   );
 }
 
-export function TiledHouse({ isSnowy = false, hasRedPaper = false, ...placement }: HouseProps & { hasRedPaper?: boolean }) {
+export function TiledHouse({
+  isSnowy = false,
+  hasRedPaper = false,
+  ...placement
+}: HouseProps & { hasRedPaper?: boolean }) {
   return (
     <Placement {...placement}>
       <TimberWalls wallColor="#F4EAD8" doorColor={hasRedPaper ? paints.red : '#B9835A'} />

@@ -16,7 +16,9 @@ export function RoundTree({ color = '#7FA568', fruitColor, ...placement }: Plant
       <Stroke d="M-36-82h.1M36-82h.1" color={color} width={56} />
       <Circle cy={-104} r={42} fill={color} />
       <Stroke d="M-28-118q10-18 28-18" color="#FFFFFF" width={7} opacity={0.16} />
-      {fruitColor && <Stroke d="M-40-82h.1M-14-114h.1M20-100h.1M44-76h.1M-4-80h.1M16-128h.1" color={fruitColor} width={11} />}
+      {fruitColor && (
+        <Stroke d="M-40-82h.1M-14-114h.1M20-100h.1M44-76h.1M-4-80h.1M16-128h.1" color={fruitColor} width={11} />
+      )}
     </Placement>
   );
 }
@@ -30,7 +32,13 @@ export function FirTree({ color = '#2C4A5E', isSnowy = false, ...placement }: Pl
     <Placement {...placement}>
       <Stroke d="M0-12V0" color="#5A4030" width={6} />
       <SoftShape d="M0-92 17-62H9L25-36H15L32-10H-32L-15-36H-25L-9-62H-17z" color={color} />
-      {isSnowy && <SoftShape d="M0-93 11-73 3-76-3-71-11-73zM-11-58H11l7 12-11-3-7 5-8-5-10 3zM-17-32H17l7 11-14-3-10 5-10-5-14 3z" color={paints.snow} radius={1.5} />}
+      {isSnowy && (
+        <SoftShape
+          d="M0-93 11-73 3-76-3-71-11-73zM-11-58H11l7 12-11-3-7 5-8-5-10 3zM-17-32H17l7 11-14-3-10 5-10-5-14 3z"
+          color={paints.snow}
+          radius={1.5}
+        />
+      )}
     </Placement>
   );
 }

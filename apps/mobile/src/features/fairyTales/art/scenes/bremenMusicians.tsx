@@ -70,8 +70,26 @@ export const bremenMusiciansScenes = [
     <Cottage x={190} y={262} scale={0.6} />
     <AnimalTower x={84} y={336} scale={0.8} expression="joyful" />
     <MusicNote x={124} y={180} />
-    <Person character="shortRobber" x={222} y={356} scale={1.05} rotation={10} legs="running" arms="startled" expression="scared" />
-    <Person character="tallRobber" x={310} y={354} scale={1.25} rotation={10} legs="running" arms="cheering" expression="scared" />
+    <Person
+      character="shortRobber"
+      x={222}
+      y={356}
+      scale={1.05}
+      rotation={10}
+      legs="running"
+      arms="startled"
+      expression="scared"
+    />
+    <Person
+      character="tallRobber"
+      x={310}
+      y={354}
+      scale={1.25}
+      rotation={10}
+      legs="running"
+      arms="cheering"
+      expression="scared"
+    />
   </Landscape>,
   <Room key="page-7" rugColor="#C9705A">
     <Donkey x={150} y={336} scale={1.25} gait="lying" expression="serene" />

@@ -57,7 +57,16 @@ export const heungbuAndSwallowScenes = [
     <SoftShape d="M50 352q20-22 110-14t170 0q40 16-20 28t-150 2t-110-16" color="#8A6844" />
     <GourdHalf x={124} y={352} scale={1.5} />
     <MudFountain x={124} y={304} scale={1.2} />
-    <Person character="nolbu" x={272} y={352} scale={1.45} rotation={8} legs="seated" arms="cheering" expression="crying">
+    <Person
+      character="nolbu"
+      x={272}
+      y={352}
+      scale={1.45}
+      rotation={8}
+      legs="seated"
+      arms="cheering"
+      expression="crying"
+    >
       <Stroke d="M-10-54h.1M8-34l2 4M-14-26h.1" color="#8A6844" width={10} />
     </Person>
   </Landscape>,

@@ -14,8 +14,16 @@ import { Room } from '../scenery/Room';
 import { Moon, Sun } from '../scenery/sky';
 import { Stroke } from '../Stroke';
 
-function JizoRow({ headCoverings, y }: { headCoverings: readonly ComponentProps<typeof Jizo>['headCovering'][]; y: number }) {
-  return headCoverings.map((headCovering, index) => <Jizo key={index} x={62 + index * 55} y={y} scale={0.86} headCovering={headCovering} />);
+function JizoRow({
+  headCoverings,
+  y,
+}: {
+  headCoverings: readonly ComponentProps<typeof Jizo>['headCovering'][];
+  y: number;
+}) {
+  return headCoverings.map((headCovering, index) => (
+    <Jizo key={index} x={62 + index * 55} y={y} scale={0.86} headCovering={headCovering} />
+  ));
 }
 
 export const kasaJizoScenes = [
@@ -23,7 +31,16 @@ export const kasaJizoScenes = [
     <Person character="hatWeaver" x={138} y={350} scale={1.5} legs="seated" arms="holding" headTilt={6}>
       <StrawHat y={-34} scale={0.85} />
     </Person>
-    <Person character="grandmother" x={244} y={350} scale={1.42} legs="seated" arms="holding" expression="joyful" headTilt={-6} />
+    <Person
+      character="grandmother"
+      x={244}
+      y={350}
+      scale={1.42}
+      legs="seated"
+      arms="holding"
+      expression="joyful"
+      headTilt={-6}
+    />
     <HatStack x={328} y={356} />
   </Room>,
   <Landscape key="page-2" palette="snowyDay" isSnowing>
@@ -53,7 +70,16 @@ export const kasaJizoScenes = [
   </Landscape>,
   <Room key="page-5" rugColor="#A9B57C">
     <Person character="hatWeaver" x={122} y={350} scale={1.5} legs="seated" arms="offering" />
-    <Person character="grandmother" x={282} y={350} scale={1.42} legs="seated" arms="holding" expression="serene" headTilt={-10} />
+    <Person
+      character="grandmother"
+      x={282}
+      y={350}
+      scale={1.42}
+      legs="seated"
+      arms="holding"
+      expression="serene"
+      headTilt={-10}
+    />
     <Campfire x={206} y={362} />
     <Heart x={196} y={196} scale={1.3} />
   </Room>,

@@ -42,7 +42,16 @@ export const monkeysAndMoonScenes = [
     <Splash x={200} y={312} scale={2.6} />
     <Stroke d="M0 40Q180 4 330 22" color={paints.bark} width={20} />
     <Monkey x={200} y={22} scale={1.5} rotation={180} arms="reaching" expression="surprised" hasShadow={false} />
-    <Monkey x={200} y={156} scale={1.55} rotation={180} age="young" arms="reaching" expression="surprised" hasShadow={false} />
+    <Monkey
+      x={200}
+      y={156}
+      scale={1.55}
+      rotation={180}
+      age="young"
+      arms="reaching"
+      expression="surprised"
+      hasShadow={false}
+    />
     <WaterLily x={66} y={330} />
     <WaterLily x={338} y={352} scale={1.1} />
   </Landscape>,

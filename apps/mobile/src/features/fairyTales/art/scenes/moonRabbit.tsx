@@ -19,7 +19,16 @@ export const moonRabbitScenes = [
   </Landscape>,
   <Landscape key="page-2" palette="autumn" sky={<Sun x={150} y={140} />}>
     <RoundTree x={330} y={312} scale={1.35} color="#D9783F" />
-    <Person character="traveler" x={300} y={346} scale={1.4} legs="seated" arms="holding" expression="sad" headTilt={-10} />
+    <Person
+      character="traveler"
+      x={300}
+      y={346}
+      scale={1.4}
+      legs="seated"
+      arms="holding"
+      expression="sad"
+      headTilt={-10}
+    />
     <WalkingStick x={356} y={346} scale={1.3} rotation={6} />
     <Fox x={76} y={326} scale={1.1} expression="surprised" />
     <Monkey x={146} y={318} scale={1.1} expression="surprised" />
@@ -44,7 +53,16 @@ export const moonRabbitScenes = [
     <SilverGrass x={96} y={396} scale={1.1} />
   </Landscape>,
   <Landscape key="page-5" palette="night" horizon="forest" sky={<Moon x={304} y={134} />}>
-    <Person character="traveler" x={150} y={346} scale={1.65} legs="seated" arms="holding" expression="serene" headTilt={8} />
+    <Person
+      character="traveler"
+      x={150}
+      y={346}
+      scale={1.65}
+      legs="seated"
+      arms="holding"
+      expression="serene"
+      headTilt={8}
+    />
     <Rabbit x={178} y={352} scale={0.95} rotation={-10} expression="serene" hasShadow={false} />
     <Heart x={222} y={208} scale={1.2} />
     <Monkey x={66} y={352} scale={0.95} expression="serene" />

@@ -16,7 +16,10 @@ export const nianScenes = [
     <Splash x={62} y={336} scale={1.1} rotation={-20} />
     <Splash x={300} y={336} scale={1.1} rotation={20} />
     <Nian x={176} y={340} scale={1.5} gait="walking" expression="grumpy" hasShadow={false} />
-    <SoftShape d="M0 336q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0V400H0z" color="#4E6FB2" />
+    <SoftShape
+      d="M0 336q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0q25-22 50 0V400H0z"
+      color="#4E6FB2"
+    />
     <Stroke d="M60 360q15-12 30 0M190 366q15-12 30 0M300 358q15-12 30 0" color={paints.water} width={3} />
   </Landscape>,
   <Landscape key="page-2" palette="snowyDay" isSnowing>
@@ -35,7 +38,16 @@ export const nianScenes = [
     <Person character="grandmother" x={126} y={352} scale={1.4} arms="offering">
       <DumplingBowl x={44} y={-58} />
     </Person>
-    <Person character="traveler" x={284} y={352} scale={1.5} legs="seated" arms="holding" expression="joyful" headTilt={-6} />
+    <Person
+      character="traveler"
+      x={284}
+      y={352}
+      scale={1.5}
+      legs="seated"
+      arms="holding"
+      expression="joyful"
+      headTilt={-6}
+    />
   </Room>,
   <Landscape key="page-4" palette="snowyNight">
     <TiledHouse x={164} y={326} scale={1.85} isSnowy hasRedPaper />

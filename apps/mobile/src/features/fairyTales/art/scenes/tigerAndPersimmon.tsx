@@ -26,7 +26,11 @@ export const tigerAndPersimmonScenes = [
     <Tiger x={108} y={352} scale={1.1} expression="surprised" />
     <Fern x={176} y={366} scale={1.1} color="#3F6F5E" />
   </Landscape>,
-  <Room key="page-3" rugColor="#8FAEC4" windowView={<TigerHead x={-6} y={16} scale={1.15} rotation={-8} expression="surprised" />}>
+  <Room
+    key="page-3"
+    rugColor="#8FAEC4"
+    windowView={<TigerHead x={-6} y={16} scale={1.15} rotation={-8} expression="surprised" />}
+  >
     <PersimmonString x={104} y={62} />
     <PersimmonString x={136} y={62} scale={0.9} />
     <Person character="mother" x={148} y={352} scale={1.6} legs="seated" arms="offering" headTilt={8}>
@@ -45,18 +49,46 @@ export const tigerAndPersimmonScenes = [
     <Stable x={200} y={332} scale={1.65} />
     <Ox x={304} y={330} scale={0.9} isFlipped expression="surprised" />
     <Tiger x={146} y={356} scale={1.15} expression="scared" />
-    <Person character="thief" x={122} y={304} scale={1.05} legs="riding" arms="holding" expression="joyful" hasShadow={false} />
+    <Person
+      character="thief"
+      x={122}
+      y={304}
+      scale={1.05}
+      legs="riding"
+      arms="holding"
+      expression="joyful"
+      hasShadow={false}
+    />
   </Landscape>,
   <Landscape key="page-6" palette="dusk" sky={<Moon x={320} y={128} scale={0.8} />}>
     <PineTree x={50} y={286} scale={0.8} />
     <SpeedLines x={96} y={268} scale={1.2} />
     <Tiger x={206} y={340} scale={1.35} rotation={-6} gait="running" expression="scared" hasShadow={false} />
-    <Person character="thief" x={182} y={278} scale={1.1} rotation={-10} legs="riding" arms="cheering" expression="scared" hasShadow={false} />
+    <Person
+      character="thief"
+      x={182}
+      y={278}
+      scale={1.1}
+      rotation={-10}
+      legs="riding"
+      arms="cheering"
+      expression="scared"
+      hasShadow={false}
+    />
     <Cloud x={88} y={352} scale={0.8} color="#C9C2A8" opacity={0.7} />
   </Landscape>,
   <Landscape key="page-7" palette="dawn" sky={<Sun x={330} y={186} />}>
     <BoughTree x={40} y={340} color="#5F8763" />
-    <Person character="thief" x={146} y={262} scale={1.1} arms="hanging" legs="walking" expression="surprised" hasShadow={false} />
+    <Person
+      character="thief"
+      x={146}
+      y={262}
+      scale={1.1}
+      arms="hanging"
+      legs="walking"
+      expression="surprised"
+      hasShadow={false}
+    />
     <SpeedLines x={206} y={312} />
     <Tiger x={284} y={350} scale={0.95} gait="running" expression="joyful" />
   </Landscape>,

@@ -36,7 +36,13 @@ export const uglyDucklingScenes = [
     <Duck plumage="gray" x={204} y={346} scale={1.8} rotation={5} expression="sad" />
     <SilverGrass x={52} y={392} scale={1.2} />
   </Landscape>,
-  <Landscape key="page-4" palette="autumn" horizon="forest" water="lake" sky={<Sun x={300} y={226} scale={1.4} color="#F5A877" />}>
+  <Landscape
+    key="page-4"
+    palette="autumn"
+    horizon="forest"
+    water="lake"
+    sky={<Sun x={300} y={226} scale={1.4} color="#F5A877" />}
+  >
     <FlyingSwan x={250} y={164} scale={1.25} rotation={-8} />
     <FlyingSwan x={110} y={150} scale={0.85} rotation={-8} />
     <FlyingSwan x={170} y={222} scale={0.6} rotation={-8} />

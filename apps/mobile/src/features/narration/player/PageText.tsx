@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { splitSentences } from '../text/splitSentences';
 
 /** Scrolls a page that is taller than its viewport along with the voice, until the user scrolls it. */
 function useFollowingScroll({ store }: Narrator) {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [textHeight, setTextHeight] = useState(0);

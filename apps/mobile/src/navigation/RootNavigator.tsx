@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
+import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales';
+import { VoiceSettingsScreen } from '../features/narration';
 import { UnsentWorkScreen } from '../features/unsentWork';
 import type { RootStackParamList } from '../routes';
 import { useSession } from '../session';
@@ -21,6 +23,9 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
+          <Stack.Screen name="FairyTales" component={FairyTalesScreen} />
+          <Stack.Screen name="FairyTalePlayer" component={FairyTalePlayerScreen} />
+          <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

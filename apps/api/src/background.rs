@@ -10,16 +10,25 @@ use tokio_util::task::AbortOnDropHandle;
 use crate::jobs::{JobRegistry, Sweep, Worker, start_sweeps};
 use crate::notifications::{self, Notification};
 use crate::state::AppState;
-use crate::{auth, consent, media, rate_limit};
+use crate::{auth, consent, essays, media, rate_limit};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 
 fn register_jobs() -> JobRegistry {
-    JobRegistry::default().register::<consent::SendConsentConfirmation>()
+    JobRegistry::default()
+        .register::<consent::SendConsentConfirmation>()
+        .register::<essays::TranscribeClip>()
+        .register::<essays::SuggestFollowUpQuestions>()
+        .register::<essays::RefineEssay>()
 }
 
 fn list_sweeps() -> Vec<Sweep> {
     vec![
+        Sweep::new(
+            "essay_timeouts",
+            "*/2 * * * * *",
+            essays::fail_overdue_essays,
+        ),
         Sweep::new(
             "expired_credentials",
             EVERY_TEN_MINUTES,

@@ -1,5 +1,6 @@
 //! The Dotori API: accounts, media, picture books, essays and narration.
 
+pub mod audio;
 pub mod auth;
 pub mod background;
 pub mod children;
@@ -9,6 +10,8 @@ pub mod consent;
 pub mod cpu_pool;
 pub mod database;
 pub mod error;
+pub mod essay_collections;
+pub mod essays;
 pub mod events;
 pub mod health;
 pub mod inference;
@@ -24,6 +27,7 @@ pub mod openapi;
 pub mod photos;
 pub mod quota;
 pub mod rate_limit;
+pub mod revision;
 pub mod routes;
 pub mod schema;
 pub mod startup;

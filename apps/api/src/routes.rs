@@ -5,6 +5,8 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::auth::configure(config);
     crate::children::configure(config);
     crate::consent::configure(config);
+    crate::essay_collections::configure(config);
+    crate::essays::configure(config);
     crate::events::configure(config);
     crate::health::configure(config);
     crate::media::configure(config);

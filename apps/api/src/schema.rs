@@ -31,6 +31,73 @@ diesel::table! {
 }
 
 diesel::table! {
+    essay_collection_chapters (collection_id, essay_id) {
+        collection_id -> Uuid,
+        essay_id -> Uuid,
+        position -> Int4,
+    }
+}
+
+diesel::table! {
+    essay_collections (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        title -> Text,
+        dedication -> Text,
+        storyteller_name -> Text,
+        language -> Text,
+        revision -> Int4,
+        pdf_key -> Nullable<Text>,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    essay_sections (essay_id, position) {
+        essay_id -> Uuid,
+        position -> Int4,
+        sentences -> Jsonb,
+        sentence_pairs -> Nullable<Jsonb>,
+    }
+}
+
+diesel::table! {
+    essay_versions (id) {
+        id -> Uuid,
+        essay_id -> Uuid,
+        title -> Text,
+        body -> Text,
+        is_text_edited -> Bool,
+        sentence_pairs -> Jsonb,
+        source_digest -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    essays (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        storyteller_name -> Text,
+        topic -> Nullable<Text>,
+        language -> Text,
+        status -> Text,
+        failure_reason -> Nullable<Text>,
+        generation_deadline -> Nullable<Timestamptz>,
+        title -> Text,
+        body -> Text,
+        is_text_edited -> Bool,
+        sentence_pairs -> Jsonb,
+        source_digest -> Nullable<Text>,
+        revision -> Int4,
+        pdf_key -> Nullable<Text>,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     files (key) {
         key -> Text,
         user_id -> Nullable<Uuid>,
@@ -88,6 +155,25 @@ diesel::table! {
         child_id -> Nullable<Uuid>,
         storage_key -> Text,
         face_count -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    memory_clips (id) {
+        id -> Uuid,
+        essay_id -> Uuid,
+        position -> Int4,
+        audio_key -> Nullable<Text>,
+        duration_sec -> Int4,
+        question -> Nullable<Text>,
+        transcript -> Text,
+        word_count -> Int4,
+        transcript_status -> Text,
+        failure_reason -> Nullable<Text>,
+        is_transcript_edited -> Bool,
+        follow_up_questions -> Jsonb,
+        revision -> Int4,
         created_at -> Timestamptz,
     }
 }
@@ -166,12 +252,22 @@ diesel::table! {
 
 diesel::joinable!(children -> users (user_id));
 diesel::joinable!(consents -> users (user_id));
+diesel::joinable!(essay_collection_chapters -> essay_collections (collection_id));
+diesel::joinable!(essay_collection_chapters -> essays (essay_id));
+diesel::joinable!(essay_collections -> files (pdf_key));
+diesel::joinable!(essay_collections -> users (user_id));
+diesel::joinable!(essay_sections -> essays (essay_id));
+diesel::joinable!(essay_versions -> essays (essay_id));
+diesel::joinable!(essays -> files (pdf_key));
+diesel::joinable!(essays -> users (user_id));
 diesel::joinable!(files -> users (user_id));
 diesel::joinable!(guardian_challenges -> users (user_id));
 diesel::joinable!(identities -> users (user_id));
 diesel::joinable!(likeness_photos -> children (child_id));
 diesel::joinable!(likeness_photos -> files (storage_key));
 diesel::joinable!(likeness_photos -> users (user_id));
+diesel::joinable!(memory_clips -> essays (essay_id));
+diesel::joinable!(memory_clips -> files (audio_key));
 diesel::joinable!(mood_entries -> children (child_id));
 diesel::joinable!(oidc_grants -> users (user_id));
 diesel::joinable!(sessions -> users (user_id));
@@ -179,11 +275,17 @@ diesel::joinable!(sessions -> users (user_id));
 diesel::allow_tables_to_appear_in_same_query!(
     children,
     consents,
+    essay_collection_chapters,
+    essay_collections,
+    essay_sections,
+    essay_versions,
+    essays,
     files,
     guardian_challenges,
     identities,
     jobs,
     likeness_photos,
+    memory_clips,
     mood_entries,
     oidc_grants,
     oidc_requests,

@@ -6,6 +6,8 @@ mod endpoint;
 mod error;
 pub mod image;
 pub mod safety;
+pub mod speech;
+pub mod transcription;
 
 pub use config::{EndpointConfig, InferenceConfig};
 pub use endpoint::{Endpoint, FilePart, Reply};

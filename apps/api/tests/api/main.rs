@@ -2,6 +2,8 @@
 
 #![allow(clippy::unwrap_used, reason = "a panic is how a test fails")]
 
+mod essay_collections;
+mod essays;
 mod harness;
 mod inference;
 mod inference_server;

@@ -1,0 +1,1 @@
+DROP TABLE essay_versions, essay_sections, memory_clips, essays;

@@ -1,0 +1,1 @@
+DROP TABLE essay_collection_chapters, essay_collections;

@@ -1,0 +1,7 @@
+mod clips;
+mod editing;
+mod faithfulness;
+pub mod fixtures;
+mod recovery;
+mod refinement;
+mod transcription;

@@ -1,0 +1,3 @@
+export function respondWithEssayReview(): object {
+  return { unfaithful: [], verdict: 'safe' };
+}

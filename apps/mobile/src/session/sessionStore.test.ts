@@ -98,3 +98,12 @@ test("sign-out erases the account's data and keeps device preferences", async ()
   expect(device.secureStore.items.size).toBe(0);
   expect([...device.preferenceStore.items.values()]).toEqual(['{"uiLanguage":"ko"}']);
 });
+
+test('sign-out erases the data of an account whose session a 401 has just ended', async () => {
+  const { device, signOut, receiveUnauthorized } = await launchWithStoredStory();
+  await receiveUnauthorized();
+
+  await signOut();
+
+  expect(device.fileSystem.files.size).toBe(0);
+});

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Device, Unsubscribe } from '../device';
-import { eraseAccountStorage } from './accountStorage';
+import { eraseAccountStorage, type AccountStorage } from './accountStorage';
 import { readCredentials, removeCredentials, writeCredentials, type Credentials } from './credentials';
 import { openAccount, type Account } from './openAccount';
 
@@ -22,8 +22,10 @@ export function createSessionStore(device: Device, apiBaseUrl: string): StoreApi
   let activeCredentials: Credentials | null = null;
   let deactivateAccount: Unsubscribe | undefined;
   let switchCount = 0;
+  // Outlives a 401, which can overtake the response to an account deletion.
+  let lastUserStorage: AccountStorage | null = null;
 
-  return createStore<SessionState>((setState, getState) => {
+  return createStore<SessionState>((setState) => {
     function stopAccount() {
       switchCount += 1;
       activeCredentials = null;
@@ -38,6 +40,7 @@ export function createSessionStore(device: Device, apiBaseUrl: string): StoreApi
       const account = await openAccount({ device, apiBaseUrl, credentials, onUnauthorized });
       if (switchNumber !== switchCount) return;
       activeCredentials = credentials;
+      if (credentials) lastUserStorage = account.storage;
       deactivateAccount = account.activate();
       setState({ account, hasExpired });
     }
@@ -69,7 +72,7 @@ export function createSessionStore(device: Device, apiBaseUrl: string): StoreApi
         await switchAccount(credentials);
       },
       async signOut() {
-        const storage = getState().account?.storage;
+        const storage = lastUserStorage;
         await Promise.all([switchAccount(null), removeCredentials(device)]);
         if (storage) await eraseAccountStorage(device, storage);
       },

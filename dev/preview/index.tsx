@@ -19,6 +19,8 @@ if (fontScale !== undefined) applyFontScale(fontScale);
 
 // A multi-line input grows with its text on a phone, and a textarea does not by default.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+// Korean wraps between words on iOS (`lineBreakStrategyIOS`), and between syllables in a browser by default.
+document.head.insertAdjacentHTML('beforeend', '<style>[style*="GowunDodum"] { word-break: keep-all; }</style>');
 
 function Preview(props: { device: Promise<Device>; apiBaseUrl: string }) {
   return <App device={use(props.device)} apiBaseUrl={props.apiBaseUrl} />;

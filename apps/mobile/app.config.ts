@@ -36,12 +36,12 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: Object.fromEntries(LOCALES.map((locale) => [locale, `./assets/permissions/${locale}.json`])),
   ios: {
     bundleIdentifier: 'app.dotori',
     supportsTablet: true,
+    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     infoPlist: englishPermissions.ios,
     ...(isFirebaseEnabled && { googleServicesFile: iosFile }),

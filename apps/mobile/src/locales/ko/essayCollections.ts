@@ -1,3 +1,46 @@
 import type { essayCollections as source } from '../en/essayCollections';
 
-export const essayCollections = {} satisfies typeof source;
+export const essayCollections = {
+  title: '인생책',
+  defaultTitle: '내가 살아온 이야기',
+  description: '표지와 차례를 갖춘 한 권의 책으로 엮어 드려요.',
+  chapterCount_one: '모두 {{count}}장',
+  chapterCount_other: '모두 {{count}}장',
+  chapterNumber: '제{{number}}장',
+  fields: {
+    title: '책 제목',
+    storytellerName: '표지에 넣을 성함',
+    dedication: '책머리에 남길 말 (선택)',
+    language: '표지와 차례의 언어',
+  },
+  dedicationExample: '사랑하는 손주들에게',
+  chapters: {
+    title: '차례',
+    empty: '아래에서 에세이를 골라 담아 주세요.',
+    add: '에세이 담기',
+    moveUp: '‘{{title}}’ 앞으로 옮기기',
+    moveDown: '‘{{title}}’ 뒤로 옮기기',
+    remove: '‘{{title}}’ 빼기',
+  },
+  errors: {
+    required: '내용을 적어 주세요.',
+    tooLong: '{{limit}}자까지 쓸 수 있어요.',
+    summary: '빨갛게 표시된 칸을 확인해 주세요.',
+    essays: {
+      required: '에세이를 한 편 이상 담아 주세요.',
+      tooLong: '한 권에 {{limit}}편까지 담을 수 있어요.',
+    },
+  },
+  create: '책으로 엮기',
+  update: '저장하기',
+  empty: {
+    title: '인생책은 에세이 한 편에서 시작해요',
+    message: '완성한 에세이가 책의 한 장이 돼요.',
+    action: '추억 들려주기',
+  },
+  pdf: {
+    eyebrow: '인생책',
+    contents: '차례',
+    toldBy: '이야기 · {{name}}',
+  },
+} satisfies typeof source;

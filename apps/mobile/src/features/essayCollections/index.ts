@@ -1,0 +1,3 @@
+export { EssayCollectionFormScreen } from './EssayCollectionFormScreen';
+export { EssayCollectionPdfScreen } from './EssayCollectionPdfScreen';
+export { useDeleteEssayCollection } from './queries';

@@ -1,0 +1,111 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useMediaPlayback } from '../../../api';
+import { Button, Card, ErrorNotice, Notice, QueryState, Skeleton, Text } from '../../../components';
+import { colors, spacing } from '../../../theme';
+import type { Essay } from '../essay';
+import { useEssayComparison } from '../queries';
+import { findStartingClipIds, getOwnWordsPercentage } from './comparison';
+
+export function EssayComparison({ essay }: { essay: Essay }) {
+  const { t } = useTranslation('essays');
+  const query = useEssayComparison(essay.id);
+  const skeleton = (
+    <>
+      <Skeleton height={68} />
+      <Skeleton height={360} />
+    </>
+  );
+
+  return (
+    <QueryState query={query} skeleton={skeleton}>
+      {({ sourceOverlapRatio, paragraphs }) => {
+        const startingClipIds = findStartingClipIds(paragraphs);
+        return (
+          <>
+            <Notice
+              tone="success"
+              title={t('comparison.ownWords', { percentage: getOwnWordsPercentage(sourceOverlapRatio) })}
+              message={t('comparison.explanation')}
+            />
+            <Card variant="raised" style={styles.page}>
+              <Text variant="heading" language={essay.language}>
+                {essay.title}
+              </Text>
+              <Legend />
+              {paragraphs.map(({ sentences }, paragraphIndex) => (
+                <View key={paragraphIndex}>
+                  <Text variant="book" language={essay.language}>
+                    {sentences
+                      .flatMap(({ segments }) => segments)
+                      .map(({ kind, text }, index) =>
+                        kind === 'unchanged' ? text : <Change key={index} kind={kind} text={text} />,
+                      )}
+                  </Text>
+                  {essay.clips.map(
+                    ({ id, audioKey }, index) =>
+                      audioKey !== null &&
+                      startingClipIds[paragraphIndex]?.includes(id) && (
+                        <HearItButton key={id} audioKey={audioKey} number={index + 1} />
+                      ),
+                  )}
+                </View>
+              ))}
+            </Card>
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}
+
+/** Underline and strike-through carry the meaning too, so that it does not rest on color alone. */
+function Change({ kind, text }: { kind: 'added' | 'removed'; text: string }) {
+  return (
+    <Text color={kind === 'added' ? 'success' : 'danger'} style={styles[kind]}>
+      {text}
+    </Text>
+  );
+}
+
+function Legend() {
+  const { t } = useTranslation('essays');
+  return (
+    <View style={styles.legend}>
+      {(['added', 'removed'] as const).map((kind) => (
+        <Text key={kind} variant="caption">
+          <Change kind={kind} text={` ${t(`comparison.${kind}`)} `} />
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function HearItButton({ audioKey, number }: { audioKey: string; number: number }) {
+  const { t } = useTranslation('essays');
+  const { isPlaying, isLoading, error, toggle } = useMediaPlayback(audioKey);
+  return (
+    <>
+      <Button
+        variant="text"
+        icon={isPlaying ? Pause : Play}
+        label={t(isPlaying ? 'clip.pause' : 'comparison.hearIt', { number })}
+        loading={isLoading}
+        onPress={toggle}
+        style={styles.hearIt}
+      />
+      <ErrorNotice error={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: spacing.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  added: { backgroundColor: colors.successTint, textDecorationLine: 'underline' },
+  removed: { backgroundColor: colors.dangerTint, textDecorationLine: 'line-through' },
+  hearIt: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
+});

@@ -1,0 +1,43 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../../api';
+import { Button, EmptyState, ErrorNotice, Screen } from '../../../components';
+import { useAppNavigation } from '../../../routes';
+import type { Essay } from '../essay';
+import { useEssayWriting } from '../useEssayWriting';
+import { getFailureMessageKey } from './failureMessage';
+
+export function FailedEssay({ essay }: { essay: Essay }) {
+  const { t } = useTranslation(['essays', 'common']);
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const writing = useEssayWriting(essay, t('common:retry'));
+
+  return (
+    <Screen
+      senior
+      title={t('editor.title')}
+      footer={
+        <>
+          <ErrorNotice error={writing.error} />
+          <Button
+            icon={RotateCw}
+            label={t('common:retry')}
+            disabledReason={isOnline ? null : t('common:offline.reason')}
+            loading={writing.isPending}
+            onPress={writing.requestWriting}
+          />
+          <Button
+            variant="secondary"
+            label={t('failure.openRecorder')}
+            onPress={() => navigation.navigate('MemoryRecorder', { essayId: essay.id })}
+          />
+        </>
+      }
+    >
+      <EmptyState title={t('failure.title')} message={t(getFailureMessageKey(essay.failureReason))} />
+      {writing.dialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { limits } from '@dotori/api-types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, Sheet, Text, TextField, useAnnouncement } from '../../../components';
+import type { Language } from '../../../locales';
+import { Mascot } from '../../../sprites';
+import { countCharacters, normalizeText } from '../../../text';
+import { colors, spacing, useIsCompact } from '../../../theme';
+
+interface QuestionCardProps {
+  question: string;
+  language: Language;
+  /** True during a recording, which answers the question that was shown at its start. */
+  isLocked: boolean;
+  onSkip: () => void;
+  onChoose: (question: string) => void;
+}
+
+export function QuestionCard({ question, language, isLocked, onSkip, onChoose }: QuestionCardProps) {
+  const { t } = useTranslation('essays');
+  const isCompact = useIsCompact();
+  const [isWriting, setIsWriting] = useState(false);
+  const [ownQuestion, setOwnQuestion] = useState('');
+  const length = countCharacters(ownQuestion);
+  useAnnouncement(question);
+
+  function askOwnQuestion() {
+    onChoose(normalizeText(ownQuestion));
+    setOwnQuestion('');
+    setIsWriting(false);
+  }
+
+  return (
+    <View>
+      <Card variant="raised" backgroundColor={colors.successTint} style={styles.card}>
+        {!isCompact && <Mascot scale={2} />}
+        <Text variant="heading" language={language} style={styles.question}>
+          {question}
+        </Text>
+      </Card>
+      <View style={styles.actions}>
+        <Button variant="text" label={t('question.skip')} disabled={isLocked} onPress={onSkip} />
+        <Button variant="text" label={t('question.own')} disabled={isLocked} onPress={() => setIsWriting(true)} />
+      </View>
+      <Sheet
+        visible={isWriting}
+        title={t('question.ownTitle')}
+        onClose={() => setIsWriting(false)}
+        footer={
+          <Button
+            label={t('question.ask')}
+            disabled={length === 0 || length > limits.clipQuestionMaxLength}
+            onPress={askOwnQuestion}
+          />
+        }
+      >
+        <TextField
+          label={t('question.ownLabel')}
+          language={language}
+          defaultValue={ownQuestion}
+          onChangeText={setOwnQuestion}
+          characterLimit={limits.clipQuestionMaxLength}
+          multiline
+          minHeight={108}
+          autoFocus
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: 96 },
+  question: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginBottom: -spacing.lg },
+});

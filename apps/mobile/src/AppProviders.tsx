@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { textSizePreference, ToastProvider } from './components';
 import { DeviceContext, useDevice, type Device } from './device';
 import { CrashBoundary } from './features/crashReports';
+import { essayOperations, RecordingRecovery } from './features/essays';
 import { GuardianProvider } from './features/guardian';
 import { pdfUpload } from './features/pdf';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
@@ -14,7 +15,7 @@ import { SessionProvider, uiLanguagePreference, usePreference } from './session'
 import { SyncProvider, type SyncOperation } from './sync';
 import { TextSizeContext } from './theme';
 
-const syncOperations: SyncOperation[] = [pdfUpload];
+const syncOperations: SyncOperation[] = [...essayOperations, pdfUpload];
 
 export interface AppEnvironment {
   device: Device;
@@ -33,6 +34,7 @@ export function AppProviders({ device, apiBaseUrl, children }: AppEnvironment & 
                 <CrashBoundary>
                   <SyncProvider operations={syncOperations}>
                     <ToastProvider>
+                      <RecordingRecovery />
                       <GuardianProvider>{children}</GuardianProvider>
                     </ToastProvider>
                   </SyncProvider>

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
+import { EssayCollectionFormScreen, EssayCollectionPdfScreen } from '../features/essayCollections';
+import { EssayPdfScreen, EssayScreen, MemoryRecorderScreen, NewEssayScreen } from '../features/essays';
 import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales';
 import { VoiceSettingsScreen } from '../features/narration';
 import { UnsentWorkScreen } from '../features/unsentWork';
@@ -22,6 +24,12 @@ export function RootNavigator() {
       ) : (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="NewEssay" component={NewEssayScreen} />
+          <Stack.Screen name="MemoryRecorder" component={MemoryRecorderScreen} />
+          <Stack.Screen name="Essay" component={EssayScreen} />
+          <Stack.Screen name="EssayPdf" component={EssayPdfScreen} />
+          <Stack.Screen name="EssayCollectionForm" component={EssayCollectionFormScreen} />
+          <Stack.Screen name="EssayCollectionPdf" component={EssayCollectionPdfScreen} />
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
           <Stack.Screen name="FairyTales" component={FairyTalesScreen} />
           <Stack.Screen name="FairyTalePlayer" component={FairyTalePlayerScreen} />

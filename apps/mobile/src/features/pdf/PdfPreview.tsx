@@ -1,11 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api';
-import { Button, ButtonRow, ErrorState, LoadingState, Notice, Screen, Text, useToast } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  ErrorState,
+  IconButton,
+  LoadingState,
+  Notice,
+  Screen,
+  Text,
+  useToast,
+} from '../../components';
 import { type FilePath, useDevice } from '../../device';
 import type { Language } from '../../locales';
 import { useAppNavigation } from '../../routes';
@@ -19,10 +30,12 @@ interface PdfPreviewProps {
   source: PdfSource;
   titleLanguage?: Language;
   senior?: boolean;
+  /** For a record that can still change. */
+  onEdit?: () => void;
 }
 
 /** The whole preview screen of a story, an essay or an essay collection. */
-export function PdfPreview({ source, titleLanguage, senior }: PdfPreviewProps) {
+export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreviewProps) {
   const { t } = useTranslation(['pdf', 'common']);
   const { shareSheet } = useDevice();
   const navigation = useAppNavigation();
@@ -53,7 +66,12 @@ export function PdfPreview({ source, titleLanguage, senior }: PdfPreviewProps) {
       senior={senior}
       scroll={false}
       padded={false}
-      headerRight={<Button variant="text" size="small" label={t('common:done')} onPress={openLibrary} />}
+      headerRight={
+        <>
+          {onEdit && <IconButton icon={Pencil} label={t('common:edit')} onPress={onEdit} />}
+          <Button variant="text" size="small" label={t('common:done')} onPress={openLibrary} />
+        </>
+      }
       footer={
         file.isSuccess && (
           <>

@@ -32,10 +32,16 @@ interface StoryFixtures {
 export const test = base.extend<StoryFixtures>({
   child: async ({ account, language }, provide) => provide(await createChild(account, { name: CHILD_NAMES[language] })),
 
-  story: async ({ account, child, language }, provide) => provide(await createStory(account, { childId: child.id, language })),
+  story: async ({ account, child, language }, provide) =>
+    provide(await createStory(account, { childId: child.id, language })),
 
   pressButton: async ({ page, t }, provide) => {
-    await provide((key, values) => page.getByRole('button', { name: t(key, values), exact: true }).last().click());
+    await provide((key, values) =>
+      page
+        .getByRole('button', { name: t(key, values), exact: true })
+        .last()
+        .click(),
+    );
   },
 
   openNewStory: async ({ page, t, openApp }, provide) => {

@@ -1,0 +1,14 @@
+import { useDescribeError } from '../../../api';
+import { useToast } from '../../../components';
+
+/** Returns mutation options that report a failure in a toast, for controls with no room for a notice. */
+export function useErrorToast() {
+  const showToast = useToast();
+  const describeError = useDescribeError();
+  return {
+    onError(error: unknown) {
+      const { message, hint } = describeError(error);
+      showToast(`${message} ${hint}`, { tone: 'danger' });
+    },
+  };
+}

@@ -1,0 +1,6 @@
+export { StoryPdfScreen } from './book/StoryPdfScreen';
+export { NewStoryScreen } from './newStory/NewStoryScreen';
+export { StoryFromEssayScreen } from './newStory/StoryFromEssayScreen';
+export { useDeleteStory, useStory } from './queries';
+export { StoryScreen } from './StoryScreen';
+export { storyOperations } from './textEdits';

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../api';
+
+/** The `disabledReason` of a control that needs the server. */
+export function useOfflineReason(): string | undefined {
+  const { t } = useTranslation();
+  return useIsOnline() ? undefined : t('offline.reason');
+}

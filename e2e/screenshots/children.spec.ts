@@ -1,0 +1,60 @@
+import { createChild } from '../../dev/client/stories.ts';
+import { expect, test } from '../support/storyFixtures.ts';
+
+test('child form', async ({ page, t, capture, openNewStory, pressButton }) => {
+  await openNewStory();
+  await expect(page.getByText(t('children:appearance.hint'))).toBeVisible();
+  await capture('child-form-empty');
+
+  await pressButton('common:next');
+  await expect(page.getByText(t('children:errors.nameRequired'))).toBeVisible();
+  await capture('child-form-invalid');
+
+  await pressButton('children:appearance.change');
+  await page.getByRole('radio', { name: t('children:hairStyle.pigtails') }).click();
+  await capture('child-form-avatar');
+  await pressButton('common:done');
+
+  await pressButton('children:companions.add');
+  await page.getByRole('radio', { name: t('children:companions.kind.pet') }).click();
+  await capture('child-form-companion');
+  await pressButton('common:close');
+
+  await pressButton('common:back');
+  await expect(page.getByText(t('common:discard.title'))).toBeVisible();
+  await capture('child-form-discard');
+});
+
+test('child list', async ({ page, t, account, child, capture, openApp, pressButton }) => {
+  const longName = 'Maximiliana Wolfeschlegelstein';
+  await createChild(account, {
+    name: longName,
+    age: 11,
+    interests: ['robots', 'ocean', 'music', 'paper airplanes', '折り紙'],
+    appearance: { skinTone: 'tan', hairColor: 'brown', hairStyle: 'curly', hasGlasses: true },
+    companions: [{ kind: 'pet', name: 'Bori', description: 'A small white dog with one black ear' }],
+  });
+  await openApp();
+  await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
+  await page.getByRole('button', { name: t('settings:family.children') }).click();
+  await expect(page.getByRole('heading', { name: child.name })).toBeVisible();
+  await capture('child-list-default');
+
+  await pressButton('children:editLabel', { name: longName });
+  await expect(page.getByText(t('children:appearance.hint'))).toBeVisible();
+  await capture('child-form-long');
+  await page.getByRole('button', { name: t('children:deletion.action') }).scrollIntoViewIfNeeded();
+  await capture('child-form-end');
+
+  await pressButton('children:deletion.action');
+  await expect(page.getByText(t('children:deletion.message'))).toBeVisible();
+  await capture('child-form-delete');
+});
+
+test('empty child list', async ({ page, t, capture, openApp }) => {
+  await openApp();
+  await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
+  await page.getByRole('button', { name: t('settings:family.children') }).click();
+  await expect(page.getByText(t('children:empty.message'))).toBeVisible();
+  await capture('child-list-empty');
+});

@@ -10,12 +10,13 @@ import { CrashBoundary } from './features/crashReports';
 import { essayOperations, RecordingRecovery } from './features/essays';
 import { GuardianProvider } from './features/guardian';
 import { pdfUpload } from './features/pdf';
+import { storyOperations } from './features/stories';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
 import { SessionProvider, uiLanguagePreference, usePreference } from './session';
 import { SyncProvider, type SyncOperation } from './sync';
 import { TextSizeContext } from './theme';
 
-const syncOperations: SyncOperation[] = [...essayOperations, pdfUpload];
+const syncOperations: SyncOperation[] = [...storyOperations, ...essayOperations, pdfUpload];
 
 export interface AppEnvironment {
   device: Device;

@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
+import { ChildFormScreen, ChildListScreen } from '../features/children';
 import { EssayCollectionFormScreen, EssayCollectionPdfScreen } from '../features/essayCollections';
 import { EssayPdfScreen, EssayScreen, MemoryRecorderScreen, NewEssayScreen } from '../features/essays';
 import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales';
 import { VoiceSettingsScreen } from '../features/narration';
+import { NewStoryScreen, StoryFromEssayScreen, StoryPdfScreen, StoryScreen } from '../features/stories';
 import { UnsentWorkScreen } from '../features/unsentWork';
 import type { RootStackParamList } from '../routes';
 import { useSession } from '../session';
@@ -24,6 +26,12 @@ export function RootNavigator() {
       ) : (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ChildList" component={ChildListScreen} />
+          <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+          <Stack.Screen name="NewStory" component={NewStoryScreen} />
+          <Stack.Screen name="Story" component={StoryScreen} />
+          <Stack.Screen name="StoryPdf" component={StoryPdfScreen} />
+          <Stack.Screen name="StoryFromEssay" component={StoryFromEssayScreen} />
           <Stack.Screen name="NewEssay" component={NewEssayScreen} />
           <Stack.Screen name="MemoryRecorder" component={MemoryRecorderScreen} />
           <Stack.Screen name="Essay" component={EssayScreen} />

@@ -16,6 +16,7 @@ const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 
 fn register_jobs() -> JobRegistry {
     JobRegistry::default()
+        .register::<auth::oidc::RevokeIdentityToken>()
         .register::<consent::SendConsentConfirmation>()
         .register::<essays::TranscribeClip>()
         .register::<essays::SuggestFollowUpQuestions>()

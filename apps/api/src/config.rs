@@ -12,6 +12,7 @@ use anyhow::{Context, anyhow, ensure};
 use secrecy::SecretString;
 use url::Url;
 
+use crate::auth::oidc::OidcConfig;
 use crate::inference::InferenceConfig;
 use crate::mail::MailConfig;
 use crate::quota::Quotas;
@@ -36,6 +37,7 @@ pub struct Config {
     pub job_lease_duration: Duration,
     pub inference: InferenceConfig,
     pub mail: MailConfig,
+    pub oidc: OidcConfig,
     pub quotas: Quotas,
 }
 
@@ -72,6 +74,7 @@ impl Config {
                 variables.get(name).map(String::from)
             })?,
             mail: MailConfig::from_variables(variables)?,
+            oidc: OidcConfig::from_variables(variables)?,
             quotas: Quotas::from_variables(variables)?,
         })
     }

@@ -24,7 +24,6 @@ define_limits! {
     PIN_LENGTH = 4;
     GUARDIAN_MIN_AGE = 18;
     GUARDIAN_MAX_AGE = 120;
-    VOICE_MAX_LENGTH = 200;
 
     CHILD_NAME_MAX_LENGTH = 30;
     CHILD_MIN_AGE = 2;

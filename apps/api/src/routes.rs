@@ -3,6 +3,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 /// Registers every route, for both the server and the OpenAPI document.
 pub fn configure(config: &mut ServiceConfig) {
     crate::auth::configure(config);
+    crate::auth::oidc::configure(config);
     crate::children::configure(config);
     crate::consent::configure(config);
     crate::essay_collections::configure(config);

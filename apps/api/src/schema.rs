@@ -199,11 +199,12 @@ diesel::table! {
 }
 
 diesel::table! {
-    oidc_requests (state) {
-        state -> Text,
+    oidc_requests (state_hash) {
+        state_hash -> Text,
         provider -> Text,
         nonce -> Text,
         provider_code_verifier -> Text,
+        app_redirect_uri -> Text,
         app_state -> Text,
         app_code_challenge -> Text,
         language -> Text,
@@ -245,7 +246,6 @@ diesel::table! {
         id -> Uuid,
         email -> Text,
         language -> Text,
-        narration_voice -> Nullable<Text>,
         created_at -> Timestamptz,
     }
 }

@@ -1,4 +1,5 @@
 use crate::auth::TokenKeys;
+use crate::auth::oidc::OidcClient;
 use crate::config::Config;
 use crate::cpu_pool::CpuPool;
 use crate::database::Database;
@@ -15,6 +16,7 @@ pub struct AppState {
     pub events: EventHub,
     pub inference: Inference,
     pub mailer: Mailer,
+    pub oidc: OidcClient,
     pub storage: Storage,
     pub token_keys: TokenKeys,
 }
@@ -27,6 +29,7 @@ impl AppState {
             events: EventHub::default(),
             inference: Inference::new(&config.inference)?,
             mailer: Mailer::new(&config.mail)?,
+            oidc: OidcClient::new(&config.public_url)?,
             storage: Storage::open(&config.storage_directory)?,
             token_keys: TokenKeys::new(&config.jwt_secret)?,
             config,

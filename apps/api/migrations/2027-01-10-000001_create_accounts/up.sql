@@ -2,7 +2,6 @@ CREATE TABLE users (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     email text NOT NULL UNIQUE,
     language text NOT NULL CHECK (language IN ('ko', 'en', 'zh', 'ja')),
-    narration_voice text,
     created_at timestamptz NOT NULL DEFAULT now()
 );
 
@@ -37,10 +36,11 @@ CREATE INDEX ON identities (user_id);
 
 -- A sign-in that is waiting for the provider's callback.
 CREATE TABLE oidc_requests (
-    state text PRIMARY KEY,
+    state_hash text PRIMARY KEY,
     provider text NOT NULL CHECK (provider IN ('google', 'apple')),
     nonce text NOT NULL,
     provider_code_verifier text NOT NULL,
+    app_redirect_uri text NOT NULL,
     app_state text NOT NULL,
     app_code_challenge text NOT NULL,
     language text NOT NULL CHECK (language IN ('ko', 'en', 'zh', 'ja')),

@@ -2,6 +2,7 @@
 
 mod codes;
 mod extractor;
+pub mod oidc;
 mod routes;
 mod secret_hash;
 mod sessions;

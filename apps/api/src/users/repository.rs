@@ -1,7 +1,7 @@
 use diesel::prelude::*;
 use uuid::Uuid;
 
-use super::model::{User, UserChanges};
+use super::model::User;
 use crate::error::ApiResult;
 use crate::events::{self, UserSignal};
 use crate::language::Language;
@@ -41,16 +41,15 @@ pub fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> 
     Ok(())
 }
 
-pub(super) fn update_user(
+pub(super) fn update_language(
     connection: &mut PgConnection,
     user_id: Uuid,
-    changes: &UserChanges,
+    language: Language,
 ) -> ApiResult<User> {
-    diesel::update(users::table.find(user_id))
-        .set(changes)
-        .execute(connection)
-        .optional_empty_changeset()?;
-    find_user(connection, user_id)
+    let statement = diesel::update(users::table.find(user_id)).set(users::language.eq(language));
+    Ok(statement
+        .returning(User::as_returning())
+        .get_result(connection)?)
 }
 
 /// Deletes the account. Its records and sessions cascade, which releases their files.
@@ -62,6 +61,7 @@ pub(super) fn delete_user(connection: &mut PgConnection, user_id: Uuid) -> ApiRe
         .for_update()
         .first(connection)?;
     auth::delete_codes(connection, &email)?;
+    auth::oidc::enqueue_token_revocations(connection, user_id)?;
     media::disown_files(connection, user_id)?;
     diesel::delete(users::table.find(user_id)).execute(connection)?;
     jobs::cancel_all(connection, user_id)?;

@@ -29,7 +29,7 @@ async fn get_current_user(
         .map(web::Json)
 }
 
-/// Change the account's settings
+/// Change the account's language, in which it gets mail and exports
 #[utoipa::path(
     tag = "users",
     request_body = UserUpdate,
@@ -41,10 +41,9 @@ async fn update_current_user(
     user: AuthenticatedUser,
     Json(update): Json<UserUpdate>,
 ) -> ApiResult<web::Json<User>> {
-    let changes = update.validate()?;
     state
         .database
-        .run(move |connection| repository::update_user(connection, user.id, &changes))
+        .run(move |connection| repository::update_language(connection, user.id, update.language))
         .await
         .map(web::Json)
 }

@@ -2,9 +2,19 @@
 
 #![allow(clippy::unwrap_used, reason = "a panic is how a test fails")]
 
+mod children;
 mod essay_collections;
 mod essays;
+mod events;
+mod guardian;
 mod harness;
+mod http;
+mod identity_provider;
 mod inference;
 mod inference_server;
+mod jobs;
+mod media;
+mod photos;
+mod sessions;
 mod sign_in;
+mod social_sign_in;

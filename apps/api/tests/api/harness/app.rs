@@ -176,11 +176,19 @@ impl TestApp {
         names
     }
 
-    pub async fn wait_for_empty_storage(&self) {
-        wait_until("the storage directory is empty", async || {
-            self.list_stored_files().is_empty().then_some(())
+    /// Waits until the storage directory holds exactly the files with these keys.
+    pub async fn wait_for_stored_files(&self, expected_keys: &[&str]) {
+        let mut expected_keys = expected_keys.to_vec();
+        expected_keys.sort_unstable();
+        let description = format!("the stored files are {expected_keys:?}");
+        wait_until(&description, async || {
+            (self.list_stored_files() == expected_keys).then_some(())
         })
         .await;
+    }
+
+    pub async fn wait_for_empty_storage(&self) {
+        self.wait_for_stored_files(&[]).await;
     }
 }
 

@@ -1,7 +1,9 @@
 export { useBookDownload } from './audio/useBookDownload';
 export type { NarratedBook, NarratedPage, Playlist } from './book';
 export { useListeningPositions } from './listeningPositions';
+export { LanguageSwitch } from './player/LanguageSwitch';
 export { NarrationPlayer } from './player/NarrationPlayer';
+export { NightSky } from './player/NightSky';
 export { PlayerLoader } from './player/PlayerLoader';
 export { estimateListeningMinutes } from './text/estimateListeningMinutes';
 export { paginateText } from './text/paginateText';

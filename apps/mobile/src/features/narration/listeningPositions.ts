@@ -13,13 +13,14 @@ const positionsPreference = definePreference<ListeningPosition[]>('listeningPosi
 export function useListeningPositions() {
   const [positions, setPositions] = usePreference(positionsPreference);
 
-  /** Page 0 needs no entry, so saving it clears the book's position. */
+  const omitBooks = (bookIds: string[]) => positions.filter(({ bookId }) => !bookIds.includes(bookId));
+  const clearPositions = (bookIds: string[]) => setPositions(omitBooks(bookIds));
+
+  /** A book at its first page needs no entry. */
   function savePosition(position: ListeningPosition): Promise<void> {
-    const otherPositions = positions.filter(({ bookId }) => bookId !== position.bookId);
-    return setPositions(
-      position.pageIndex === 0 ? otherPositions : [position, ...otherPositions].slice(0, MAX_POSITION_COUNT),
-    );
+    if (position.pageIndex === 0) return clearPositions([position.bookId]);
+    return setPositions([position, ...omitBooks([position.bookId])].slice(0, MAX_POSITION_COUNT));
   }
 
-  return { positions, savePosition };
+  return { positions, savePosition, clearPositions };
 }

@@ -2,7 +2,15 @@ import { expect, test } from '../support/narrationFixtures.ts';
 
 test.use({ language: 'ja' });
 
-test('acceptance 9: a tale is shown and narrated in Japanese, and the highlight advances', async ({ page, inference, tale, highlight, openCatalog, openTale, pressButton }) => {
+test('acceptance 9: a tale is shown and narrated in Japanese, and the highlight advances', async ({
+  page,
+  inference,
+  tale,
+  highlight,
+  openCatalog,
+  openTale,
+  pressButton,
+}) => {
   const [firstPage = '', secondPage = ''] = tale.pages;
   await openCatalog();
   // The first page's audio outlasts the assertions on it, and then plays to its end by itself.

@@ -16,12 +16,19 @@ function getLog(page: Page) {
 function recordRequestedTexts(page: Page): string[] {
   const texts: string[] = [];
   page.on('request', (request) => {
-    if (request.method() === 'POST' && request.url().endsWith('/tts')) texts.push((request.postDataJSON() as { text: string }).text);
+    if (request.method() === 'POST' && request.url().endsWith('/tts'))
+      texts.push((request.postDataJSON() as { text: string }).text);
   });
   return texts;
 }
 
-test('the second play of a page makes no request, also after a restart', async ({ page, tale, highlight, openCatalog, openTale }) => {
+test('the second play of a page makes no request, also after a restart', async ({
+  page,
+  tale,
+  highlight,
+  openCatalog,
+  openTale,
+}) => {
   const requestedTexts = recordRequestedTexts(page);
   await openCatalog();
   await openTale();
@@ -34,9 +41,19 @@ test('the second play of a page makes no request, also after a restart', async (
   expect(requestedTexts.filter((text) => text === tale.pages[0])).toHaveLength(1);
 });
 
-test('a speech server that fails mid-story hands over to the device voice on the same page', async ({ page, story, inference, highlight, openBook, pressButton }) => {
+test('a speech server that fails mid-story hands over to the device voice on the same page', async ({
+  page,
+  story,
+  inference,
+  highlight,
+  openBook,
+  pressButton,
+}) => {
   await openBook(story.title);
-  await page.evaluate((milliseconds) => Object.assign(window.dotoriPreview ?? {}, { utteranceMilliseconds: milliseconds }), LONG_SPEECH_SECONDS * 1000);
+  await page.evaluate(
+    (milliseconds) => Object.assign(window.dotoriPreview ?? {}, { utteranceMilliseconds: milliseconds }),
+    LONG_SPEECH_SECONDS * 1000,
+  );
   inference.injectFault('speech', 'error', { skipCount: 1 });
   await pressButton('stories:editor.readAloud');
   await expect(highlight).toHaveText(String(story.pages[0]?.text));
@@ -48,17 +65,31 @@ test('a speech server that fails mid-story hands over to the device voice on the
   expect(story.pages[1]?.text).toContain(utterance?.text);
 });
 
-test('a downloaded tale plays in the server voice after a cold start offline', async ({ page, t, tale, highlight, inference, openCatalog, openTale, pressButton }) => {
+test('a downloaded tale plays in the server voice after a cold start offline', async ({
+  page,
+  t,
+  tale,
+  highlight,
+  inference,
+  openCatalog,
+  openTale,
+  pressButton,
+}) => {
   inference.speechSeconds = 10;
   await openCatalog();
   await pressButton('fairyTales:download.start', { title: tale.title });
-  await expect(page.getByRole('button', { name: t('fairyTales:download.remove', { title: tale.title }) })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: t('fairyTales:download.remove', { title: tale.title }) }),
+  ).toBeVisible();
 
   await openCatalog({ isOffline: true });
   await openTale();
 
   await expect(highlight).toBeVisible();
-  expect(await getLog(page)).toMatchObject({ utterances: [], playbacks: [{ path: expect.stringContaining('/downloads/') }] });
+  expect(await getLog(page)).toMatchObject({
+    utterances: [],
+    playbacks: [{ path: expect.stringContaining('/downloads/') }],
+  });
 });
 
 test('the device voice reads offline when nothing is cached', async ({ page, highlight, openCatalog, openTale }) => {
@@ -70,7 +101,13 @@ test('the device voice reads offline when nothing is cached', async ({ page, hig
   expect((await getLog(page)).utterances).toMatchObject([{ language: 'en' }]);
 });
 
-test('a swipe turns the page, and the catalog continues from there', async ({ page, tale, highlight, openCatalog, openTale }) => {
+test('a swipe turns the page, and the catalog continues from there', async ({
+  page,
+  tale,
+  highlight,
+  openCatalog,
+  openTale,
+}) => {
   await openCatalog();
   await openTale();
   await expect(highlight).toBeVisible();
@@ -100,7 +137,14 @@ test('editing a page changes its narration', async ({ page, story, highlight, op
   expect(requestedTexts).toContain('Mina waved to the moon.');
 });
 
-test('story translation: the player reads either language', async ({ page, account, story, highlight, openBook, pressButton }) => {
+test('story translation: the player reads either language', async ({
+  page,
+  account,
+  story,
+  highlight,
+  openBook,
+  pressButton,
+}) => {
   const { pages } = await translateStory(account, story.id, 'ko');
   await openBook(story.title);
   await pressButton('stories:editor.readAloud');

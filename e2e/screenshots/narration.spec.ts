@@ -7,7 +7,17 @@ test.beforeEach(({ inference }) => {
   inference.speechSeconds = LONG_SPEECH_SECONDS;
 });
 
-test('catalog and tale player', async ({ page, t, language, tale, highlight, capture, openCatalog, openTale, pressButton }) => {
+test('catalog and tale player', async ({
+  page,
+  t,
+  language,
+  tale,
+  highlight,
+  capture,
+  openCatalog,
+  openTale,
+  pressButton,
+}) => {
   await openCatalog();
   await expect(page.getByText(t('fairyTales:tonight'))).toBeVisible();
   await capture('fairy-tales-default');
@@ -67,7 +77,16 @@ test('downloads', async ({ page, t, tale, inference, capture, openCatalog, press
   await capture('fairy-tales-offline');
 });
 
-test('tale player without server audio', async ({ page, t, language, highlight, capture, openCatalog, openTale, pressButton }) => {
+test('tale player without server audio', async ({
+  page,
+  t,
+  language,
+  highlight,
+  capture,
+  openCatalog,
+  openTale,
+  pressButton,
+}) => {
   await openCatalog({ missingVoiceLanguages: [language] });
   const { promise: released, resolve: releaseRequest } = Promise.withResolvers<void>();
   await page.route('**/tts', (route) => released.then(() => route.abort()));

@@ -18,12 +18,7 @@ export function mockSpeechServer(): MockApi {
 }
 
 export function restoreSpeech(server: MockApi): void {
-  server.on('post', '/tts', ({ body }) => {
-    const bytes = Buffer.from(body.text);
-    const buffer = new ArrayBuffer(bytes.length);
-    new Uint8Array(buffer).set(bytes);
-    return buffer;
-  });
+  server.on('post', '/tts', ({ body }) => Uint8Array.from(Buffer.from(body.text)).buffer);
 }
 
 export function failSpeech(server: MockApi): void {

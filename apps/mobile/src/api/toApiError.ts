@@ -13,7 +13,17 @@ function getCodeForStatus(status: number): AppErrorCode {
   return status >= 502 && status <= 504 ? 'unreachable' : 'unexpected';
 }
 
-function parseErrorResponse(status: number, body: unknown): ApiError {
+/** A request for bytes gets its JSON error body as bytes too. */
+function decodeErrorBody(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
+function parseErrorResponse(status: number, data: unknown): ApiError {
+  const body = data instanceof ArrayBuffer ? decodeErrorBody(data) : data;
   const { code, field, limit, retryAfterSeconds }: Record<string, unknown> =
     typeof body === 'object' ? { ...body } : {};
   return new ApiError(isAppErrorCode(code) ? code : getCodeForStatus(status), {

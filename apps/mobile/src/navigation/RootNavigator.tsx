@@ -3,10 +3,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
 import { ChildFormScreen, ChildListScreen } from '../features/children';
 import { EssayCollectionFormScreen, EssayCollectionPdfScreen } from '../features/essayCollections';
-import { EssayPdfScreen, EssayScreen, MemoryRecorderScreen, NewEssayScreen } from '../features/essays';
+import {
+  EssayPdfScreen,
+  EssayPlayerScreen,
+  EssayScreen,
+  MemoryRecorderScreen,
+  NewEssayScreen,
+} from '../features/essays';
 import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales';
 import { VoiceSettingsScreen } from '../features/narration';
-import { NewStoryScreen, StoryFromEssayScreen, StoryPdfScreen, StoryScreen } from '../features/stories';
+import {
+  NewStoryScreen,
+  StoryFromEssayScreen,
+  StoryPdfScreen,
+  StoryPlayerScreen,
+  StoryScreen,
+} from '../features/stories';
 import { UnsentWorkScreen } from '../features/unsentWork';
 import type { RootStackParamList } from '../routes';
 import { useSession } from '../session';
@@ -41,6 +53,8 @@ export function RootNavigator() {
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
           <Stack.Screen name="FairyTales" component={FairyTalesScreen} />
           <Stack.Screen name="FairyTalePlayer" component={FairyTalePlayerScreen} />
+          <Stack.Screen name="StoryPlayer" component={StoryPlayerScreen} />
+          <Stack.Screen name="EssayPlayer" component={EssayPlayerScreen} />
           <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
         </Stack.Group>
       )}

@@ -64,6 +64,13 @@ function matchRequest(method: string, template: string, config: InternalAxiosReq
   return { path: Object.fromEntries(pathEntries) as object, query: config.params as unknown, body };
 }
 
+/** Returns `body` as XMLHttpRequest delivers it for the request's response type. */
+function encodeBody(body: unknown, { responseType }: InternalAxiosRequestConfig): unknown {
+  if (body === undefined || body instanceof ArrayBuffer) return body;
+  const json = JSON.stringify(body);
+  return responseType === 'arraybuffer' ? Uint8Array.from(Buffer.from(json)).buffer : json;
+}
+
 /** Replaces the network for clients created afterwards. An operation without a response answers 404 `not_found`. */
 export function mockApi(): MockApi {
   const routes: { method: string; url: string; responder: unknown }[] = [];
@@ -84,7 +91,7 @@ export function mockApi(): MockApi {
       statusText: '',
       headers: {},
       config,
-      data: data === undefined || data instanceof ArrayBuffer ? data : JSON.stringify(data),
+      data: encodeBody(data, config),
     });
     try {
       const body = await getResponseBody(config);

@@ -2,6 +2,7 @@ import type { Schemas } from '@dotori/api-types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api';
+import { useDeleteNarration } from '../narration';
 
 type Child = Schemas['Child'];
 
@@ -37,9 +38,12 @@ export function useSaveChild({ id, isNew }: { id: string; isNew: boolean }) {
 export function useDeleteChild(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const deleteNarration = useDeleteNarration();
   return useMutation({
     mutationFn: () => api.delete('/children/{id}', { path: { id } }),
     onSuccess: () => {
+      const cachedStories = queryClient.getQueriesData<Schemas['Story']>({ queryKey: ['story'] });
+      void deleteNarration(cachedStories.flatMap(([, story]) => (story?.childId === id ? [story.id] : [])));
       queryClient.setQueryData<Child[]>(CHILDREN_KEY, (profiles) => profiles?.filter((child) => child.id !== id));
       // The child's stories, photos and mood entries are deleted too, so nearly every query is stale.
       void queryClient.invalidateQueries();

@@ -1,3 +1,4 @@
+export { EssayPlayerScreen } from './EssayPlayerScreen';
 export { EssayScreen } from './EssayScreen';
 export { MemoryRecorderScreen } from './MemoryRecorderScreen';
 export { moveItem } from './moveItem';

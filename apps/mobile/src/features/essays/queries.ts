@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { hasErrorCode, invalidateLibrary, storeRecord, useApi, useMediaCache } from '../../api';
 import { useDevice } from '../../device';
 import { useSyncItems, useSyncQueue } from '../../sync';
+import { useDeleteNarration } from '../narration';
 import { buildLocalEssay, getEssayKey, type Essay } from './essay';
 import { essayCreation, essayDetailsUpdate } from './operations';
 
@@ -141,6 +142,7 @@ export function useRetryTranscription(essayId: string) {
 export function useDeleteEssay() {
   const api = useApi();
   const mediaCache = useMediaCache();
+  const deleteNarration = useDeleteNarration();
   const queue = useSyncQueue();
   const queryClient = useQueryClient();
 
@@ -152,6 +154,7 @@ export function useDeleteEssay() {
       const essay = queryClient.getQueryData<Essay>(getEssayKey(essayId));
       const mediaKeys = [essay?.pdfKey, ...(essay?.clips ?? []).map((clip) => clip.audioKey)];
       await queue.discardRecord(essayId);
+      await deleteNarration([essayId]);
       await Promise.all(mediaKeys.map(async (key) => key && mediaCache.remove(key)));
       queryClient.removeQueries({ queryKey: getEssayKey(essayId) });
       invalidateLibrary(queryClient);

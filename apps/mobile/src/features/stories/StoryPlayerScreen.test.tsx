@@ -13,7 +13,10 @@ const bilingualStory = buildStory({
   language: 'ko',
   translation: { language: 'en', status: 'ready', failureReason: null, title: 'The Moon', isTitleOutdated: false },
   pages: [
-    buildPage(0, { text: '달이 떴어요.', translation: { text: 'The moon rose.', revision: 1, isOutdated: false, isEdited: false } }),
+    buildPage(0, {
+      text: '달이 떴어요.',
+      translation: { text: 'The moon rose.', revision: 1, isOutdated: false, isEdited: false },
+    }),
     buildPage(1, { text: '별도 떴어요.' }),
   ],
 });
@@ -38,7 +41,11 @@ function DeleteButton() {
 test('narrates in the language of the story, as its private audio', async () => {
   const { server } = await renderPlayingStory(bilingualStory);
 
-  expect(server.getRequests('post', '/tts')[0]?.body).toEqual({ text: '달이 떴어요.', language: 'ko', storyId: 'story-1' });
+  expect(server.getRequests('post', '/tts')[0]?.body).toEqual({
+    text: '달이 떴어요.',
+    language: 'ko',
+    storyId: 'story-1',
+  });
 });
 
 test('reads the translation after a switch of language', async () => {

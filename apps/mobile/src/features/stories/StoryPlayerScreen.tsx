@@ -5,7 +5,14 @@ import { StyleSheet } from 'react-native';
 import { MediaImage } from '../../api';
 import type { ScreenProps } from '../../routes';
 import { useSyncItems } from '../../sync';
-import { LanguageSwitch, NarrationPlayer, NightSky, PlayerLoader, type NarratedBook, type NarratedPage } from '../narration';
+import {
+  LanguageSwitch,
+  NarrationPlayer,
+  NightSky,
+  PlayerLoader,
+  type NarratedBook,
+  type NarratedPage,
+} from '../narration';
 import { useStory } from './queries';
 import type { Story, StoryPage } from './story';
 import { pageTextEdit, pageTranslationEdit } from './textEdits';
@@ -42,14 +49,29 @@ function StoryPlayer({ story }: { story: Story }) {
   }
 
   const titled = isTranslated && translation.title !== '' ? translation : story;
-  const book: NarratedBook = { kind: 'story', id, title: titled.title, titleLanguage: titled.language, pages: story.pages.map(toNarratedPage) };
+  const book: NarratedBook = {
+    kind: 'story',
+    id,
+    title: titled.title,
+    titleLanguage: titled.language,
+    pages: story.pages.map(toNarratedPage),
+  };
 
   return (
     <NarrationPlayer
       playlist={[book]}
-      accessory={translation && <LanguageSwitch languages={[story.language, translation.language]} value={language} onChange={setLanguage} />}
+      accessory={
+        translation && (
+          <LanguageSwitch languages={[story.language, translation.language]} value={language} onChange={setLanguage} />
+        )
+      }
       renderArt={(_book, pageIndex) => (
-        <MediaImage mediaKey={story.pages[pageIndex]?.imageKey ?? null} alt={t('player.illustration', { page: pageIndex + 1 })} fallback={<NightSky />} style={StyleSheet.absoluteFill} />
+        <MediaImage
+          mediaKey={story.pages[pageIndex]?.imageKey ?? null}
+          alt={t('player.illustration', { page: pageIndex + 1 })}
+          fallback={<NightSky />}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     />
   );

@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { type ApiClient, invalidateLibrary, storeRecord, useApi, useMediaCache } from '../../api';
 import { useSyncQueue } from '../../sync';
+import { useDeleteNarration } from '../narration';
 import { isStoryBusy, type Story } from './story';
 
 const POLL_INTERVAL_MS = 2000;
@@ -118,6 +119,7 @@ export function useDeleteStory() {
   const api = useApi();
   const queue = useSyncQueue();
   const mediaCache = useMediaCache();
+  const deleteNarration = useDeleteNarration();
   const queryClient = useQueryClient();
 
   /** A duplicate shares illustration keys with its original, so a file stays while another story names it. */
@@ -135,6 +137,7 @@ export function useDeleteStory() {
     onSuccess: async (_response, storyId) => {
       await queue.discardRecord(storyId);
       await removeLocalCopy(storyId);
+      await deleteNarration([storyId]);
       invalidateLibrary(queryClient);
     },
   });

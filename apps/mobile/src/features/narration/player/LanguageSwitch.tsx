@@ -17,8 +17,20 @@ export function LanguageSwitch({ languages, value, onChange }: LanguageSwitchPro
   return (
     <View role="radiogroup" aria-label={t('player.readingLanguage')} style={styles.track}>
       {languages.map((language) => (
-        <Touchable key={language} role="radio" aria-checked={language === value} hitSlop={{ bottom: spacing.sm, top: spacing.sm }} onPress={() => onChange(language)} style={[styles.option, language === value && styles.selected]}>
-          <Text variant="captionLabel" color={language === value ? 'night' : 'nightText'} language={language} maxFontSizeMultiplier={1.3}>
+        <Touchable
+          key={language}
+          role="radio"
+          aria-checked={language === value}
+          hitSlop={{ bottom: spacing.sm, top: spacing.sm }}
+          onPress={() => onChange(language)}
+          style={[styles.option, language === value && styles.selected]}
+        >
+          <Text
+            variant="captionLabel"
+            color={language === value ? 'night' : 'nightText'}
+            language={language}
+            maxFontSizeMultiplier={1.3}
+          >
             {languageNames[language]}
           </Text>
         </Touchable>
@@ -28,7 +40,14 @@ export function LanguageSwitch({ languages, value, onChange }: LanguageSwitchPro
 }
 
 const styles = StyleSheet.create({
-  track: { alignSelf: 'center', backgroundColor: colors.nightSurface, borderRadius: radius.pill, flexDirection: 'row', marginBottom: spacing.xs, padding: spacing.xs },
+  track: {
+    alignSelf: 'center',
+    backgroundColor: colors.nightSurface,
+    borderRadius: radius.pill,
+    flexDirection: 'row',
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+  },
   option: { borderRadius: radius.pill, justifyContent: 'center', minHeight: 36, paddingHorizontal: spacing.lg },
   selected: { backgroundColor: colors.nightText },
 });

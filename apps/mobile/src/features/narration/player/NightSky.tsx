@@ -15,7 +15,14 @@ export function NightSky({ children }: { children?: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient colors={[colors.night, '#5C68A4']} style={[styles.sky, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-      <Svg aria-hidden width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMax slice" style={StyleSheet.absoluteFill}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox="0 0 400 400"
+        preserveAspectRatio="xMidYMax slice"
+        style={StyleSheet.absoluteFill}
+      >
         <Path d={STARS} stroke={MOONLIGHT} strokeWidth={3} strokeLinecap="round" />
         <Circle cx={312} cy={160} r={70} fill={MOONLIGHT} opacity={0.09} />
         <Circle cx={312} cy={160} r={52} fill={MOONLIGHT} opacity={0.15} />

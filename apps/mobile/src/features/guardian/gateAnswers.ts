@@ -2,8 +2,6 @@ import { limits, type Schemas } from '@dotori/api-types';
 
 import { normalizeDigits } from '../../text';
 
-const MAX_AGE = 120;
-
 export interface GateAnswers {
   birthYear: string;
   answer: string;
@@ -26,7 +24,7 @@ export function validateGateAnswers(
 ): GateErrors {
   const errors: GateErrors = {};
   const age = currentYear - parseNumber(birthYear);
-  if (Number.isNaN(age) || age < 0 || age > MAX_AGE) errors.birthYear = 'invalidYear';
+  if (Number.isNaN(age) || age < 0 || age > limits.guardianMaxAge) errors.birthYear = 'invalidYear';
   else if (age < limits.guardianMinAge) errors.birthYear = 'tooYoung';
 
   const product = parseNumber(answer);

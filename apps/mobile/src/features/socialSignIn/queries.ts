@@ -13,7 +13,7 @@ export type IdentityProvider = Schemas['IdentityProvider'];
 const DISPLAY_ORDER: IdentityProvider[] = ['apple', 'google'];
 
 /** The App Store allows another provider only beside one that can hide the e-mail address. */
-function selectProviders({ providers }: { providers: IdentityProvider[] }): IdentityProvider[] {
+export function selectProviders({ providers }: { providers: IdentityProvider[] }): IdentityProvider[] {
   if (Platform.OS === 'ios' && !providers.includes('apple')) return [];
   return DISPLAY_ORDER.filter((provider) => providers.includes(provider));
 }

@@ -17,7 +17,7 @@ test('photos: a new photo is sent with the story', async ({ page, t, account, pi
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('radio', { name: t('common:mood.happy') }).click();
 
-  const [response] = await Promise.all([page.waitForResponse(/\/stories$/), pressButton('stories:newStory.generate')]);
+  const [response] = await Promise.all([page.waitForResponse(/\/stories$/), pressButton('stories:form.generate')]);
 
   const [photo] = await readData(account.client.GET('/photos'));
   expect(await response.json()).toMatchObject({ photoId: String(photo?.id) });

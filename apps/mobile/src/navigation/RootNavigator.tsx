@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AccountExportScreen } from '../features/accountExport';
 import { SignInCodeScreen, WelcomeScreen } from '../features/auth';
 import { ChildFormScreen, ChildListScreen } from '../features/children';
 import { EssayCollectionFormScreen, EssayCollectionPdfScreen } from '../features/essayCollections';
@@ -11,7 +12,9 @@ import {
   NewEssayScreen,
 } from '../features/essays';
 import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales';
+import { ChangePinScreen, GuardianVerificationScreen } from '../features/guardian';
 import { VoiceSettingsScreen } from '../features/narration';
+import { PhotosScreen } from '../features/photos';
 import {
   NewStoryScreen,
   StoryFromEssayScreen,
@@ -56,6 +59,10 @@ export function RootNavigator() {
           <Stack.Screen name="StoryPlayer" component={StoryPlayerScreen} />
           <Stack.Screen name="EssayPlayer" component={EssayPlayerScreen} />
           <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
+          <Stack.Screen name="GuardianVerification" component={GuardianVerificationScreen} />
+          <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+          <Stack.Screen name="Photos" component={PhotosScreen} />
+          <Stack.Screen name="AccountExport" component={AccountExportScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -10,7 +10,7 @@ use tokio_util::task::AbortOnDropHandle;
 use crate::jobs::{JobRegistry, Sweep, Worker, start_sweeps};
 use crate::notifications::{self, Notification};
 use crate::state::AppState;
-use crate::{auth, consent, essays, media, rate_limit};
+use crate::{auth, consent, essays, media, rate_limit, stories};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 
@@ -21,10 +21,19 @@ fn register_jobs() -> JobRegistry {
         .register::<essays::TranscribeClip>()
         .register::<essays::SuggestFollowUpQuestions>()
         .register::<essays::RefineEssay>()
+        .register::<stories::WriteStory>()
+        .register::<stories::DrawImage>()
+        .register::<stories::ApplyChange>()
+        .register::<stories::TranslateStory>()
 }
 
 fn list_sweeps() -> Vec<Sweep> {
     vec![
+        Sweep::new(
+            "story_timeouts",
+            "* * * * * *",
+            stories::fail_overdue_generations,
+        ),
         Sweep::new(
             "essay_timeouts",
             "*/2 * * * * *",

@@ -84,6 +84,14 @@ pub fn try_advisory_lock(connection: &mut PgConnection, name: &str) -> ApiResult
     Ok(diesel::select(pg_try_advisory_xact_lock(key)).get_result(connection)?)
 }
 
+/// Waits for the lock called `name`, and holds it until the transaction ends.
+pub fn take_advisory_lock(connection: &mut PgConnection, name: &str) -> ApiResult<()> {
+    diesel::sql_query("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))")
+        .bind::<Text, _>(name)
+        .execute(connection)?;
+    Ok(())
+}
+
 pub fn to_interval(duration: Duration) -> PgInterval {
     PgInterval::from_microseconds(duration.as_micros().try_into().unwrap_or(i64::MAX))
 }

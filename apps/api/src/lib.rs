@@ -32,6 +32,7 @@ pub mod routes;
 pub mod schema;
 pub mod startup;
 pub mod state;
+pub mod stories;
 pub mod telemetry;
 pub mod text;
 pub mod users;

@@ -52,4 +52,12 @@ define_limits! {
     LIBRARY_PAGE_MAX_SIZE = 100;
     MOOD_RANGE_MAX_DAYS = 366;
     TITLE_MAX_LENGTH = 120;
+
+    IDEA_MAX_LENGTH = 300;
+    INSTRUCTION_MAX_LENGTH = 300;
+    PAGE_TEXT_MAX_LENGTH = 2000;
+    STORY_PAGE_MAX_COUNT = 10;
+    /// Companions and other children together.
+    STORY_GUEST_MAX_COUNT = 3;
+    ILLUSTRATION_MAX_REGENERATIONS = 3;
 }

@@ -12,5 +12,6 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::health::configure(config);
     crate::media::configure(config);
     crate::photos::configure(config);
+    crate::stories::configure(config);
     crate::users::configure(config);
 }

@@ -232,12 +232,112 @@ diesel::table! {
 }
 
 diesel::table! {
+    reference_images (child_id, cache_key) {
+        child_id -> Uuid,
+        cache_key -> Text,
+        photo_id -> Nullable<Uuid>,
+        image_key -> Text,
+    }
+}
+
+diesel::table! {
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
         unlocked_until -> Nullable<Timestamptz>,
         last_used_at -> Timestamptz,
         created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    stories (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        child_id -> Uuid,
+        mood -> Text,
+        idea -> Text,
+        language -> Text,
+        art_style -> Text,
+        local_date -> Date,
+        premise -> Jsonb,
+        characters -> Jsonb,
+        title -> Text,
+        dedication -> Text,
+        revision -> Int4,
+        status -> Text,
+        failure_reason -> Nullable<Text>,
+        deadline_at -> Nullable<Timestamptz>,
+        is_reference_pending -> Bool,
+        photo_id -> Nullable<Uuid>,
+        essay_id -> Nullable<Uuid>,
+        pdf_key -> Nullable<Text>,
+        cover_thumbnail_key -> Nullable<Text>,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    story_changes (id) {
+        id -> Uuid,
+        story_id -> Uuid,
+        kind -> Text,
+        page_index -> Int4,
+        instruction -> Text,
+        status -> Text,
+        failure_reason -> Nullable<Text>,
+        deadline_at -> Timestamptz,
+        replaced_page -> Nullable<Jsonb>,
+        applied_texts -> Jsonb,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    story_illustrations (page_id, image_key) {
+        page_id -> Uuid,
+        image_key -> Text,
+        thumbnail_key -> Text,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    story_pages (id) {
+        id -> Uuid,
+        story_id -> Uuid,
+        page_index -> Int4,
+        text -> Text,
+        revision -> Int4,
+        scene -> Text,
+        scene_source_text -> Text,
+        image_key -> Nullable<Text>,
+        image_status -> Text,
+        is_next_illustration_free -> Bool,
+        regen_count -> Int4,
+    }
+}
+
+diesel::table! {
+    story_translations (story_id) {
+        story_id -> Uuid,
+        language -> Text,
+        status -> Text,
+        failure_reason -> Nullable<Text>,
+        deadline_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    translated_passages (id) {
+        id -> Uuid,
+        story_id -> Uuid,
+        page_id -> Nullable<Uuid>,
+        text -> Text,
+        source_text -> Text,
+        is_edited -> Bool,
+        revision -> Int4,
     }
 }
 
@@ -269,8 +369,21 @@ diesel::joinable!(likeness_photos -> users (user_id));
 diesel::joinable!(memory_clips -> essays (essay_id));
 diesel::joinable!(memory_clips -> files (audio_key));
 diesel::joinable!(mood_entries -> children (child_id));
+diesel::joinable!(mood_entries -> stories (story_id));
 diesel::joinable!(oidc_grants -> users (user_id));
+diesel::joinable!(reference_images -> children (child_id));
+diesel::joinable!(reference_images -> files (image_key));
+diesel::joinable!(reference_images -> likeness_photos (photo_id));
 diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(stories -> children (child_id));
+diesel::joinable!(stories -> essays (essay_id));
+diesel::joinable!(stories -> likeness_photos (photo_id));
+diesel::joinable!(stories -> users (user_id));
+diesel::joinable!(story_changes -> stories (story_id));
+diesel::joinable!(story_pages -> stories (story_id));
+diesel::joinable!(story_translations -> stories (story_id));
+diesel::joinable!(translated_passages -> story_pages (page_id));
+diesel::joinable!(translated_passages -> story_translations (story_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     children,
@@ -291,6 +404,13 @@ diesel::allow_tables_to_appear_in_same_query!(
     oidc_requests,
     one_time_codes,
     rate_limits,
+    reference_images,
     sessions,
+    stories,
+    story_changes,
+    story_illustrations,
+    story_pages,
+    story_translations,
+    translated_passages,
     users,
 );

@@ -119,6 +119,7 @@ pub(super) fn delete_child(
     user_id: Uuid,
     child_id: Uuid,
 ) -> ApiResult<()> {
+    users::lock_user(connection, user_id)?;
     diesel::delete(select_child(user_id, child_id)).execute(connection)?;
     jobs::cancel(connection, user_id, child_id)?;
     events::send_signal(connection, user_id, UserSignal::PhotosDeleted)

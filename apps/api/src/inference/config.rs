@@ -1,12 +1,15 @@
 use std::fmt::Display;
 use std::num::NonZeroU16;
 use std::str::FromStr;
+use std::time::Duration;
 
 use anyhow::{Context, anyhow, ensure};
 use secrecy::SecretString;
 use serde_json::{Map, Value};
 use url::Url;
 
+const DEFAULT_TEXT_CHARACTERS_PER_SECOND: usize = 160;
+const DEFAULT_IMAGE_TIMEOUT: Duration = Duration::from_secs(120);
 const DEFAULT_IMAGE_SIZE: &str = "1024x1024";
 /// With the endpoint's backoff, the retries span 16 to 32 s.
 const DEFAULT_MAX_RETRIES: usize = 6;
@@ -19,6 +22,10 @@ pub struct InferenceConfig {
     pub transcription: EndpointConfig,
     pub speech: Option<EndpointConfig>,
     pub image_size: String,
+    /// Runs from the start of one image's job.
+    pub image_timeout: Duration,
+    /// The speed of one text stream, from which the wait in the queue is estimated.
+    pub text_characters_per_second: usize,
 }
 
 #[derive(Debug, Clone)]
@@ -53,6 +60,14 @@ impl InferenceConfig {
             image_size: variables
                 .parse("IMAGE", "SIZE")?
                 .unwrap_or_else(|| DEFAULT_IMAGE_SIZE.to_owned()),
+            image_timeout: variables
+                .parse("IMAGE", "TIMEOUT_SECONDS")?
+                .map_or(DEFAULT_IMAGE_TIMEOUT, Duration::from_secs),
+            text_characters_per_second: variables
+                .parse::<NonZeroU16>("TEXT", "CHARACTERS_PER_SECOND")?
+                .map_or(DEFAULT_TEXT_CHARACTERS_PER_SECOND, |value| {
+                    value.get().into()
+                }),
             text,
         })
     }

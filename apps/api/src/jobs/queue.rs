@@ -140,6 +140,16 @@ pub fn count<J: Job>(connection: &mut PgConnection) -> ApiResult<i64> {
         .get_result(connection)?)
 }
 
+/// Counts the jobs of type `J` that hold a current lease, on all replicas.
+pub fn count_running<J: Job>(connection: &mut PgConnection) -> ApiResult<i64> {
+    Ok(jobs::table
+        .filter(jobs::kind.eq(J::KIND))
+        .filter(jobs::lease_id.is_not_null())
+        .filter(jobs::available_at.gt(get_current_time()))
+        .count()
+        .get_result(connection)?)
+}
+
 pub fn count_generations(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<i64> {
     let generations = jobs::table
         .filter(jobs::user_id.eq(user_id))

@@ -6,7 +6,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::events::{self, UserSignal};
 use crate::media::{self, FileKind};
 use crate::schema::likeness_photos;
-use crate::{children, consent, jobs};
+use crate::{children, consent, jobs, users};
 
 /// Lists the user's photos, newest first.
 pub fn list_photos(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Vec<Photo>> {
@@ -83,6 +83,7 @@ pub(super) fn delete_photo(
     user_id: Uuid,
     photo_id: Uuid,
 ) -> ApiResult<()> {
+    users::lock_user(connection, user_id)?;
     diesel::delete(
         likeness_photos::table
             .find(photo_id)

@@ -1,0 +1,2625 @@
+// Generated from apps/api/openapi.json by `npm run generate`. Do not edit.
+export interface paths {
+    "/auth/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Mail a sign-in code
+         * @description The response is the same whether or not the address has an account.
+         */
+        post: operations["send_sign_in_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End this session */
+        post: operations["sign_out"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Exchange a sign-in code for a session, creating the account on first use */
+        post: operations["verify_sign_in_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the child profiles */
+        get: operations["list_children"];
+        put?: never;
+        /** Create a child profile */
+        post: operations["create_child"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a child profile */
+        get: operations["get_child"];
+        /** Replace a child profile */
+        put: operations["update_child"];
+        post?: never;
+        /**
+         * Delete a child profile with its stories, mood entries and photos
+         * @description Needs the guardian unlock where a PIN exists.
+         */
+        delete: operations["delete_child"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/essays/{id}/stories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the stories that retell an essay, newest first */
+        get: operations["list_essay_stories"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Open a WebSocket that reports changed records
+         * @description Offer the subprotocols `dotori` and the session token. Each message is a `RecordEvent`.
+         *     After a reconnection, fetch the records again: events are not replayed.
+         */
+        get: operations["connect_events"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the state of verification, consent and this session's unlock */
+        get: operations["get_guardian_status"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/challenge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Get a multiplication question for the parental gate */
+        post: operations["create_guardian_challenge"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mail a code that stands in for the PIN */
+        post: operations["send_guardian_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/consent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Give or revoke consent to the use of photos
+         * @description Needs the guardian unlock. Revoking deletes every photo and keeps the PIN and the illustrations.
+         */
+        put: operations["update_consent"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/lock": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Lock this session */
+        post: operations["lock_guardian"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/pin": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Replace the PIN
+         * @description Unlocks this session and locks all others.
+         */
+        put: operations["change_pin"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/unlock": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Unlock this session for 15 minutes */
+        post: operations["unlock_guardian"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/guardian/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Pass the parental gate and set the PIN */
+        post: operations["verify_guardian"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/live": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the process is running */
+        get: operations["check_liveness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check that the database answers and the storage directory is writable */
+        get: operations["check_readiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the signed-in account */
+        get: operations["get_current_user"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete the account with all its records, files and sessions
+         * @description Needs the guardian unlock.
+         */
+        delete: operations["delete_account"];
+        options?: never;
+        head?: never;
+        /** Change the account's settings */
+        patch: operations["update_current_user"];
+        trace?: never;
+    };
+    "/media/{key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a file */
+        get: operations["download_media"];
+        /**
+         * Upload a photo, recording or PDF
+         * @description The type is taken from the content. Repeating the upload is a success. A file that no record names
+         *     within 24 hours is deleted.
+         */
+        put: operations["upload_media"];
+        post?: never;
+        /** Delete an upload that no record names */
+        delete: operations["delete_media"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the likeness photos */
+        get: operations["list_photos"];
+        put?: never;
+        /**
+         * Save an uploaded image as a likeness photo
+         * @description Needs photo consent.
+         */
+        post: operations["create_photo"];
+        /** Delete every photo and the reference images drawn from them */
+        delete: operations["delete_all_photos"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a photo and the reference images drawn from it */
+        delete: operations["delete_photo"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Create a story and start to generate it
+         * @description If the text queue is too long, the story is kept as a draft and the answer is `generation_busy`.
+         */
+        post: operations["create_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a story with its published pages */
+        get: operations["get_story"];
+        put?: never;
+        post?: never;
+        /**
+         * Delete a story and its files
+         * @description A finished story needs the guardian's unlock where a PIN exists. The mood entry stays.
+         */
+        delete: operations["delete_story"];
+        options?: never;
+        head?: never;
+        /** Edit the title, the dedication or the translated title */
+        patch: operations["update_story"];
+        trace?: never;
+    };
+    "/stories/{id}/changes/{changeId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Undo, cancel or dismiss an AI change */
+        delete: operations["undo_story_change"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/continue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Continue a story with an idea
+         * @description Adds up to two pages. In a book of 10 pages it rewrites the last one.
+         */
+        post: operations["continue_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/duplicate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Copy a story into a draft */
+        post: operations["duplicate_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/finish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Make a story read-only */
+        post: operations["finish_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/pages/{index}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace a page's text */
+        put: operations["update_story_page"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/pages/{index}/image": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Select a version of a page's illustration */
+        put: operations["select_illustration"];
+        /**
+         * Draw a page's illustration again
+         * @description Does nothing while the illustration is pending. Only a successful redraw counts toward the limit.
+         */
+        post: operations["regenerate_illustration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/pages/{index}/rewrite": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Rewrite a page from an instruction */
+        post: operations["rewrite_story_page"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/pages/{index}/translation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace a page's translation */
+        put: operations["update_page_translation"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Attach an uploaded PDF to a finished story */
+        put: operations["attach_story_pdf"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/reopen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Make a duplicated draft editable */
+        post: operations["reopen_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Generate the missing pages of a failed story or a deferred draft */
+        post: operations["retry_story"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/stories/{id}/translation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add a second language, or translate what is missing or outdated in it */
+        post: operations["translate_story"];
+        /** Remove the second language */
+        delete: operations["delete_story_translation"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @description An AI change that is being written or has failed. */
+        ActiveStoryChange: {
+            failureReason: components["schemas"]["StoryFailureReason"] | null;
+            /** Format: uuid */
+            id: string;
+            instruction: string;
+            kind: components["schemas"]["StoryChangeKind"];
+            /** Format: int32 */
+            pageIndex: number;
+            status: components["schemas"]["ActiveStoryChangeStatus"];
+        };
+        /** @enum {string} */
+        ActiveStoryChangeStatus: "pending" | "failed";
+        /** @description Draws the child's avatar and describes the child to the illustrator. */
+        Appearance: {
+            hairColor: components["schemas"]["HairColor"];
+            hairStyle: components["schemas"]["HairStyle"];
+            hasGlasses: boolean;
+            skinTone: components["schemas"]["SkinTone"];
+        };
+        /** @enum {string} */
+        ArtStyle: "gouache" | "watercolor" | "crayon" | "paper_cut";
+        /**
+         * Format: binary
+         * @description Raw bytes in a request or response.
+         */
+        Binary: string;
+        Child: {
+            /** Format: int32 */
+            age: number;
+            appearance: components["schemas"]["Appearance"] | null;
+            companions: components["schemas"]["Companion"][];
+            /** Format: date-time */
+            createdAt: string;
+            gender: components["schemas"]["Gender"];
+            /** Format: uuid */
+            id: string;
+            interests: string[];
+            name: string;
+        };
+        ChildInput: {
+            /** Format: int32 */
+            age: number;
+            appearance?: components["schemas"]["Appearance"] | null;
+            companions?: components["schemas"]["Companion"][];
+            gender: components["schemas"]["Gender"];
+            /**
+             * Format: uuid
+             * @description Makes a create safe to repeat. Ignored by an update.
+             */
+            id?: string;
+            interests: components["schemas"]["Text"][];
+            name: components["schemas"]["Text"];
+        };
+        CodeSent: {
+            /** Format: int64 */
+            resendAfterSeconds: number;
+        };
+        /** @description A friend, pet or toy that can join the child's stories. */
+        Companion: {
+            description: string;
+            kind: components["schemas"]["CompanionKind"];
+            name: string;
+        };
+        /** @enum {string} */
+        CompanionKind: "friend" | "pet" | "toy";
+        ConsentUpdate: {
+            photoConsent: boolean;
+        };
+        ErrorBody: {
+            code: components["schemas"]["ErrorCode"];
+            /** @description The path of the invalid field, such as `companions[0].name`. */
+            field?: string;
+            /**
+             * Format: int64
+             * @description The bound that the request crossed.
+             */
+            limit?: number;
+            /** @description Technical English, not for display. */
+            message: string;
+            /** Format: int32 */
+            retryAfterSeconds?: number;
+        };
+        /**
+         * @description What went wrong, for the client to translate.
+         * @enum {string}
+         */
+        ErrorCode: "invalid_request" | "payload_too_large" | "not_found" | "edit_conflict" | "invalid_state" | "rate_limited" | "unauthorized" | "invalid_code" | "code_expired" | "sign_in_failed" | "wrong_answer" | "challenge_expired" | "guardian_too_young" | "pin_already_set" | "wrong_pin" | "pin_locked" | "pin_reset_required" | "verification_required" | "consent_required" | "unlock_required" | "invalid_media" | "unsupported_media_type" | "image_too_large" | "face_count_invalid" | "media_not_found" | "media_in_use" | "child_limit_reached" | "storage_limit_reached" | "daily_limit_reached" | "too_many_generations" | "regeneration_limit_reached" | "generation_busy" | "transcript_too_short" | "transcript_too_long" | "transcription_pending" | "audio_empty" | "audio_unreadable" | "audio_too_long" | "too_many_clips" | "speech_unavailable" | "job_cancelled" | "internal_error" | "service_unavailable" | "mail_unavailable" | "storage_unavailable";
+        /** @enum {string} */
+        Gender: "girl" | "boy" | "unspecified";
+        GuardianChallenge: {
+            /** Format: uuid */
+            id: string;
+            /** Format: int32 */
+            multiplicand: number;
+            /** Format: int32 */
+            multiplier: number;
+        };
+        GuardianStatus: {
+            hasPhotoConsent: boolean;
+            /** @description Whether the account has passed verification, and so has a PIN. */
+            isVerified: boolean;
+            /** Format: date-time */
+            revokedAt: string | null;
+            /**
+             * Format: date-time
+             * @description When this session locks again, or null while it is locked.
+             */
+            unlockedUntil: string | null;
+            /** Format: date-time */
+            verifiedAt: string | null;
+        };
+        GuardianVerification: {
+            /** Format: int64 */
+            answer: number;
+            /** Format: int32 */
+            birthYear: number;
+            /** Format: uuid */
+            challengeId: string;
+            photoConsent: boolean;
+            pin: string;
+        };
+        /** @enum {string} */
+        HairColor: "black" | "brown" | "blond" | "red";
+        /** @enum {string} */
+        HairStyle: "short" | "bob" | "long" | "pigtails" | "curly";
+        Illustration: {
+            imageKey: components["schemas"]["MediaKey"];
+            thumbnailKey: components["schemas"]["MediaKey"];
+        };
+        IllustrationSelection: {
+            imageKey: components["schemas"]["MediaKey"];
+        };
+        /** @enum {string} */
+        ImageStatus: "pending" | "ready" | "failed";
+        /**
+         * @description An ISO 639-1 code. `zh` is Simplified Chinese.
+         * @enum {string}
+         */
+        Language: "ko" | "en" | "zh" | "ja";
+        /**
+         * @description A file's name, `<uuid>.<extension>`, which is always safe to use as one path segment.
+         * @example 0b9c1c0e-6f55-4c5e-9d0b-3a4f6f1f8e21.jpg
+         */
+        MediaKey: string;
+        MediaUpload: {
+            /** Format: binary */
+            file: string;
+        };
+        /** @enum {string} */
+        Mood: "happy" | "calm" | "sad" | "angry" | "excited" | "scared";
+        NewStory: {
+            artStyle: components["schemas"]["ArtStyle"];
+            /** Format: uuid */
+            childId: string;
+            /** @description The child's companions who take part. */
+            companionNames?: components["schemas"]["Text"][];
+            /**
+             * Format: uuid
+             * @description The essay whose memory the story retells.
+             */
+            essayId?: string | null;
+            /** Format: uuid */
+            id?: string | null;
+            idea?: components["schemas"]["Text"] | null;
+            language: components["schemas"]["Language"];
+            /**
+             * Format: date
+             * @description Today's date on the device, for the mood entry.
+             */
+            localDate: string;
+            mood: components["schemas"]["Mood"];
+            /** @description The account's other children who take part. */
+            otherChildIds?: string[];
+            /** Format: uuid */
+            photoId?: string | null;
+        };
+        NewStoryCopy: {
+            /**
+             * Format: uuid
+             * @description The id of the copy.
+             */
+            id?: string | null;
+        };
+        PageTranslation: {
+            isEdited: boolean;
+            /** @description Whether the page's text has changed since it was translated. */
+            isOutdated: boolean;
+            /** Format: int32 */
+            revision: number;
+            text: string;
+        };
+        Photo: {
+            /**
+             * Format: uuid
+             * @description Null for a parent's photo, which serves every child.
+             */
+            childId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: int32 */
+            faceCount: number;
+            /** Format: uuid */
+            id: string;
+            storageKey: components["schemas"]["MediaKey"];
+            subject: components["schemas"]["PhotoSubject"];
+        };
+        PhotoInput: {
+            /**
+             * Format: uuid
+             * @description Required for a child's photo and ignored for a parent's.
+             */
+            childId?: string | null;
+            /**
+             * Format: int32
+             * @description As counted on the device.
+             */
+            faceCount: number;
+            /**
+             * Format: uuid
+             * @description Makes the request safe to repeat.
+             */
+            id?: string;
+            /** @description The key of an image uploaded with `PUT /media/{key}`. */
+            storageKey: components["schemas"]["MediaKey"];
+            subject: components["schemas"]["PhotoSubject"];
+        };
+        /** @enum {string} */
+        PhotoSubject: "child" | "parent";
+        /** @description Exactly one of `currentPin` and `code`. */
+        PinChange: {
+            code?: string;
+            currentPin?: string;
+            newPin: string;
+        };
+        /** @description A WebSocket message: this record has changed and should be fetched again. */
+        RecordEvent: {
+            /** Format: uuid */
+            id: string;
+            kind: components["schemas"]["RecordKind"];
+        };
+        /** @enum {string} */
+        RecordKind: "story" | "essay";
+        Session: {
+            /** @description Send it as `Authorization: Bearer <token>`. */
+            token: string;
+            user: components["schemas"]["User"];
+        };
+        SignInCodeRequest: {
+            email: string;
+            /** @description The language of the mail. */
+            language: components["schemas"]["Language"];
+        };
+        SignInRequest: {
+            code: string;
+            email: string;
+            /** @description The language of the account, if this sign-in creates it. */
+            language: components["schemas"]["Language"];
+        };
+        /** @enum {string} */
+        SkinTone: "light" | "fair" | "medium" | "tan" | "dark";
+        Story: {
+            activeChange: components["schemas"]["ActiveStoryChange"] | null;
+            artStyle: components["schemas"]["ArtStyle"];
+            /** Format: uuid */
+            childId: string;
+            /** @description The name that the story was written with. */
+            childName: string;
+            /** Format: date-time */
+            createdAt: string;
+            dedication: string;
+            /**
+             * Format: uuid
+             * @description The essay that the story retells, for as long as that essay exists.
+             */
+            essayId: string | null;
+            failureReason: components["schemas"]["StoryFailureReason"] | null;
+            /** Format: uuid */
+            id: string;
+            idea: string;
+            language: components["schemas"]["Language"];
+            mood: components["schemas"]["Mood"];
+            /** @description Includes the pages that are still to be written. */
+            pageCount: number;
+            pages: components["schemas"]["StoryPage"][];
+            pdfKey: components["schemas"]["MediaKey"] | null;
+            /** Format: uuid */
+            photoId: string | null;
+            /**
+             * Format: int32
+             * @description Rises with each edit of the title, the dedication or the translated title.
+             */
+            revision: number;
+            status: components["schemas"]["StoryStatus"];
+            /** @description Whose memory the story retells. */
+            storytellerName: string | null;
+            /** @description Empty until the first page is published. */
+            title: string;
+            translation: components["schemas"]["StoryTranslation"] | null;
+            undoableChange: components["schemas"]["UndoableStoryChange"] | null;
+            /** Format: date-time */
+            updatedAt: string;
+        };
+        /** @enum {string} */
+        StoryChangeKind: "continue" | "rewrite";
+        StoryChangeRequest: {
+            /**
+             * Format: uuid
+             * @description Repeating the id of a pending or applied change does nothing.
+             */
+            id?: string | null;
+            instruction: components["schemas"]["Text"];
+        };
+        StoryEdit: {
+            /** Format: int32 */
+            baseRevision: number;
+            dedication?: components["schemas"]["Text"] | null;
+            title?: components["schemas"]["Text"] | null;
+            translatedTitle?: components["schemas"]["Text"] | null;
+        };
+        /**
+         * @description Why a story, an AI change or a translation failed.
+         * @enum {string}
+         */
+        StoryFailureReason: "timeout" | "model_unavailable" | "model_refused" | "invalid_output" | "unsafe_content" | "safety_unavailable" | "edit_conflict" | "internal";
+        StoryPage: {
+            /** @description Every version, oldest first. */
+            illustrations: components["schemas"]["Illustration"][];
+            imageKey: components["schemas"]["MediaKey"] | null;
+            imageStatus: components["schemas"]["ImageStatus"];
+            /**
+             * Format: int32
+             * @description Starts at 0.
+             */
+            index: number;
+            /** Format: int32 */
+            regenCount: number;
+            /** Format: int32 */
+            revision: number;
+            text: string;
+            thumbnailKey: components["schemas"]["MediaKey"] | null;
+            translation: components["schemas"]["PageTranslation"] | null;
+            wordCount: number;
+        };
+        StoryPageEdit: {
+            /** Format: int32 */
+            baseRevision: number;
+            text: components["schemas"]["Text"];
+        };
+        StoryPdf: {
+            pdfKey: components["schemas"]["MediaKey"];
+        };
+        /** @enum {string} */
+        StoryStatus: "draft" | "generating" | "ready" | "failed" | "finished";
+        StorySummary: {
+            /** Format: uuid */
+            id: string;
+            status: components["schemas"]["StoryStatus"];
+            thumbnailKey: components["schemas"]["MediaKey"] | null;
+            title: string;
+        };
+        StorySummaryList: {
+            items: components["schemas"]["StorySummary"][];
+        };
+        StoryTranslation: {
+            failureReason: components["schemas"]["StoryFailureReason"] | null;
+            isTitleOutdated: boolean;
+            language: components["schemas"]["Language"];
+            status: components["schemas"]["TranslationStatus"];
+            /** @description Empty until it is translated. */
+            title: string;
+        };
+        StoryTranslationRequest: {
+            language: components["schemas"]["Language"];
+            /** @description Whether outdated passages that the family has edited are translated again. */
+            replaceEdited?: boolean;
+        };
+        /**
+         * @description Text without NUL characters. The server trims it and converts it to NFC, and then measures its
+         *     length in code points.
+         */
+        Text: string;
+        /** @enum {string} */
+        TranslationStatus: "pending" | "ready" | "failed";
+        /** @description The latest applied AI change. */
+        UndoableStoryChange: {
+            /** Format: uuid */
+            id: string;
+            /** @description Whether undoing the change would discard later edits of its pages. */
+            isEditedSince: boolean;
+            kind: components["schemas"]["StoryChangeKind"];
+            /** Format: int32 */
+            pageIndex: number;
+        };
+        /** @description Exactly one of `pin` and `code`. */
+        UnlockRequest: {
+            code?: string;
+            pin?: string;
+        };
+        UploadedMedia: {
+            contentType: string;
+            key: components["schemas"]["MediaKey"];
+            /** Format: int64 */
+            sizeBytes: number;
+        };
+        User: {
+            /** Format: date-time */
+            createdAt: string;
+            email: string;
+            /** Format: uuid */
+            id: string;
+            language: components["schemas"]["Language"];
+            /** @description The preferred voice, or null for the language's default. */
+            narrationVoice: string | null;
+        };
+        /** @description An absent field is left as it is. */
+        UserUpdate: {
+            language?: components["schemas"]["Language"];
+            narrationVoice?: string | null;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    send_sign_in_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInCodeRequest"];
+            };
+        };
+        responses: {
+            /** @description The code was sent */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CodeSent"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    sign_out: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Signed out */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_sign_in_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInRequest"];
+            };
+        };
+        responses: {
+            /** @description Signed in */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Session"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_children: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Oldest first */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Child"][];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_child: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChildInput"];
+            };
+        };
+        responses: {
+            /** @description The profile */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Child"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_child: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The profile */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Child"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_child: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChildInput"];
+            };
+        };
+        responses: {
+            /** @description The profile */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Child"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_child: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_essay_stories: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StorySummaryList"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    connect_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Switching protocols */
+            101: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_guardian_status: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The status */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianStatus"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_guardian_challenge: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Valid for 10 minutes and 5 attempts */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianChallenge"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    send_guardian_code: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The code was sent */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CodeSent"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_consent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ConsentUpdate"];
+            };
+        };
+        responses: {
+            /** @description The status */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianStatus"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    lock_guardian: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Locked */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    change_pin: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PinChange"];
+            };
+        };
+        responses: {
+            /** @description Changed */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianStatus"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    unlock_guardian: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UnlockRequest"];
+            };
+        };
+        responses: {
+            /** @description Unlocked */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianStatus"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    verify_guardian: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["GuardianVerification"];
+            };
+        };
+        responses: {
+            /** @description Verified and unlocked */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GuardianStatus"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    check_liveness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Running */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    check_readiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Ready */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_current_user: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The account */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_account: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_current_user: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["UserUpdate"];
+            };
+        };
+        responses: {
+            /** @description The account */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["User"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    download_media: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The content */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": components["schemas"]["Binary"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    upload_media: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["MediaUpload"];
+            };
+        };
+        responses: {
+            /** @description The stored file */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadedMedia"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_media: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    list_photos: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Newest first */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"][];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PhotoInput"];
+            };
+        };
+        responses: {
+            /** @description The photo */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Photo"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_all_photos: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Deleted */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    create_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewStory"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    get_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryEdit"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    undo_story_change: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                changeId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    continue_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryChangeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    duplicate_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewStoryCopy"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    finish_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_story_page: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                index: number;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryPageEdit"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    select_illustration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                index: number;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IllustrationSelection"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    regenerate_illustration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                index: number;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    rewrite_story_page: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                index: number;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryChangeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    update_page_translation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                index: number;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryPageEdit"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    attach_story_pdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryPdf"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    reopen_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    retry_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    translate_story: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StoryTranslationRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+    delete_story_translation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Story"];
+                };
+            };
+            /** @description The request failed */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorBody"];
+                };
+            };
+        };
+    };
+}
+type FlattenedDeepRequired<T> = {
+    [K in keyof T]-?: FlattenedDeepRequired<T[K] extends unknown[] | undefined | null ? Extract<T[K], unknown[]>[number] : T[K]>;
+};
+type ReadonlyArray<T> = [
+    Exclude<T, undefined>
+] extends [
+    unknown[]
+] ? Readonly<Exclude<T, undefined>> : Readonly<Exclude<T, undefined>[]>;
+export const activeStoryChangeStatusValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["ActiveStoryChangeStatus"]> = ["pending", "failed"];
+export const artStyleValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["ArtStyle"]> = ["gouache", "watercolor", "crayon", "paper_cut"];
+export const companionKindValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["CompanionKind"]> = ["friend", "pet", "toy"];
+export const errorCodeValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["ErrorCode"]> = ["invalid_request", "payload_too_large", "not_found", "edit_conflict", "invalid_state", "rate_limited", "unauthorized", "invalid_code", "code_expired", "sign_in_failed", "wrong_answer", "challenge_expired", "guardian_too_young", "pin_already_set", "wrong_pin", "pin_locked", "pin_reset_required", "verification_required", "consent_required", "unlock_required", "invalid_media", "unsupported_media_type", "image_too_large", "face_count_invalid", "media_not_found", "media_in_use", "child_limit_reached", "storage_limit_reached", "daily_limit_reached", "too_many_generations", "regeneration_limit_reached", "generation_busy", "transcript_too_short", "transcript_too_long", "transcription_pending", "audio_empty", "audio_unreadable", "audio_too_long", "too_many_clips", "speech_unavailable", "job_cancelled", "internal_error", "service_unavailable", "mail_unavailable", "storage_unavailable"];
+export const genderValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["Gender"]> = ["girl", "boy", "unspecified"];
+export const hairColorValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["HairColor"]> = ["black", "brown", "blond", "red"];
+export const hairStyleValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["HairStyle"]> = ["short", "bob", "long", "pigtails", "curly"];
+export const imageStatusValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["ImageStatus"]> = ["pending", "ready", "failed"];
+export const languageValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["Language"]> = ["ko", "en", "zh", "ja"];
+export const moodValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["Mood"]> = ["happy", "calm", "sad", "angry", "excited", "scared"];
+export const photoSubjectValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["PhotoSubject"]> = ["child", "parent"];
+export const recordKindValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["RecordKind"]> = ["story", "essay"];
+export const skinToneValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["SkinTone"]> = ["light", "fair", "medium", "tan", "dark"];
+export const storyChangeKindValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["StoryChangeKind"]> = ["continue", "rewrite"];
+export const storyFailureReasonValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["StoryFailureReason"]> = ["timeout", "model_unavailable", "model_refused", "invalid_output", "unsafe_content", "safety_unavailable", "edit_conflict", "internal"];
+export const storyStatusValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["StoryStatus"]> = ["draft", "generating", "ready", "failed", "finished"];
+export const translationStatusValues: ReadonlyArray<FlattenedDeepRequired<components>["schemas"]["TranslationStatus"]> = ["pending", "ready", "failed"];
+
+export type Schemas = components['schemas'];
+export const limits = {
+    "childMaxAge": 12,
+    "childMinAge": 2,
+    "childNameMaxLength": 30,
+    "clipMaxBytes": 31457280,
+    "codeLength": 6,
+    "companionDescriptionMaxLength": 60,
+    "companionMaxCount": 5,
+    "companionNameMaxLength": 30,
+    "dedicationMaxLength": 500,
+    "emailMaxLength": 254,
+    "guardianMaxAge": 120,
+    "guardianMinAge": 18,
+    "ideaMaxLength": 300,
+    "illustrationMaxRegenerations": 3,
+    "instructionMaxLength": 300,
+    "interestMaxCount": 5,
+    "interestMaxLength": 30,
+    "jsonBodyMaxBytes": 1048576,
+    "libraryPageMaxSize": 100,
+    "moodRangeMaxDays": 366,
+    "pageTextMaxLength": 2000,
+    "pdfMaxBytes": 52428800,
+    "photoMaxBytes": 15728640,
+    "photoMaxPixels": 50000000,
+    "pinLength": 4,
+    "storyGuestMaxCount": 3,
+    "storyPageMaxCount": 10,
+    "titleMaxLength": 120,
+    "voiceMaxLength": 200
+} as const;

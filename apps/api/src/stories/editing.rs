@@ -7,8 +7,9 @@ use utoipa::ToSchema;
 
 use super::records::StoryRecord;
 use super::{repository, translation};
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::ApiResult;
 use crate::limits::{DEDICATION_MAX_LENGTH, PAGE_TEXT_MAX_LENGTH, TITLE_MAX_LENGTH};
+use crate::revision::require_revision;
 use crate::text::Text;
 
 #[derive(Deserialize, ToSchema)]
@@ -110,10 +111,5 @@ fn require_current_revision(
     base_revision: i32,
 ) -> ApiResult<()> {
     story.require_editable()?;
-    if base_revision == revision {
-        return Ok(());
-    }
-    let message =
-        format!("baseRevision is {base_revision}, but the current revision is {revision}");
-    Err(ApiError::new(ErrorCode::EditConflict, message))
+    require_revision(revision, base_revision)
 }

@@ -120,3 +120,17 @@ test('stories: editing a copy leaves the finished book as it was', async ({ page
   expect((await saved).status()).toBe(200);
   expect(await getStory(account, story.id)).toMatchObject({ status: 'finished', pages: story.pages });
 });
+
+test('stories: a title can be erased and typed again before finishing', async ({ page, account, story, openBook }) => {
+  await openBook(story.title);
+  await page.getByRole('button', { name: 'Finish', exact: true }).click();
+  const refusal = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await page.getByLabel('Title', { exact: true }).clear();
+  await refusal;
+  await expect(page.getByText('Give the book a title.')).toBeVisible();
+
+  await page.getByLabel('Title', { exact: true }).fill('Our Moon');
+  await page.getByRole('button', { name: 'Finish and make the PDF' }).click();
+
+  await expect.poll(() => getStory(account, story.id)).toMatchObject({ status: 'finished', title: 'Our Moon' });
+});

@@ -15,6 +15,7 @@ test('essay to story: a memory becomes a book that credits its storyteller', asy
   const essay = await createEssay(account);
   await openBook(essay.title);
 
+  await page.getByRole('button', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Make this a picture book' }).click();
   await expect(page.getByRole('radio', { name: child.name })).toBeChecked();
   await page.getByRole('radio', { name: 'Calm' }).click();

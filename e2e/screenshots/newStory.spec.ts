@@ -91,7 +91,8 @@ test('busy server', async ({ page, t, language, account, child, inference, captu
 test('from an essay', async ({ page, t, language, account, child, capture, openBook, pressButton }) => {
   const essay = await createEssay(account, { language });
   await openBook(essay.title);
-  await pressButton('ESSAYKEY');
+  await pressButton('common:more');
+  await page.getByRole('button', { name: t('essays:pictureBook.action') }).click();
   await page.getByRole('radio', { name: t('common:mood.calm') }).click();
   await page.getByRole('radio', { name: child.name }).click();
   await capture('story-from-essay-default');

@@ -27,7 +27,7 @@ export function StoryPdfScreen({ route }: ScreenProps<'StoryPdf'>) {
   }
 
   return (
-    <StoryLoader storyId={route.params.storyId}>
+    <StoryLoader storyId={route.params.storyId} requiredStatus="finished">
       {(story) => (
         <PdfPreview
           titleLanguage={story.language}

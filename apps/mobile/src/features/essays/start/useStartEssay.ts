@@ -27,10 +27,10 @@ export function useStartEssay(recoveredRecordId: string | undefined) {
   const [, setStorytellerName] = usePreference(storytellerNamePreference);
   const [, setRecordLanguage] = usePreference(recordLanguagePreference);
 
-  async function moveRecoveredWork(essayId: string) {
-    const items = queue.state
-      .getState()
-      .items.filter((item) => item.record.id === recoveredRecordId && isRecoverable(item));
+  async function moveRecoveredWork(recordId: string, essayId: string) {
+    // Items that are still pending learn that their record is gone only by being sent.
+    await queue.flush(recordId).catch(() => undefined);
+    const items = queue.state.getState().items.filter((item) => item.record.id === recordId && isRecoverable(item));
     const contents = items.flatMap((item) => queue.getContent(item) ?? []).flatMap(splitIntoClips);
     for (const content of contents) {
       const clip = { essayId, clipId: crypto.createUuid(), question: null, content };
@@ -47,7 +47,7 @@ export function useStartEssay(recoveredRecordId: string | undefined) {
         details,
         createdAt: new Date().toISOString(),
       });
-      if (recoveredRecordId !== undefined) await moveRecoveredWork(essayId);
+      if (recoveredRecordId !== undefined) await moveRecoveredWork(recoveredRecordId, essayId);
       // The preferences only prefill the next form, so a failure to store them must not fail the essay.
       await Promise.allSettled([setStorytellerName(details.storytellerName), setRecordLanguage(details.language)]);
       return essayId;

@@ -9,8 +9,11 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::essay_collections::configure(config);
     crate::essays::configure(config);
     crate::events::configure(config);
+    crate::export::configure(config);
     crate::health::configure(config);
+    crate::library::configure(config);
     crate::media::configure(config);
+    crate::moods::configure(config);
     crate::photos::configure(config);
     crate::stories::configure(config);
     crate::users::configure(config);

@@ -22,6 +22,7 @@ pub use self::model::{EssayRow, EssayStatus};
 pub use self::refinement::{RefineEssay, fail_overdue_essays};
 pub use self::repository::find_essay;
 pub use self::routes::parse_storyteller_name;
+pub use self::versions::list_versions;
 pub use self::view::{Essay, find_essay_view};
 
 pub fn configure(config: &mut ServiceConfig) {

@@ -37,10 +37,10 @@ pub struct EssayText {
 
 #[derive(Queryable, Selectable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct EssayVersion {
+pub struct EssayVersion {
     id: Uuid,
-    title: String,
-    body: String,
+    pub title: String,
+    pub body: String,
     /// Whether the user had changed this text.
     #[diesel(column_name = is_text_edited)]
     is_edited: bool,
@@ -51,6 +51,18 @@ struct EssayVersion {
 #[derive(Serialize, ToSchema)]
 struct EssayVersionList {
     items: Vec<EssayVersion>,
+}
+
+/// Lists the stored versions, newest first.
+pub fn list_versions(
+    connection: &mut PgConnection,
+    essay_id: Uuid,
+) -> ApiResult<Vec<EssayVersion>> {
+    Ok(essay_versions::table
+        .filter(essay_versions::essay_id.eq(essay_id))
+        .order(essay_versions::created_at.desc())
+        .select(EssayVersion::as_select())
+        .load(connection)?)
 }
 
 /// Sets the text of the locked `essay`, and keeps the text that it replaces as a version.
@@ -119,11 +131,7 @@ async fn list_essay_versions(
 ) -> ApiResult<web::Json<EssayVersionList>> {
     let versions = state.database.run(move |connection| {
         let essay = find_essay(connection, user.id, *id)?;
-        let mut items: Vec<EssayVersion> = essay_versions::table
-            .filter(essay_versions::essay_id.eq(essay.id))
-            .order(essay_versions::created_at.desc())
-            .select(EssayVersion::as_select())
-            .load(connection)?;
+        let mut items = list_versions(connection, essay.id)?;
         // A restored version stays stored, so that the request can be repeated.
         items.retain(|version| version.title != essay.title || version.body != essay.body);
         Ok(EssayVersionList { items })

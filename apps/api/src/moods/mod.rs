@@ -2,6 +2,8 @@
 
 mod model;
 mod repository;
+mod routes;
 
-pub use self::model::Mood;
-pub use self::repository::record_entry;
+pub use self::model::{Mood, MoodEntry};
+pub use self::repository::{list_entries, record_entry};
+pub use self::routes::configure;

@@ -76,7 +76,7 @@ export const errors = {
     message: 'すでに何冊か作っているところです。',
     hint: 'どれかができあがってから、お試しください。',
   },
-  storage_limit_reached: { message: '本棚がいっぱいです。', hint: '不要になった絵本やエッセイを削除してください。' },
+  storage_limit_reached: { message: '本だながいっぱいです。', hint: '不要になった絵本やエッセイを削除してください。' },
   child_limit_reached: {
     message: 'これ以上プロフィールを追加できません。',
     hint: '使っていないプロフィールを削除してください。',

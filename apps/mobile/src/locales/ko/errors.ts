@@ -64,7 +64,7 @@ export const errors = {
     hint: '만든 내용은 그대로 있어요. 내일 이어서 만들어요.',
   },
   too_many_generations: { message: '이미 여러 권을 만들고 있어요.', hint: '한 권이 끝나면 다시 시도해 주세요.' },
-  storage_limit_reached: { message: '서재가 가득 찼어요.', hint: '필요 없는 책이나 에세이를 삭제해 주세요.' },
+  storage_limit_reached: { message: '책장이 가득 찼어요.', hint: '필요 없는 책이나 에세이를 삭제해 주세요.' },
   child_limit_reached: { message: '프로필을 더 추가할 수 없어요.', hint: '쓰지 않는 프로필을 먼저 삭제해 주세요.' },
   regeneration_limit_reached: {
     message: '이 그림은 더 이상 다시 그릴 수 없어요.',

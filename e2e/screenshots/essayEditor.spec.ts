@@ -1,0 +1,148 @@
+import { readData, uploadMedia } from '../../dev/client/account.ts';
+import { createEssay, getEssay, startEssay, waitForEssay } from '../../dev/client/essays.ts';
+import { createChimeWav } from '../../dev/inference/speech.ts';
+import { expect, finishEssayAs, STORYTELLER_NAMES, test, transcripts } from '../support/essayFixtures.ts';
+
+const CHAPTER_TITLES = {
+  en: ['The Persimmon Tree', 'My First Pay', 'The Night Train to Seoul, and Who Was Waiting There'],
+  ko: ['대문 옆 감나무', '첫 월급날', '서울 가는 밤 기차와 그곳에서 기다리던 사람'],
+  zh: ['门口的柿子树', '第一个月的工资', '开往省城的夜车，和在站台上等我的人'],
+  ja: ['門のそばの柿の木', '初任給', '東京行きの夜汽車と、ホームで待っていた人'],
+};
+
+test('an essay from writing to its PDF', async ({
+  page,
+  t,
+  account,
+  language,
+  inference,
+  openBook,
+  pressButton,
+  capture,
+}) => {
+  const storytellerName = STORYTELLER_NAMES[language];
+  const { id } = await startEssay(account, { language, storytellerName, clipTexts: [] });
+  const audioKey = await uploadMedia(account, createChimeWav(8), 'wav');
+  await readData(account.client.POST('/essays/{id}/clips', { params: { path: { id } }, body: { audioKey } }));
+  await waitForEssay(account, id, (essay) => essay.transcriptWordCount > 0);
+  await openBook(storytellerName);
+
+  const repairServer = inference.injectFault('essay_section', 'refusal');
+  await pressButton('essays:write.action');
+  await expect(page.getByText(t('essays:failure.title'))).toBeVisible();
+  await capture('essay-failed');
+  repairServer();
+  const releaseSection = inference.holdReplies('essay_section');
+  await pressButton('common:retry');
+  await expect(page.getByText(t('essays:generating.title'))).toBeVisible();
+  await capture('essay-generating');
+  releaseSection();
+
+  await expect(page.getByText(t('essays:editor.hint'))).toBeVisible();
+  await capture('essay-editor');
+  await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
+  await expect(page.getByText(t('essays:comparison.explanation'))).toBeVisible();
+  await capture('essay-comparison');
+  await page.getByRole('tab', { name: t('essays:editor.tabs.essay'), exact: true }).click();
+
+  await pressButton('common:more');
+  await capture('essay-actions');
+  await page.getByRole('button', { name: t('essays:versions.title') }).click();
+  await expect(page.getByText(t('essays:versions.empty.title'))).toBeVisible();
+  await capture('essay-versions-empty');
+  await pressButton('common:close');
+
+  await pressButton('essays:finish.action');
+  await capture('essay-finishing');
+  await pressButton('essays:finish.complete.confirm');
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await capture('essay-pdf');
+  await pressButton('common:back');
+  await capture('essay-finished');
+});
+
+test('editing an essay', async ({ page, t, account, language, stack, openApp, pressButton, setOffline, capture }) => {
+  const { id, title } = await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] });
+  const body = page.getByRole('textbox', { name: t('essays:editor.bodyField.label') });
+  const essayUrl = `${stack.api.url}/essays/${id}`;
+  const response = Promise.withResolvers<void>();
+  await page.route(essayUrl, (route) => response.promise.then(() => route.abort()));
+  await openApp();
+  await page.getByRole('button', { name: title }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('essay-loading');
+  response.resolve();
+  await expect(page.getByText(t('errors:unreachable.message'))).toBeVisible();
+  await capture('essay-error');
+  await page.unroute(essayUrl);
+  await pressButton('common:retry');
+
+  await expect(body).toBeVisible();
+  await setOffline(true);
+  await body.fill(transcripts[language]);
+  await capture('essay-offline');
+  const edit = {
+    title,
+    body: transcripts[language].slice(0, 80),
+    baseRevision: (await getEssay(account, id)).revision,
+  };
+  await readData(account.client.PUT('/essays/{id}/text', { params: { path: { id } }, body: edit }));
+  await setOffline(false);
+  await page.getByText(t('unsentWork:conflict.title')).scrollIntoViewIfNeeded();
+  await capture('essay-conflict');
+  await pressButton('unsentWork:conflict.choose');
+  await capture('essay-conflict-choice');
+  await pressButton('unsentWork:conflict.local.keep');
+
+  await pressButton('essays:editor.refine');
+  await expect(body).not.toHaveValue(transcripts[language]);
+  await pressButton('common:more');
+  await page.getByRole('button', { name: t('essays:versions.title') }).click();
+  await expect(page.getByText(t('essays:versions.explanation'))).toBeVisible();
+  await capture('essay-versions');
+  await pressButton('common:close');
+
+  await pressButton('common:textSize.title');
+  await page.getByRole('radio', { name: t('common:textSize.extraLarge') }).click();
+  await capture('essay-text-size');
+  await pressButton('common:close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture('essay-extra-large');
+});
+
+test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture }) => {
+  const titles = CHAPTER_TITLES[language];
+  const lastTitle = String(titles.at(-1));
+  for (const title of titles) {
+    await finishEssayAs(
+      account,
+      await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] }),
+      title,
+    );
+  }
+  await openBook(lastTitle);
+  await pressButton('common:more');
+  await capture('essay-finished-actions');
+  await page.getByRole('button', { name: t('essays:finished.lifeBook.action') }).click();
+  await expect(page.getByText(t('essayCollections:description'))).toBeVisible();
+  await capture('life-book-form');
+
+  await pressButton('essayCollections:chapters.remove', { title: titles[1] });
+  await page
+    .getByText(t('essayCollections:chapters.title'), { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+  await capture('life-book-chapters');
+
+  const titleField = page.getByRole('textbox', { name: t('essayCollections:fields.title') });
+  await titleField.fill('');
+  await pressButton('essayCollections:create');
+  await capture('life-book-invalid');
+  await titleField.fill(t('essayCollections:defaultTitle'));
+  await setOffline(true);
+  await capture('life-book-offline');
+  await setOffline(false);
+
+  await pressButton('essayCollections:create');
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await capture('life-book-pdf');
+});

@@ -1,0 +1,81 @@
+import { writeFile } from 'node:fs/promises';
+
+import type { Schemas } from '@dotori/api-types';
+import { expect } from '@playwright/test';
+
+import { type Account, readData } from '../../dev/client/account.ts';
+import transcripts from '../../dev/inference/samples/transcripts.json' with { type: 'json' };
+import { createChimeWav } from '../../dev/inference/speech.ts';
+import type { PreviewOptions } from '../../dev/preview/options.ts';
+import { test as base } from './storyFixtures.ts';
+
+export { expect, transcripts };
+
+export const STORYTELLER_NAMES = { en: 'Soonja Kim', ko: '김순자', zh: '王秀兰', ja: '山田 和子' };
+
+/** Makes the preview's microphone deliver eight seconds of sound. */
+export const MICROPHONE: PreviewOptions = { recordingSample: Buffer.from(createChimeWav(8)).toString('base64') };
+
+interface EssayFixtures {
+  /** Goes from Home to the recorder of a new essay about childhood. */
+  startNewEssay: () => Promise<void>;
+  recordClip: () => Promise<void>;
+  typeMemory: (text: string) => Promise<void>;
+  setOffline: (isOffline: boolean) => Promise<void>;
+  /** Waits until `readKey` has a key, and keeps that file in the test's output directory. */
+  downloadUploadedPdf: (readKey: () => Promise<string | null>) => Promise<Buffer>;
+}
+
+export async function listEssays({ client }: Account): Promise<Schemas['LibraryItem'][]> {
+  return (await readData(client.GET('/library', { params: { query: { type: 'essay' } } }))).items;
+}
+
+/** Finishes an essay under `title`, as a second device would. */
+export async function finishEssayAs({ client }: Account, essay: Schemas['Essay'], title: string, body = essay.body) {
+  const params = { path: { id: essay.id } };
+  const edit = { title, body, baseRevision: essay.revision };
+  const { revision } = await readData(client.PUT('/essays/{id}/text', { params, body: edit }));
+  return readData(client.POST('/essays/{id}/finish', { params, body: { baseRevision: revision } }));
+}
+
+export const test = base.extend<EssayFixtures>({
+  startNewEssay: async ({ page, t, language, pressButton }, provide) => {
+    await provide(async () => {
+      await page.getByRole('button', { name: t('home:senior.description') }).click();
+      await page.getByRole('textbox', { name: t('essays:details.name.label') }).fill(STORYTELLER_NAMES[language]);
+      await page.getByRole('radio', { name: t('common:topic.childhood') }).click();
+      await pressButton('essays:start.action');
+    });
+  },
+
+  recordClip: async ({ page, t, pressButton }, provide) => {
+    await provide(async () => {
+      await pressButton('essays:recorder.record');
+      await pressButton('essays:recorder.stop');
+      await expect(page.getByText(t('essays:recorder.outcome.saved.title'))).toBeVisible();
+    });
+  },
+
+  typeMemory: async ({ page, t, pressButton }, provide) => {
+    await provide(async (text) => {
+      await pressButton('essays:typing.action');
+      await page.getByRole('textbox', { name: t('essays:typing.label') }).fill(text);
+      await pressButton('essays:typing.save');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    });
+  },
+
+  setOffline: async ({ page }, provide) => {
+    await provide((isOffline) => page.evaluate((value) => window.dotoriControls.setOffline(value), isOffline));
+  },
+
+  downloadUploadedPdf: async ({ account }, provide, testInfo) => {
+    await provide(async (readKey) => {
+      await expect.poll(readKey).not.toBeNull();
+      const params = { path: { key: String(await readKey()) } };
+      const pdf = Buffer.from(await readData(account.client.GET('/media/{key}', { params, parseAs: 'arrayBuffer' })));
+      await writeFile(testInfo.outputPath('book.pdf'), pdf);
+      return pdf;
+    });
+  },
+});

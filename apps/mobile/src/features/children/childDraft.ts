@@ -3,9 +3,8 @@ import { limits, type Schemas } from '@dotori/api-types';
 import { countCharacters, normalizeDigits, normalizeText } from '../../text';
 
 /** A profile as it stands in the form: the text fields hold what was typed. */
-export interface ChildDraft extends Omit<Schemas['ChildInput'], 'age' | 'appearance'> {
+export interface ChildDraft extends Omit<Schemas['Child'], 'id' | 'createdAt' | 'age'> {
   age: string;
-  appearance: Schemas['Appearance'] | null;
 }
 
 /** A key under `children:errors` and its placeholder values. */

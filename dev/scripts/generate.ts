@@ -1,12 +1,13 @@
-/** Writes `openapi.json` from the server's handlers, then the API types. With `--check`, fails when either is stale. */
+/** Writes `openapi.json`, the API types and the license list. With `--check`, fails when any is stale. */
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { execa } from 'execa';
 import openapiTS, { astToString } from 'openapi-typescript';
 
-import { apiDirectory, repositoryDirectory } from '../paths.ts';
+import { apiDirectory, mobileDirectory, repositoryDirectory } from '../paths.ts';
 import { buildApi } from '../stack/apiProcess.ts';
+import { collectLicenses } from './collectLicenses.ts';
 
 interface OpenApiDocument {
   'x-limits': Record<string, number>;
@@ -26,6 +27,8 @@ const { stdout: openApiJson } = await execa(await buildApi('dev'), ['openapi']);
 const contentByPath = {
   [path.join(apiDirectory, 'openapi.json')]: `${openApiJson}\n`,
   [path.join(repositoryDirectory, 'packages/api-types/src/generated/index.ts')]: await generateTypes(openApiJson),
+  [path.join(mobileDirectory, 'src/features/settings/licenses.json')]:
+    `${JSON.stringify(await collectLicenses(), null, 2)}\n`,
 };
 
 for (const [filePath, content] of Object.entries(contentByPath)) {

@@ -15,6 +15,7 @@ import { FairyTalePlayerScreen, FairyTalesScreen } from '../features/fairyTales'
 import { ChangePinScreen, GuardianVerificationScreen } from '../features/guardian';
 import { VoiceSettingsScreen } from '../features/narration';
 import { PhotosScreen } from '../features/photos';
+import { DeleteAccountScreen, LicensesScreen, PrivacyScreen } from '../features/settings';
 import {
   NewStoryScreen,
   StoryFromEssayScreen,
@@ -63,6 +64,9 @@ export function RootNavigator() {
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />
           <Stack.Screen name="Photos" component={PhotosScreen} />
           <Stack.Screen name="AccountExport" component={AccountExportScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

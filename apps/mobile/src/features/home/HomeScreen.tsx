@@ -4,8 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components';
 import { useAppNavigation } from '../../routes';
 import { spacing, useIsCompact } from '../../theme';
+import { useChildren } from '../children';
+import { UnsentWorkBanner } from '../unsentWork';
 import { HomeHeader } from './HomeHeader';
 import { ModeTile } from './ModeTile';
+import { RecentBooks } from './RecentBooks';
 
 /** From this font scale, a tile's text no longer fits half the screen. */
 const STACKED_FONT_SCALE = 1.4;
@@ -13,6 +16,8 @@ const STACKED_FONT_SCALE = 1.4;
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  // Loaded here, so that New Story opens at once, and offline too.
+  useChildren();
   const isCompact = useIsCompact();
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
@@ -20,6 +25,7 @@ export function HomeScreen() {
   return (
     <Screen largeTitle header={null}>
       <HomeHeader />
+      <UnsentWorkBanner />
       <ModeTile
         title={t('kids.title')}
         description={t('kids.description')}
@@ -44,6 +50,7 @@ export function HomeScreen() {
           {...smallTileProps}
         />
       </View>
+      <RecentBooks />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export const home = {
     seeAll: 'See all',
   },
   firstBook: {
-    title: 'Create your first book',
+    action: 'Create your first book',
     message: 'A name and a mood are all it takes.',
   },
 };

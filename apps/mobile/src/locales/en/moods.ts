@@ -1,1 +1,74 @@
-export const moods = {};
+export const moods = {
+  title: 'Moods',
+  child: {
+    choose: 'Whose moods?',
+    current: 'Child: {{name}}',
+  },
+  period: {
+    label: 'Period',
+    week: {
+      name: 'Week',
+      previous: 'Previous week',
+      next: 'Next week',
+      currentStories: 'Stories this week',
+      pastStories: 'Stories that week',
+    },
+    month: {
+      name: 'Month',
+      previous: 'Previous month',
+      next: 'Next month',
+      currentStories: 'Stories this month',
+      pastStories: 'Stories that month',
+    },
+  },
+  summary: {
+    top: {
+      happy: 'Mostly happy',
+      calm: 'Mostly calm',
+      sad: 'Mostly sad',
+      angry: 'Mostly angry',
+      excited: 'Mostly excited',
+      scared: 'Mostly scared',
+    },
+    tie: 'Equal parts {{moods}}',
+    separator: ' & ',
+    name: {
+      happy: 'happy',
+      calm: 'calm',
+      sad: 'sad',
+      angry: 'angry',
+      excited: 'excited',
+      scared: 'scared',
+    },
+    stories_one: '{{count}} story',
+    stories_other: '{{count}} stories',
+    streak: '{{days}} days in a row',
+  },
+  chart: {
+    count: '{{mood}}: {{total}}',
+  },
+  moodStreak: {
+    happy: 'Happy {{days}} days in a row',
+    calm: 'Calm {{days}} days in a row',
+    sad: 'Sad {{days}} days in a row',
+    angry: 'Angry {{days}} days in a row',
+    excited: 'Excited {{days}} days in a row',
+    scared: 'Scared {{days}} days in a row',
+  },
+  question: {
+    title: 'Talk about it together',
+    happy: '“What made you smile the biggest? Shall we do it again?”',
+    calm: '“Where do you feel the coziest? What do you like about it?”',
+    sad: '“When you feel sad, what would you like me to do?”',
+    angry: '“Did something feel unfair? What did you want to say?”',
+    excited: '“What are you looking forward to the most?”',
+    scared: '“When something feels scary, what helps you feel safe?”',
+  },
+  notEnough: {
+    title: 'Not enough moods yet',
+    current: 'Each story notes that day’s mood. The report begins with the second one.',
+    past: 'A report needs two stories, and this period has fewer.',
+    noChild: 'Make stories with your child, and their moods will gather here.',
+    action: 'Make a story',
+  },
+};

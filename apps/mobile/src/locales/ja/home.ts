@@ -24,7 +24,7 @@ export const home = {
     seeAll: 'すべて見る',
   },
   firstBook: {
-    title: 'はじめての本をつくりましょう',
+    action: 'はじめての本をつくる',
     message: '名前と今日の気持ちから始められます。',
   },
 } satisfies typeof source;

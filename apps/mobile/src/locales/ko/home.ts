@@ -24,7 +24,7 @@ export const home = {
     seeAll: '모두 보기',
   },
   firstBook: {
-    title: '첫 번째 책을 만들어 보세요',
+    action: '첫 번째 책 만들기',
     message: '이름과 오늘의 기분만 있으면 돼요.',
   },
 } satisfies typeof source;

@@ -24,7 +24,7 @@ export const home = {
     seeAll: '查看全部',
   },
   firstBook: {
-    title: '创作第一本书吧',
+    action: '创作第一本书',
     message: '有名字和今天的心情就够了。',
   },
 } satisfies typeof source;

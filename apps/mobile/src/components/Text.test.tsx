@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { mockApi } from '../../test/api';
+import { renderComponent } from '../../test/render';
+import { SeniorMode } from '../theme';
+import { Text } from './Text';
+import { TextSizeButton } from './TextSizeButton';
+
+beforeEach(() => void mockApi());
+
+test('text takes the font of the UI language', async () => {
+  await renderComponent(<Text>直 骨 今</Text>, { language: 'zh' });
+
+  expect(screen.getByText('直 骨 今')).toHaveStyle({ fontFamily: 'NotoSansSC_400Regular' });
+});
+
+test('a Japanese record keeps Japanese glyph forms under a Chinese UI', async () => {
+  await renderComponent(<Text language="ja">直 骨 今</Text>, { language: 'zh' });
+
+  expect(screen.getByText('直 骨 今')).toHaveStyle({ fontFamily: 'NotoSansJP_400Regular' });
+});
+
+test('nested text does not reset the size of its parent', async () => {
+  await renderComponent(
+    <Text variant="book" color="nightText">
+      Once <Text>upon</Text>
+    </Text>,
+  );
+
+  expect(screen.getByText('upon')).not.toHaveStyle({ fontSize: 16 });
+});
+
+test('the chosen text size applies to Senior text only', async () => {
+  const { user } = await renderComponent(
+    <>
+      <TextSizeButton />
+      <Text>Standard text</Text>
+      <SeniorMode>
+        <Text>Senior text</Text>
+      </SeniorMode>
+    </>,
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Text size' }));
+  await user.press(screen.getByRole('radio', { name: 'Extra large' }));
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Senior text')).toHaveStyle({ fontSize: 25 });
+  expect(screen.getByText('Standard text')).toHaveStyle({ fontSize: 16 });
+});

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { mockApi } from '../../test/api';
+import { renderComponent } from '../../test/render';
+import { TextField } from './TextField';
+
+beforeEach(() => void mockApi());
+
+test('typing past the limit is counted and not cut', async () => {
+  const onChangeText = jest.fn();
+  const { user } = await renderComponent(<TextField label="Name" characterLimit={2} onChangeText={onChangeText} />);
+
+  await user.type(screen.getByLabelText('Name'), '김민준');
+
+  expect(onChangeText).toHaveBeenLastCalledWith('김민준');
+  expect(screen.getByText('3 / 2')).toBeOnTheScreen();
+});
+
+test('text that the parent echoes is not written back during a composition', async () => {
+  function EchoingForm() {
+    const [name, setName] = useState('민');
+    return <TextField label="Name" defaultValue={name} onChangeText={setName} />;
+  }
+  await renderComponent(<EchoingForm />);
+
+  await fireEvent.changeText(screen.getByLabelText('Name'), '민ㅈ');
+
+  expect(screen.getByLabelText('Name')).toHaveProp('defaultValue', '민');
+});
+
+test('an error is an alert that replaces the hint', async () => {
+  await renderComponent(<TextField label="Name" hint="As the book says it." error="Enter a name." />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
+  expect(screen.queryByText('As the book says it.')).not.toBeOnTheScreen();
+});

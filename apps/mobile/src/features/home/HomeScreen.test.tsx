@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildLibraryItem } from '../../../test/accountFixtures';
+import { mockApi, type MockApi } from '../../../test/api';
+import { getCurrentRoute, renderComponent } from '../../../test/render';
+import { HomeScreen } from './HomeScreen';
+import { getPartOfDay } from './partOfDay';
+
+let server: MockApi;
+
+beforeEach(() => {
+  server = mockApi();
+  server.on('get', '/library', { items: [], nextCursor: null });
+});
+
+test.each([
+  [/^Kids/, 'NewStory'],
+  [/^Senior/, 'NewEssay'],
+  [/^Fairy Tales/, 'FairyTales'],
+  [/^Create your first book/, 'NewStory'],
+])('%s leads to %s', async (name, routeName) => {
+  const { user } = await renderComponent(<HomeScreen />);
+
+  await user.press(await screen.findByRole('button', { name }));
+
+  expect(getCurrentRoute().name).toBe(routeName);
+});
+
+test('a recent book opens from Home', async () => {
+  server.on('get', '/library', { items: [buildLibraryItem()], nextCursor: null });
+  const { user } = await renderComponent(<HomeScreen />);
+
+  await user.press(await screen.findByRole('button', { name: /^The Moon Dinosaur/ }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'Story', params: { storyId: 'story-1' } });
+});
+
+test('a failed Library request is not mistaken for a first run', async () => {
+  server.fail('get', '/library', 'internal_error', { status: 500 });
+
+  await renderComponent(<HomeScreen />);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByText('Create your first book')).not.toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'evening'],
+  [5, 'morning'],
+  [12, 'afternoon'],
+  [18, 'evening'],
+])('hour %d is greeted as %s', (hour, expected) => {
+  expect(getPartOfDay(new Date(2027, 0, 4, hour))).toBe(expected);
+});

@@ -1,0 +1,52 @@
+import dayjs from 'dayjs';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Text } from '../../components';
+import { formatDate, useLanguage, type Language } from '../../locales';
+import { spacing } from '../../theme';
+import type { Period } from './period';
+
+interface PeriodStepperProps {
+  period: Period;
+  isCurrent: boolean;
+  onStep: (step: -1 | 1) => void;
+}
+
+function formatPeriod({ unit, from, to }: Period, language: Language): string {
+  if (unit === 'month') return formatDate(from, language, 'month');
+  const format = dayjs(to).isBefore(dayjs(), 'year') ? 'shortWithYear' : 'short';
+  return `${formatDate(from, language, format)} – ${formatDate(to, language, format)}`;
+}
+
+export function PeriodStepper({ period, isCurrent, onStep }: PeriodStepperProps) {
+  const { t } = useTranslation('moods');
+  const language = useLanguage();
+  return (
+    <View style={styles.stepper}>
+      <IconButton icon={ChevronLeft} label={t(`period.${period.unit}.previous`)} onPress={() => onStep(-1)} />
+      <Text variant="label" align="center" aria-live="polite" style={styles.label}>
+        {formatPeriod(period, language)}
+      </Text>
+      <IconButton
+        icon={ChevronRight}
+        label={t(`period.${period.unit}.next`)}
+        disabled={isCurrent}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginBottom: -spacing.md,
+    marginHorizontal: -spacing.md,
+    marginTop: spacing.xs,
+  },
+  label: { flex: 1 },
+});

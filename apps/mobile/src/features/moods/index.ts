@@ -1,0 +1,1 @@
+export { MoodsScreen } from './MoodsScreen';

@@ -1,0 +1,113 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildUser } from '../../../test/accountFixtures';
+import { mockApi, type MockApi } from '../../../test/api';
+import { getCurrentRoute, renderApp, renderComponent, renderScreen } from '../../../test/render';
+import { LicensesScreen } from './LicensesScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const guardian = { isVerified: true, hasPhotoConsent: false, verifiedAt: null, revokedAt: null, unlockedUntil: null };
+
+let server: MockApi;
+
+beforeEach(() => {
+  server = mockApi();
+  server.on('get', '/me', buildUser());
+  server.on('patch', '/me', ({ body }) => buildUser({ language: body.language ?? 'en' }));
+  server.on('get', '/guardian', guardian);
+  server.on('post', '/guardian/unlock', guardian);
+});
+
+async function openSettings() {
+  const { user, device } = await renderApp();
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await screen.findByText('parent@example.com');
+  const pressButton = async (name: string | RegExp) => user.press(await screen.findByRole('button', { name }));
+  return { user, device, pressButton };
+}
+
+async function confirmAccountDeletion() {
+  const { user, pressButton } = await openSettings();
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+  await pressButton('Delete everything');
+  return { user, pinField: await screen.findByLabelText('Guardian PIN') };
+}
+
+test.each([
+  [/^Children/, 'ChildList'],
+  [/^Narration voice/, 'VoiceSettings'],
+  [/^Change PIN/, 'ChangePin'],
+  [/^Photos and consent/, 'Photos'],
+  [/^Export everything/, 'AccountExport'],
+  [/^Privacy/, 'Privacy'],
+])('the row %s leads to %s', async (name, routeName) => {
+  const { user } = await renderComponent(<SettingsScreen />);
+
+  await user.press(await screen.findByRole('button', { name }));
+
+  expect(getCurrentRoute().name).toBe(routeName);
+});
+
+test('picking a language translates the app at once', async () => {
+  const { user, pressButton } = await openSettings();
+
+  await pressButton(/^Language/);
+  await user.press(screen.getByRole('radio', { name: '日本語' }));
+
+  expect(screen.getByRole('tab', { name: '設定' })).toBeSelected();
+});
+
+test('a language picked offline reaches the account when the connection returns', async () => {
+  const { user, device, pressButton } = await openSettings();
+  await act(() => device.networkMonitor.setOnline(false));
+  await pressButton(/^Language/);
+  await user.press(screen.getByRole('radio', { name: '中文' }));
+
+  await act(() => device.networkMonitor.setOnline(true));
+
+  await waitFor(() => expect(server.getRequests('patch', '/me').at(-1)?.body).toEqual({ language: 'zh' }));
+});
+
+test('signing out ends the session on the server and returns to Welcome', async () => {
+  const { user, pressButton } = await openSettings();
+  await pressButton('Sign out');
+
+  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+
+  expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
+  expect(server.getRequests('post', '/auth/sign-out')).toHaveLength(1);
+});
+
+test('the account is not deleted before the PIN', async () => {
+  await confirmAccountDeletion();
+
+  expect(server.getRequests('delete', '/me')).toEqual([]);
+});
+
+test('deleting the account returns to Welcome', async () => {
+  server.on('delete', '/me', undefined);
+  const { user, pinField } = await confirmAccountDeletion();
+
+  await user.paste(pinField, '2580');
+
+  expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
+});
+
+test('a failed account deletion says so and stays signed in', async () => {
+  server.fail('delete', '/me', 'internal_error', { status: 500 });
+  const { user, pinField } = await confirmAccountDeletion();
+
+  await user.paste(pinField, '2580');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/went wrong/);
+  expect(getCurrentRoute().name).toBe('DeleteAccount');
+});
+
+test('a font’s license can be read in full', async () => {
+  const { user } = await renderScreen('Licenses', LicensesScreen);
+
+  await user.press(screen.getByText('@expo-google-fonts/nunito'));
+
+  expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
+});

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUser } from '../../../test/accountFixtures';
 import { mockApi, type MockApi } from '../../../test/api';
 import { createFakeDevice } from '../../../test/device';
+import { buildUser } from '../../../test/records/account';
 import { renderApp } from '../../../test/render';
 
 let server: MockApi;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLibraryItem } from '../../../test/accountFixtures';
 import { mockApi, type MockApi } from '../../../test/api';
+import { buildLibraryItem } from '../../../test/records/account';
 import { getCurrentRoute, renderComponent } from '../../../test/render';
 import { HomeScreen } from './HomeScreen';
 import { getPartOfDay } from './partOfDay';

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildLibraryItem } from '../../../test/accountFixtures';
 import { mockApi, MockApiFailure, type MockApi } from '../../../test/api';
+import { enterPin, mockGuardian } from '../../../test/guardian';
+import { buildLibraryItem } from '../../../test/records/account';
 import { getCurrentRoute, renderComponent } from '../../../test/render';
 import { LibraryScreen } from './LibraryScreen';
 
 const story = buildLibraryItem();
 const essay = buildLibraryItem({ type: 'essay', id: 'essay-1', title: 'The Persimmon Tree', personName: 'Grandma' });
-const guardian = { isVerified: true, hasPhotoConsent: false, verifiedAt: null, revokedAt: null, unlockedUntil: null };
 
 let server: MockApi;
 
@@ -147,15 +147,14 @@ test('a confirmed deletion removes the book from the list', async () => {
 });
 
 test('a deletion that needs the guardian completes after the PIN', async () => {
-  server.on('get', '/guardian', guardian);
-  server.on('post', '/guardian/unlock', guardian);
+  mockGuardian(server);
   server.on('delete', '/stories/{id}', () => {
     if (server.getRequests('post', '/guardian/unlock').length === 0) throw new MockApiFailure('unlock_required', 403);
   });
   const user = await openDeleteDialog();
 
   await user.press(screen.getByRole('button', { name: 'Delete' }));
-  await user.paste(await screen.findByLabelText('Guardian PIN'), '2580');
+  await enterPin();
 
   expect(await screen.findByText('Deleted.')).toBeOnTheScreen();
 });

@@ -1,30 +1,20 @@
-import type { Schemas } from '@dotori/api-types';
 import { screen } from '@testing-library/react-native';
 
 import { mockApi, type MockApi } from '../../../test/api';
+import { enterPin, mockGuardian } from '../../../test/guardian';
+import { buildChild } from '../../../test/records/stories';
 import { getCurrentRoute, renderComponent } from '../../../test/render';
 import { MoodsScreen } from './MoodsScreen';
 import { getPeriod } from './period';
 import type { Mood, MoodEntry } from './report';
 
-const guardian = { isVerified: true, hasPhotoConsent: false, verifiedAt: null, revokedAt: null, unlockedUntil: null };
-const mina: Schemas['Child'] = {
-  id: 'mina',
-  name: 'Mina',
-  age: 5,
-  gender: 'girl',
-  interests: ['space'],
-  appearance: null,
-  companions: [],
-  createdAt: '2026-12-15T12:00:00Z',
-};
+const mina = buildChild();
 
 let server: MockApi;
 
 beforeEach(() => {
   server = mockApi();
-  server.on('get', '/guardian', guardian);
-  server.on('post', '/guardian/unlock', guardian);
+  mockGuardian(server);
   server.on('get', '/children', [mina, { ...mina, id: 'leo', name: 'Leo' }]);
   server.on('get', '/moods', []);
 });
@@ -36,7 +26,7 @@ function buildEntries(...moods: Mood[]): MoodEntry[] {
 
 async function openReport() {
   const { user } = await renderComponent(<MoodsScreen />);
-  await user.paste(await screen.findByLabelText('Guardian PIN'), '2580');
+  await enterPin();
   return user;
 }
 

@@ -1,12 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser } from '../../../test/accountFixtures';
 import { mockApi, type MockApi } from '../../../test/api';
+import { enterPin, mockGuardian } from '../../../test/guardian';
+import { buildUser } from '../../../test/records/account';
 import { getCurrentRoute, renderApp, renderComponent, renderScreen } from '../../../test/render';
 import { LicensesScreen } from './LicensesScreen';
 import { SettingsScreen } from './SettingsScreen';
-
-const guardian = { isVerified: true, hasPhotoConsent: false, verifiedAt: null, revokedAt: null, unlockedUntil: null };
 
 let server: MockApi;
 
@@ -14,8 +13,7 @@ beforeEach(() => {
   server = mockApi();
   server.on('get', '/me', buildUser());
   server.on('patch', '/me', ({ body }) => buildUser({ language: body.language ?? 'en' }));
-  server.on('get', '/guardian', guardian);
-  server.on('post', '/guardian/unlock', guardian);
+  mockGuardian(server);
 });
 
 async function openSettings() {
@@ -27,11 +25,11 @@ async function openSettings() {
 }
 
 async function confirmAccountDeletion() {
-  const { user, pressButton } = await openSettings();
+  const { pressButton } = await openSettings();
   await pressButton('Delete account');
   await pressButton('Delete my account');
   await pressButton('Delete everything');
-  return { user, pinField: await screen.findByLabelText('Guardian PIN') };
+  await screen.findByLabelText('Guardian PIN');
 }
 
 test.each([
@@ -87,18 +85,18 @@ test('the account is not deleted before the PIN', async () => {
 
 test('deleting the account returns to Welcome', async () => {
   server.on('delete', '/me', undefined);
-  const { user, pinField } = await confirmAccountDeletion();
+  await confirmAccountDeletion();
 
-  await user.paste(pinField, '2580');
+  await enterPin();
 
   expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
 });
 
 test('a failed account deletion says so and stays signed in', async () => {
   server.fail('delete', '/me', 'internal_error', { status: 500 });
-  const { user, pinField } = await confirmAccountDeletion();
+  await confirmAccountDeletion();
 
-  await user.paste(pinField, '2580');
+  await enterPin();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/went wrong/);
   expect(getCurrentRoute().name).toBe('DeleteAccount');

@@ -1,6 +1,6 @@
 import type { Schemas } from '@dotori/api-types';
 
-import { TEST_USER_ID } from './api';
+import { TEST_USER_ID } from '../api';
 
 export function buildUser(fields: Partial<Schemas['User']> = {}): Schemas['User'] {
   return {

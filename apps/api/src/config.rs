@@ -15,6 +15,7 @@ use url::Url;
 use crate::auth::oidc::OidcConfig;
 use crate::inference::InferenceConfig;
 use crate::mail::MailConfig;
+use crate::narration::NarrationConfig;
 use crate::quota::Quotas;
 
 const JWT_SECRET_MIN_LENGTH: usize = 32;
@@ -38,6 +39,7 @@ pub struct Config {
     pub inference: InferenceConfig,
     pub mail: MailConfig,
     pub oidc: OidcConfig,
+    pub narration: NarrationConfig,
     pub quotas: Quotas,
 }
 
@@ -75,6 +77,7 @@ impl Config {
             })?,
             mail: MailConfig::from_variables(variables)?,
             oidc: OidcConfig::from_variables(variables)?,
+            narration: NarrationConfig::from_variables(variables)?,
             quotas: Quotas::from_variables(variables)?,
         })
     }

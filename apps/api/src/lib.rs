@@ -24,6 +24,7 @@ pub mod limits;
 pub mod mail;
 pub mod media;
 pub mod moods;
+pub mod narration;
 pub mod notifications;
 pub mod openapi;
 pub mod photos;

@@ -14,6 +14,7 @@ pub fn configure(config: &mut ServiceConfig) {
     crate::library::configure(config);
     crate::media::configure(config);
     crate::moods::configure(config);
+    crate::narration::configure(config);
     crate::photos::configure(config);
     crate::stories::configure(config);
     crate::users::configure(config);

@@ -190,6 +190,18 @@ diesel::table! {
 }
 
 diesel::table! {
+    narrations (cache_key) {
+        cache_key -> Text,
+        user_id -> Nullable<Uuid>,
+        story_id -> Nullable<Uuid>,
+        essay_id -> Nullable<Uuid>,
+        audio_key -> Text,
+        size_bytes -> Int8,
+        last_used_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
     oidc_grants (code_hash) {
         code_hash -> Text,
         user_id -> Uuid,
@@ -370,6 +382,10 @@ diesel::joinable!(memory_clips -> essays (essay_id));
 diesel::joinable!(memory_clips -> files (audio_key));
 diesel::joinable!(mood_entries -> children (child_id));
 diesel::joinable!(mood_entries -> stories (story_id));
+diesel::joinable!(narrations -> essays (essay_id));
+diesel::joinable!(narrations -> files (audio_key));
+diesel::joinable!(narrations -> stories (story_id));
+diesel::joinable!(narrations -> users (user_id));
 diesel::joinable!(oidc_grants -> users (user_id));
 diesel::joinable!(reference_images -> children (child_id));
 diesel::joinable!(reference_images -> files (image_key));
@@ -400,6 +416,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     likeness_photos,
     memory_clips,
     mood_entries,
+    narrations,
     oidc_grants,
     oidc_requests,
     one_time_codes,

@@ -14,6 +14,7 @@ mod inference;
 mod inference_server;
 mod jobs;
 mod media;
+mod narration;
 mod photos;
 mod sessions;
 mod sign_in;

@@ -136,6 +136,7 @@ export async function openSyncQueue({ device, operations, context, storage }: Sy
       const error = await scheduler.runNow(recordId);
       const unsentItems = getRecordItems(recordId).filter((item) => !isDisposable(item));
       if (error && unsentItems.some(({ status }) => status === 'pending')) throw error;
+      // Only edits define `merge`. Any other refused item has been set aside and does not hold a command back.
       const unresolvedEdit = unsentItems.find(({ kind }) => operationsByKind.get(kind)?.merge !== undefined);
       if (unresolvedEdit) throw new ApiError(unresolvedEdit.errorCode ?? 'unexpected');
     },

@@ -21,6 +21,8 @@ function storeEssay({ queryClient }: SyncContext, essay: Essay): Promise<void> {
 
 export const essayCreation = defineOperation<EssayTarget & { details: EssayDetails; createdAt: string }>({
   kind: 'essay.create',
+  // If it is refused, its clips become orphaned and are offered as a new essay.
+  isDisposable: true,
   send: async ({ essayId, details }, context) =>
     storeEssay(context, await context.api.post('/essays', { body: { id: essayId, ...details } })),
 });

@@ -152,7 +152,11 @@ export function useDeleteEssay() {
         if (!hasErrorCode(error, 'not_found')) throw error;
       });
       const essay = queryClient.getQueryData<Essay>(getEssayKey(essayId));
-      const mediaKeys = [essay?.pdfKey, ...(essay?.clips ?? []).map((clip) => clip.audioKey)];
+      const unsentKeys = queue.state.getState().items.map((item) => {
+        const content = item.record.id === essayId ? queue.getContent(item) : null;
+        return content?.type === 'audio' ? content.mediaKey : null;
+      });
+      const mediaKeys = [essay?.pdfKey, ...(essay?.clips ?? []).map((clip) => clip.audioKey), ...unsentKeys];
       await queue.discardRecord(essayId);
       await deleteNarration([essayId]);
       await Promise.all(mediaKeys.map(async (key) => key && mediaCache.remove(key)));

@@ -1,6 +1,7 @@
 import type { AppErrorCode } from './ApiError';
 
-const RETRYABILITY_BY_CODE = {
+/** Whether repeating the same action can succeed. Each code's wording is in the `errors` locale namespace. */
+export const ERROR_RETRYABILITY: Record<AppErrorCode, boolean> = {
   offline: true,
   unreachable: true,
   timeout: true,
@@ -8,7 +9,6 @@ const RETRYABILITY_BY_CODE = {
   unexpected: true,
   internal_error: true,
   service_unavailable: true,
-  server_busy: true,
   generation_busy: true,
   mail_unavailable: true,
   storage_unavailable: true,
@@ -53,9 +53,6 @@ const RETRYABILITY_BY_CODE = {
   transcript_too_long: false,
   transcription_pending: true,
 };
-
-/** Whether repeating the same action can succeed. Each code's wording is in the `errors` locale namespace. */
-export const ERROR_RETRYABILITY: Record<AppErrorCode, boolean> = RETRYABILITY_BY_CODE;
 
 export function isAppErrorCode(value: unknown): value is AppErrorCode {
   return typeof value === 'string' && Object.hasOwn(ERROR_RETRYABILITY, value);

@@ -24,7 +24,6 @@ export const errors = {
     message: 'Dotori is unavailable right now.',
     hint: 'Your work is safe. Please try again in a moment.',
   },
-  server_busy: { message: 'Dotori is very busy right now.', hint: 'Your work is safe. Please try again in a moment.' },
   generation_busy: {
     message: 'Many books are being written right now.',
     hint: 'Your work is safe. Please try again in a moment.',

@@ -29,10 +29,6 @@ export const errors = {
     message: '지금은 Dotori를 이용할 수 없어요.',
     hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
   },
-  server_busy: {
-    message: '지금 이용하는 분이 많아요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
-  },
   generation_busy: {
     message: '지금 만들고 있는 책이 많아요.',
     hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',

@@ -14,7 +14,6 @@ export const errors = {
   unexpected: { message: '出了点问题。', hint: '您的内容都还在，请再试一次。' },
   internal_error: { message: '我们这边出了点问题。', hint: '您的内容都还在，请稍后再试。' },
   service_unavailable: { message: 'Dotori 暂时无法使用。', hint: '您的内容都还在，请稍后再试。' },
-  server_busy: { message: '现在使用的人比较多。', hint: '您的内容都还在，请稍后再试。' },
   generation_busy: { message: '现在正在创作的书比较多。', hint: '您的内容都还在，请稍后再试。' },
   mail_unavailable: { message: '邮件没有发送成功。', hint: '请核对邮箱地址，稍后再试。' },
   storage_unavailable: { message: '暂时无法保存文件。', hint: '您的内容都还在，请稍后再试。' },

@@ -6,7 +6,9 @@ import type { EssayDetails } from '../essay';
 
 export type EssayDetailsForm = ReturnType<typeof useEssayDetailsForm>;
 
-function findNameError(name: string) {
+type NameError = 'required' | 'tooLong';
+
+function findNameError(name: string): NameError | null {
   const length = countCharacters(name);
   if (length === 0) return 'required';
   return length > limits.storytellerNameMaxLength ? 'tooLong' : null;

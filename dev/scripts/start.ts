@@ -69,7 +69,6 @@ async function runDevelopmentStack(): Promise<void> {
   const fakeVariables = omitConfiguredCapabilities(inference.environment);
   const api = await startApi({
     executablePath,
-    workingDirectory: repositoryDirectory,
     onLog: (text) => process.stdout.write(text),
     environment: {
       BIND_ADDRESS: bindAddress,

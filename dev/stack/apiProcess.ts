@@ -22,8 +22,6 @@ interface ApiOptions {
   executablePath: string;
   /** The whole environment of the process; must hold `BIND_ADDRESS`. */
   environment: Environment;
-  /** The API reads a `.env` file from this directory or one above it. */
-  workingDirectory: string;
   onLog?: (text: string) => void;
 }
 
@@ -35,14 +33,9 @@ export async function buildApi(profile: 'dev' | 'release'): Promise<string> {
   return path.join(targetDirectory, profile === 'dev' ? 'debug' : 'release', 'dotori-api');
 }
 
-export async function startApi({
-  executablePath,
-  environment,
-  workingDirectory,
-  onLog,
-}: ApiOptions): Promise<ApiProcess> {
+export async function startApi({ executablePath, environment, onLog }: ApiOptions): Promise<ApiProcess> {
   const url = `http://${environment.BIND_ADDRESS?.replace('0.0.0.0', '127.0.0.1')}`;
-  const child = spawn(executablePath, ['serve'], { cwd: workingDirectory, env: environment as NodeJS.ProcessEnv });
+  const child = spawn(executablePath, ['serve'], { env: environment as NodeJS.ProcessEnv });
   await once(child, 'spawn');
   const exit = once(child, 'exit');
 

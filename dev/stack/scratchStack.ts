@@ -43,7 +43,6 @@ export async function startScratchStack(options: ScratchStackOptions): Promise<S
     const bindAddress = variables.BIND_ADDRESS ?? `127.0.0.1:${await getPort()}`;
     const api = await startApi({
       executablePath: options.executablePath,
-      workingDirectory: tmpdir(),
       environment: {
         BIND_ADDRESS: bindAddress,
         PUBLIC_URL: `http://${bindAddress}`,

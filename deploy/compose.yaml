@@ -41,6 +41,22 @@ services:
       test: [CMD, pg_isready, --host, 127.0.0.1, --username, dotori]
       interval: 5s
 
+  # Runs only on request: docker compose run --rm maintenance ./backup /backups/today
+  maintenance:
+    image: postgres:15
+    profiles: [maintenance]
+    working_dir: /deploy
+    environment:
+      DATABASE_URL: postgres://dotori:${POSTGRES_PASSWORD}@database/dotori
+      STORAGE_DIRECTORY: /var/lib/dotori
+    volumes:
+      - .:/deploy:ro
+      - ./backups:/backups
+      - storage:/var/lib/dotori
+    depends_on:
+      database:
+        condition: service_healthy
+
 volumes:
   certificates:
   database:

@@ -10,7 +10,7 @@ use tokio_util::task::AbortOnDropHandle;
 use crate::jobs::{JobRegistry, Sweep, Worker, start_sweeps};
 use crate::notifications::{self, Notification};
 use crate::state::AppState;
-use crate::{auth, consent, essays, media, rate_limit, stories};
+use crate::{auth, consent, essays, media, monitoring, rate_limit, stories};
 
 const EVERY_TEN_MINUTES: &str = "0 */10 * * * *";
 
@@ -70,16 +70,19 @@ fn list_sweeps() -> Vec<Sweep> {
 pub struct Background {
     worker: Arc<Worker>,
     scheduler: JobScheduler,
-    _tasks: [AbortOnDropHandle<()>; 2],
+    _tasks: [AbortOnDropHandle<()>; 3],
 }
 
 impl Background {
     pub async fn start(state: Arc<AppState>) -> anyhow::Result<Self> {
         let notifications = notifications::start_listener(&state.config.database_url)?;
-        let worker = Worker::start(state.clone(), register_jobs());
+        let registry = register_jobs();
+        let job_kinds = registry.list_kinds();
+        let worker = Worker::start(state.clone(), registry);
         let scheduler = start_sweeps(&state, list_sweeps()).await?;
         let file_release = Arc::new(Notify::new());
         let tasks = [
+            tokio::spawn(monitoring::sample_queue_depth(state.clone(), job_kinds)),
             tokio::spawn(media::run_file_deletion(
                 state.clone(),
                 file_release.clone(),

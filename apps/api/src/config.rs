@@ -22,6 +22,7 @@ const JWT_SECRET_MIN_LENGTH: usize = 32;
 
 pub struct Config {
     pub bind_address: SocketAddr,
+    pub metrics_address: Option<SocketAddr>,
     pub public_url: Url,
     pub cors_allowed_origins: Vec<String>,
     pub trusted_proxy_count: usize,
@@ -59,6 +60,7 @@ impl Config {
 
         Ok(Self {
             bind_address: variables.parse_or("BIND_ADDRESS", ([127, 0, 0, 1], 8080).into())?,
+            metrics_address: variables.parse_optional("METRICS_ADDRESS")?,
             public_url: variables.parse_required("PUBLIC_URL")?,
             cors_allowed_origins: variables.get_list("CORS_ALLOWED_ORIGINS"),
             trusted_proxy_count: variables.parse_or("TRUSTED_PROXY_COUNT", 0)?,

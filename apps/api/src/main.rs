@@ -1,8 +1,9 @@
 use actix_web::rt::System;
 use clap::{Parser, Subcommand};
 use dotori_api::config::{Config, Variables};
+use dotori_api::dependency_check::check_dependencies;
 use dotori_api::startup::Application;
-use dotori_api::{openapi, telemetry};
+use dotori_api::{monitoring, openapi, telemetry};
 use tokio::signal::unix::{SignalKind, signal};
 
 /// The Dotori API server. It is configured by environment variables.
@@ -20,6 +21,8 @@ enum Command {
     Serve,
     /// Print the OpenAPI document
     Openapi,
+    /// Try the database, storage, SMTP and inference servers, and name what fails
+    CheckDependencies,
 }
 
 fn main() -> anyhow::Result<()> {
@@ -31,6 +34,10 @@ fn main() -> anyhow::Result<()> {
             let runtime = tokio::runtime::Runtime::new()?;
             System::with_tokio_rt(|| runtime).block_on(serve(config))
         }
+        Command::CheckDependencies => {
+            let config = Config::from_variables(&Variables::from_environment())?;
+            System::new().block_on(check_dependencies(config))
+        }
         Command::Openapi => {
             println!("{}", openapi::build_document().to_pretty_json()?);
             Ok(())
@@ -41,6 +48,9 @@ fn main() -> anyhow::Result<()> {
 async fn serve(config: Config) -> anyhow::Result<()> {
     let mut terminate = signal(SignalKind::terminate())?;
     let mut interrupt = signal(SignalKind::interrupt())?;
+    if let Some(address) = config.metrics_address {
+        monitoring::start_exporter(address)?;
+    }
     let application = Application::start(config).await?;
 
     application

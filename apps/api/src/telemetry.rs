@@ -26,26 +26,38 @@ pub fn initialize_logging() {
         .init();
 }
 
-/// Middleware that gives each request an id and logs its outcome.
+/// Middleware that gives each request an id and logs and measures its outcome.
 /// It logs the route's pattern, not the URL, since a query string can hold a search term or a code.
 pub async fn log_request(
     request: ServiceRequest,
     next: Next<impl MessageBody>,
 ) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
     let request_id = Uuid::new_v4().to_string();
+    let route = request.match_pattern().unwrap_or_default();
+    let method = request.method().to_string();
     let span = tracing::info_span!(
         "request",
         request_id,
-        method = %request.method(),
-        route = request.match_pattern(),
-        user_id = tracing::field::Empty,
+        method,
+        route,
+        user_id = tracing::field::Empty
     );
     let start_time = Instant::now();
 
     let mut response = next.call(request).instrument(span.clone()).await?;
 
     let status = response.status().as_u16();
-    let duration_ms = start_time.elapsed().as_secs_f64() * 1000.0;
+    let duration = start_time.elapsed();
+    let duration_ms = duration.as_secs_f64() * 1000.0;
+    let labels = [
+        ("method", method),
+        ("route", route),
+        ("status", status.to_string()),
+    ];
+    // A client could create a series for each method that it invents, and those all give 404.
+    if status != 404 {
+        metrics::histogram!("dotori_http_request_seconds", &labels).record(duration);
+    }
     let error = response
         .response()
         .error()

@@ -16,8 +16,8 @@ use serde::Serialize;
 use serde::de::DeserializeOwned;
 
 pub use self::queue::{
-    JobOptions, Lease, cancel, cancel_all, cancel_kind, count, count_generations, count_running,
-    enqueue,
+    JobOptions, Lease, cancel, cancel_all, cancel_kind, count, count_by_kind, count_generations,
+    count_running, enqueue,
 };
 pub use self::registry::JobRegistry;
 pub use self::sweeps::{Sweep, start_sweeps};

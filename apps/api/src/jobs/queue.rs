@@ -1,7 +1,8 @@
+use std::collections::HashMap;
 use std::time::Duration;
 
 use chrono::{DateTime, Utc};
-use diesel::dsl::exists;
+use diesel::dsl::{count_star, exists};
 use diesel::prelude::*;
 use diesel::sql_types::{BigInt, Interval, Text};
 use serde_json::Value;
@@ -148,6 +149,14 @@ pub fn count_running<J: Job>(connection: &mut PgConnection) -> ApiResult<i64> {
         .filter(jobs::available_at.gt(get_current_time()))
         .count()
         .get_result(connection)?)
+}
+
+pub fn count_by_kind(connection: &mut PgConnection) -> ApiResult<HashMap<String, i64>> {
+    let counts: Vec<(String, i64)> = jobs::table
+        .group_by(jobs::kind)
+        .select((jobs::kind, count_star()))
+        .load(connection)?;
+    Ok(counts.into_iter().collect())
 }
 
 pub fn count_generations(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<i64> {

@@ -24,6 +24,10 @@ pub(super) struct JobHandler {
 }
 
 impl JobRegistry {
+    pub fn list_kinds(&self) -> Vec<&'static str> {
+        self.0.iter().map(|handler| handler.kind).collect()
+    }
+
     pub fn register<J: Job>(mut self) -> Self {
         self.0.push(JobHandler {
             kind: J::KIND,

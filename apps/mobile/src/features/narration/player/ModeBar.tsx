@@ -2,15 +2,15 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Text, Touchable } from '../../../components';
 import { colors, radius, spacing } from '../../../theme';
 import type { Narrator } from '../playback/narrator';
 
-/** Stored audio loads within this delay, so the indicator does not flash between pages. */
-const LOADING_DELAY_MS = 400;
+/** Stored audio loads within the delay, so the status does not flash between pages, also under reduced motion. */
+const DELAYED_FADE = FadeIn.delay(400).reduceMotion(ReduceMotion.Never);
 const MAX_TEXT_SCALE = 1.15;
 
 export interface ModeProps {
@@ -29,7 +29,7 @@ export function ModeBar({ narrator, isSilent, onChangeSilent }: ModeProps) {
   return (
     <View style={styles.bar}>
       {(isLoading || isDeviceVoice) && (
-        <Animated.View entering={FadeIn.delay(LOADING_DELAY_MS)} style={styles.status}>
+        <Animated.View entering={DELAYED_FADE} style={styles.status}>
           {isLoading && <ActivityIndicator aria-hidden color={colors.nightTextMuted} size="small" />}
           <Text
             variant="caption"

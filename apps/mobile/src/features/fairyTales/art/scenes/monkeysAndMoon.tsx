@@ -55,7 +55,7 @@ export const monkeysAndMoonScenes = [
     <WaterLily x={66} y={330} />
     <WaterLily x={338} y={352} scale={1.1} />
   </Landscape>,
-  <Landscape key="page-6" palette="night" sky={<Moon x={252} y={160} scale={1.9} />}>
+  <Landscape key="page-6" palette="night" sky={<Moon x={244} y={150} scale={1.7} />}>
     <PineTree x={50} y={296} scale={1.1} />
     <Monkey x={118} y={350} scale={1.5} age="elder" arms="pointingUp" expression="joyful" />
     <Monkey x={230} y={356} scale={1.05} age="young" arms="cheering" expression="joyful" />

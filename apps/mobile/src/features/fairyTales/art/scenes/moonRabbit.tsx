@@ -9,8 +9,8 @@ import { FirTree, RoundTree, SilverGrass } from '../scenery/plants';
 import { Cloud, Glow, Moon, Sparkle, Sun } from '../scenery/sky';
 
 export const moonRabbitScenes = [
-  <Landscape key="page-1" palette="night" sky={<Moon x={200} y={176} scale={2.5} />}>
-    <Cloud x={56} y={206} scale={1.3} color="#5C68A4" />
+  <Landscape key="page-1" palette="night" horizon="forest" sky={<Moon x={200} y={168} scale={2.4} />}>
+    <Cloud x={56} y={176} scale={1.3} color="#5C68A4" />
     <Cloud x={356} y={128} color="#4A5592" />
     <Rabbit x={196} y={346} scale={1.55} />
     <SilverGrass x={50} y={390} scale={1.4} />
@@ -69,7 +69,7 @@ export const moonRabbitScenes = [
     <Fox x={330} y={340} scale={1.05} isFlipped />
     <Campfire x={260} y={356} scale={1.15} />
   </Landscape>,
-  <Landscape key="page-6" palette="night" sky={<Moon x={236} y={176} scale={2.3} />}>
+  <Landscape key="page-6" palette="night" horizon="forest" sky={<Moon x={240} y={166} scale={2.2} />}>
     <Person character="moonSpirit" x={244} y={282} scale={1.3} arms="cheering" expression="joyful" hasShadow={false} />
     <Cloud x={244} y={300} scale={1.6} color="#DDE2FA" />
     <Sparkle x={140} y={170} scale={1.6} />

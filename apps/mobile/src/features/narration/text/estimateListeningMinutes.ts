@@ -9,5 +9,5 @@ export function estimateListeningMinutes(passages: readonly Passage[]): number {
     (sum, { text, language }) => sum + text.replace(/\s/g, '').length / CHARACTERS_PER_MINUTE[language],
     0,
   );
-  return Math.max(1, Math.round(minutes));
+  return Math.ceil(minutes);
 }

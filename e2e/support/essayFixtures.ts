@@ -52,7 +52,7 @@ export const test = base.extend<EssayFixtures>({
     await provide(async () => {
       await pressButton('essays:recorder.record');
       await pressButton('essays:recorder.stop');
-      await expect(page.getByText(t('essays:recorder.outcome.saved.title'))).toBeVisible();
+      await expect(page.getByText(t('essays:recorder.saved'))).toBeVisible();
     });
   },
 

@@ -1,7 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, SeniorMode, spacing } from '../theme';
@@ -13,6 +18,7 @@ interface ScreenProps extends ScreenHeaderProps {
   header?: ReactNode;
   /** The primary action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   scroll?: boolean;
   padded?: boolean;
   senior?: boolean;
@@ -27,6 +33,7 @@ export function Screen({
   padded = true,
   senior = false,
   offlineBanner = true,
+  scrollRef,
   children,
   ...headerProps
 }: ScreenProps) {
@@ -60,6 +67,7 @@ export function Screen({
         {scroll ? (
           <>
             <KeyboardAwareScrollView
+              ref={scrollRef}
               bottomOffset={footerHeight + spacing.xxxl}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[contentStyle, padded && styles.scrollEnd]}

@@ -44,16 +44,13 @@ export const essays = {
     pause: 'Pause',
     resume: 'Continue',
     invitation: 'Tap, then tell it your way',
+    saved: 'Saved. Tap to tell more.',
     running: 'of {{limit}} · Tap to stop',
     paused: 'of {{limit}} · Paused',
     silence: 'We can’t hear anything. Try moving closer to the phone.',
     nearLimit: 'Less than a minute is left. You can go on in a new clip.',
     recovered: 'Your last recording was interrupted, and we kept it.',
     outcome: {
-      saved: {
-        title: 'Your recording is saved.',
-        message: 'Add as many as you like.',
-      },
       limitReached: {
         title: 'Ten minutes are saved.',
         message: 'Tap the button to go on.',
@@ -115,13 +112,14 @@ export const essays = {
     },
     failureHint: 'The recording is kept.',
     edit: 'Read and edit',
+    arrange: 'Move or delete',
     typeInstead: 'Type or delete',
     transcript: 'Your words',
     awaitingTranscript: 'You can edit the words once they are written down.',
     moveUp: 'Move earlier',
     moveDown: 'Move later',
     delete: {
-      action: 'Delete this clip',
+      action: 'Delete clip',
       title: 'Delete clip {{number}}?',
       recordedMessage: 'The recording and its words will be gone for good.',
       typedMessage: 'These words will be gone for good.',
@@ -137,7 +135,7 @@ export const essays = {
     action: 'Write essay',
     empty: 'Record or type a memory to begin.',
     tooShort: 'Record a bit more first · {{wordCount}} of {{minimum}} words',
-    offline: 'Keep going. The essay can be written once you are online.',
+    offline: 'The essay can be written once you are online.',
   },
   unreadyClips: {
     title_one: '{{count}} clip isn’t ready',

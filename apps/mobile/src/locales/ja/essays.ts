@@ -46,16 +46,13 @@ export const essays = {
     pause: 'ひと休み',
     resume: '再開',
     invitation: '押して、ゆっくりお話しください',
+    saved: '保存しました。続きもどうぞ。',
     running: '/ {{limit}} · 押すと終了',
     paused: '/ {{limit}} · 一時停止中',
     silence: '声が聞こえません。もう少し近づいてお話しください。',
     nearLimit: '残り1分を切りました。続きは次の録音でどうぞ。',
     recovered: '途中で止まった録音を保存しました。',
     outcome: {
-      saved: {
-        title: '録音を保存しました。',
-        message: '続けてお話しいただけます。',
-      },
       limitReached: {
         title: '10分の録音を保存しました。',
         message: 'ボタンを押して、続きをどうぞ。',
@@ -117,13 +114,14 @@ export const essays = {
     },
     failureHint: '録音は残っています。',
     edit: '読む・直す',
+    arrange: '移動・削除',
     typeInstead: '入力・削除',
     transcript: 'お話の内容',
     awaitingTranscript: '文字に起こしたあとで直せます。',
     moveUp: '前へ移す',
     moveDown: '後ろへ移す',
     delete: {
-      action: 'このお話を削除',
+      action: 'お話を削除',
       title: 'お話 {{number}} を削除しますか？',
       recordedMessage: '録音と文章が消え、元に戻せません。',
       typedMessage: '文章が消え、元に戻せません。',
@@ -139,7 +137,7 @@ export const essays = {
     action: 'エッセイにする',
     empty: 'まずは録音するか、文字でお書きください。',
     tooShort: 'もう少しお話しください · {{wordCount}} / {{minimum}} 語',
-    offline: '録音は続けられます。エッセイはつながってから作れます。',
+    offline: 'エッセイはつながってから作れます。',
   },
   unreadyClips: {
     title_one: '{{count}}件のお話がまだです',

@@ -46,16 +46,13 @@ export const essays = {
     pause: '잠깐 쉬기',
     resume: '이어서 녹음',
     invitation: '누르고 편하게 말씀하세요',
+    saved: '저장했어요. 더 들려주셔도 좋아요.',
     running: '/ {{limit}} · 누르면 끝나요',
     paused: '/ {{limit}} · 쉬는 중',
     silence: '소리가 들리지 않아요. 휴대폰에 조금 더 가까이 말씀해 주세요.',
     nearLimit: '1분도 남지 않았어요. 새 녹음으로 이어서 하실 수 있어요.',
     recovered: '중간에 끊긴 녹음을 저장해 두었어요.',
     outcome: {
-      saved: {
-        title: '녹음을 저장했어요.',
-        message: '얼마든지 더 들려주세요.',
-      },
       limitReached: {
         title: '10분 분량을 저장했어요.',
         message: '버튼을 누르고 이어서 말씀하세요.',
@@ -117,13 +114,14 @@ export const essays = {
     },
     failureHint: '녹음은 그대로 있어요.',
     edit: '읽고 고치기',
+    arrange: '옮기기·삭제',
     typeInstead: '직접 쓰기·삭제',
     transcript: '하신 말씀',
     awaitingTranscript: '글로 옮긴 뒤에 고치실 수 있어요.',
     moveUp: '앞으로 옮기기',
     moveDown: '뒤로 옮기기',
     delete: {
-      action: '이 이야기 삭제',
+      action: '이야기 삭제',
       title: '{{number}}번째 이야기를 삭제할까요?',
       recordedMessage: '녹음과 옮긴 글이 모두 지워지고 되돌릴 수 없어요.',
       typedMessage: '쓰신 글이 지워지고 되돌릴 수 없어요.',
@@ -139,7 +137,7 @@ export const essays = {
     action: '에세이 쓰기',
     empty: '먼저 녹음하거나 글로 써 주세요.',
     tooShort: '조금만 더 들려주세요 · {{wordCount}} / {{minimum}} 단어',
-    offline: '계속 말씀하세요. 에세이는 인터넷에 연결되면 쓸 수 있어요.',
+    offline: '에세이는 인터넷에 연결되면 쓸 수 있어요.',
   },
   unreadyClips: {
     title_one: '이야기 {{count}}개가 아직 준비되지 않았어요',

@@ -46,16 +46,13 @@ export const essays = {
     pause: '暂停',
     resume: '继续录音',
     invitation: '点一下，慢慢讲',
+    saved: '已保存，点一下可以接着讲。',
     running: '/ {{limit}} · 点一下结束',
     paused: '/ {{limit}} · 已暂停',
     silence: '听不到声音，请您离手机近一点。',
     nearLimit: '还剩不到一分钟，之后可以再录一段。',
     recovered: '上次中断的录音已为您保存。',
     outcome: {
-      saved: {
-        title: '录音已保存。',
-        message: '您可以接着再讲。',
-      },
       limitReached: {
         title: '10 分钟的录音已保存。',
         message: '再点一下按钮，就能接着讲。',
@@ -117,13 +114,14 @@ export const essays = {
     },
     failureHint: '录音还在。',
     edit: '查看和修改',
+    arrange: '移动或删除',
     typeInstead: '打字或删除',
     transcript: '您的原话',
     awaitingTranscript: '转成文字以后就可以修改了。',
     moveUp: '往前移',
     moveDown: '往后移',
     delete: {
-      action: '删除这一段',
+      action: '删除这段',
       title: '要删除第 {{number}} 段吗？',
       recordedMessage: '录音和文字都会被删除，无法恢复。',
       typedMessage: '这段文字会被删除，无法恢复。',
@@ -139,7 +137,7 @@ export const essays = {
     action: '写成文章',
     empty: '请先录一段，或者写一段。',
     tooShort: '请再多讲一点 · {{wordCount}} / {{minimum}} 词',
-    offline: '您可以继续讲，联网后就能写成文章。',
+    offline: '联网后就能写成文章。',
   },
   unreadyClips: {
     title_one: '还有 {{count}} 段没准备好',

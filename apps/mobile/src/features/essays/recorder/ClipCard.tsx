@@ -38,6 +38,7 @@ export function ClipCard({ essay, clips, clip, isLocked }: ClipCardProps) {
   const needsPreview = isClipInProgress(clip) && clip === clips.at(-1) && !isLocked;
   const preview = useTranscriptPreview(needsPreview ? clip.audioKey : null, essay.language);
   const isFailed = clip.state === 'failed' && transcript.text === '';
+  const editLabelKey = isClipInProgress(clip) && clip.audioKey !== null ? 'clip.arrange' : 'clip.edit';
 
   return (
     <Card role="group" aria-label={t('clip.title', { number })} style={styles.card}>
@@ -81,7 +82,7 @@ export function ClipCard({ essay, clips, clip, isLocked }: ClipCardProps) {
           <Button
             variant="text"
             icon={Pencil}
-            label={t(isFailed ? 'clip.typeInstead' : 'clip.edit')}
+            label={t(isFailed ? 'clip.typeInstead' : editLabelKey)}
             disabled={isLocked}
             onPress={() => setIsEditing(true)}
           />

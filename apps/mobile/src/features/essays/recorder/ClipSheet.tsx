@@ -3,13 +3,17 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmDialog, Notice, Row, RowGroup, Sheet, Text } from '../../../components';
+import { Button, ConfirmDialog, Notice, Sheet, Text } from '../../../components';
 import type { SyncedText } from '../../../sync';
+import { spacing } from '../../../theme';
 import { isClipInProgress, type Clip } from '../clips';
 import type { Essay } from '../essay';
 import { useClipActions } from '../useClips';
 import { MemoryField } from './MemoryField';
+
+const SMALL_BUTTON = { variant: 'secondary', size: 'small' } as const;
 
 interface ClipSheetProps {
   essay: Essay;
@@ -47,6 +51,15 @@ export function ClipSheet({ essay, clips, clip, transcript, visible, onClose }: 
         onHidden={() => setDeletionStep((step) => (step === 'closingSheet' ? 'confirming' : step))}
         footer={<Button label={t('common:done')} onPress={onClose} />}
       >
+        <View style={styles.actions}>
+          {index > 0 && (
+            <Button {...SMALL_BUTTON} icon={ArrowUp} label={t('clip.moveUp')} onPress={() => moveAndClose(-1)} />
+          )}
+          {number < clips.length && (
+            <Button {...SMALL_BUTTON} icon={ArrowDown} label={t('clip.moveDown')} onPress={() => moveAndClose(1)} />
+          )}
+          <Button {...SMALL_BUTTON} icon={Trash} label={t('clip.delete.action')} onPress={requestDeletion} />
+        </View>
         {clip.question !== null && (
           <Text color="textMuted" language={essay.language}>
             {clip.question}
@@ -63,15 +76,6 @@ export function ClipSheet({ essay, clips, clip, transcript, visible, onClose }: 
             onChangeText={transcript.setText}
           />
         )}
-        <RowGroup>
-          {index > 0 && (
-            <Row icon={ArrowUp} label={t('clip.moveUp')} trailing={<></>} onPress={() => moveAndClose(-1)} />
-          )}
-          {number < clips.length && (
-            <Row icon={ArrowDown} label={t('clip.moveDown')} trailing={<></>} onPress={() => moveAndClose(1)} />
-          )}
-          <Row icon={Trash} label={t('clip.delete.action')} destructive onPress={requestDeletion} />
-        </RowGroup>
       </Sheet>
       <ConfirmDialog
         visible={deletionStep === 'confirming'}
@@ -85,3 +89,7 @@ export function ClipSheet({ essay, clips, clip, transcript, visible, onClose }: 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,7 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPen from 'lucide-react-native/icons/user-pen';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DiscardChangesDialog, Notice, Row, RowGroup, Screen, TextSizeButton } from '../../../components';
 import { languageNames } from '../../../locales';
@@ -31,6 +32,7 @@ export function MemoryRecorder({ essay }: { essay: Essay }) {
   const { recording, isBusy, outcome, isMicrophoneDenied, startRecording } = useClipRecorder(essay.id);
   const [draft, setDraft] = useMemoryDraft(essay.id);
   const [openSheet, setOpenSheet] = useState<'typing' | 'details' | null>(draft === '' ? null : 'typing');
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   const capacity = getEssayCapacity(essay.transcriptWordCount, clips.length);
   const canAddClip = capacity !== 'full' || isBusy;
@@ -38,9 +40,15 @@ export function MemoryRecorder({ essay }: { essay: Essay }) {
   const closeSheet = () => setOpenSheet(null);
   const startNextEssay = () => navigation.push('NewEssay', { storytellerName: essay.storytellerName });
 
+  function askFollowUpQuestion(text: string) {
+    chooseQuestion(text);
+    scrollView.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Screen
       senior
+      scrollRef={scrollView}
       title={getTopicTitle(essay.topic) ?? t('recorder.title')}
       headerRight={<TextSizeButton />}
       footer={
@@ -88,7 +96,7 @@ export function MemoryRecorder({ essay }: { essay: Essay }) {
               icon={MessageCircle}
               label={text}
               language={essay.language}
-              onPress={() => chooseQuestion(text)}
+              onPress={() => askFollowUpQuestion(text)}
             />
           ))}
         </RowGroup>

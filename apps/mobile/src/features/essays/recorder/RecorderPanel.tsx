@@ -15,7 +15,6 @@ const SILENCE_WARNING_SECONDS = 8;
 const LIMIT_WARNING_SECONDS = 60;
 
 const outcomeTones = {
-  saved: 'success',
   limitReached: 'success',
   interrupted: 'warning',
   empty: 'warning',
@@ -43,11 +42,11 @@ export function RecorderPanel({ recording, isBusy, outcome, onStart }: RecorderP
       {recording ? (
         <RecordingProgress recording={recording} />
       ) : (
-        <Text variant="label" align="center">
-          {t('recorder.invitation')}
+        <Text variant="label" color={outcome === 'saved' ? 'success' : 'text'} align="center" aria-live="polite">
+          {t(outcome === 'saved' ? 'recorder.saved' : 'recorder.invitation')}
         </Text>
       )}
-      {outcome !== undefined && outcome !== 'cancelled' && (
+      {outcome !== undefined && outcome !== 'cancelled' && outcome !== 'saved' && (
         <Notice
           tone={outcomeTones[outcome]}
           title={t(`recorder.outcome.${outcome}.title`)}

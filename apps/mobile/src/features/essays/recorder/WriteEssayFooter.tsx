@@ -35,7 +35,7 @@ export function WriteEssayFooter({ essay, clips, canType, onType }: WriteEssayFo
           {t('write.offline')}
         </Text>
       )}
-      {isOnline && isTooShort && <WordProgress wordCount={essay.transcriptWordCount} />}
+      {isOnline && isTooShort && <WordProgress wordCount={essay.transcriptWordCount} hasClips={clips.length > 0} />}
       <ButtonRow>
         <Button variant="secondary" icon={Keyboard} label={t('typing.action')} disabled={!canType} onPress={onType} />
         <Button
@@ -50,15 +50,15 @@ export function WriteEssayFooter({ essay, clips, canType, onType }: WriteEssayFo
   );
 }
 
-function WordProgress({ wordCount }: { wordCount: number }) {
+function WordProgress({ wordCount, hasClips }: { wordCount: number; hasClips: boolean }) {
   const { t } = useTranslation('essays');
   const minimum = limits.essayMinWords;
   return (
     <View style={styles.progress}>
       <Text variant="caption" color="textMuted" align="center" aria-live="polite" maxFontSizeMultiplier={1.4}>
-        {wordCount === 0 ? t('write.empty') : t('write.tooShort', { wordCount, minimum })}
+        {hasClips ? t('write.tooShort', { wordCount, minimum }) : t('write.empty')}
       </Text>
-      {wordCount > 0 && (
+      {hasClips && (
         <View aria-hidden style={styles.track}>
           <View style={[styles.fill, { width: `${(wordCount / minimum) * 100}%` }]} />
         </View>

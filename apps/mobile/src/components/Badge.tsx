@@ -13,7 +13,7 @@ export function Badge({ label, tone, style }: BadgeProps) {
   const { text, background } = tone ? tones[tone] : ({ text: 'text', background: 'surface' } as const);
   return (
     <View style={[styles.badge, { backgroundColor: colors[background], borderColor: colors[text] }, style]}>
-      <Text variant="captionLabel" color={text} maxFontSizeMultiplier={1.4}>
+      <Text variant="captionLabel" color={text} numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </View>

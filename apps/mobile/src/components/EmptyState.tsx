@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     width: 144,
   },
   texts: { gap: spacing.sm, maxWidth: 320 },
-  action: { maxWidth: '100%', minWidth: 220 },
+  action: { maxWidth: '100%', minWidth: 248 },
 });

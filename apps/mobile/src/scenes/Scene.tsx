@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { sceneSvgs, type SceneName } from './sceneSvgs';
 
-const alignments = { top: 'xMidYMin', center: 'xMidYMid', bottom: 'xMidYMax', bottomRight: 'xMaxYMax' };
+const alignments = { top: 'xMidYMin', center: 'xMidYMid', bottom: 'xMidYMax' };
 
 interface SceneProps {
   name: SceneName;

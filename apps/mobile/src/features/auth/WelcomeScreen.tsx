@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       contentContainerStyle={styles.content}
     >
       <StatusBar style="light" />
-      <View style={[styles.hero, { minHeight: insets.top + 180 }]}>
+      <View style={[styles.hero, { minHeight: insets.top + 200 }]}>
         <Scene name="moonDinosaur" align="bottom" />
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>

@@ -19,7 +19,7 @@ export function ModeTile({ title, description, scene, isTextOverlaid, aspectRati
   return (
     <Card variant="raised" padded={false} aria-label={`${title}. ${description}`} onPress={onPress} style={style}>
       <View style={{ aspectRatio }}>
-        <Scene name={scene} align="bottom" />
+        <Scene name={scene} />
       </View>
       <View style={isTextOverlaid ? styles.overlay : styles.caption}>
         <Text role="none" variant="heading" style={isTextOverlaid && styles.overlayTitle}>

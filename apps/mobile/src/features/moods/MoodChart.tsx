@@ -33,7 +33,11 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
   return (
     <Card style={styles.card}>
       {/* The bars have no accessibility support, so the legend under them carries the counts. */}
-      <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.plot}>
+      <View
+        aria-hidden
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.plot, { paddingLeft: Math.max(barSpacing / 2, 0) }]}
+      >
         {width > 0 && (
           <BarChart
             data={bars}
@@ -45,7 +49,7 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
             minHeight={EMPTY_BAR_HEIGHT}
             barWidth={BAR_WIDTH}
             spacing={barSpacing}
-            initialSpacing={barSpacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderColor={colors.outline}
             barBorderTopLeftRadius={radius.sm}

@@ -8,8 +8,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Screen, Text } from '../../components';
-import { colors, radius, spacing } from '../../theme';
+import { Screen, Text } from '../../components';
+import { colors, radius, spacing, surfaces } from '../../theme';
 
 const topics = [
   { name: 'storage', icon: BookOpen },
@@ -28,7 +28,8 @@ export function PrivacyScreen() {
       <Text variant="title">{t('privacy.heading')}</Text>
       <Text color="textMuted">{t('privacy.introduction')}</Text>
       {topics.map(({ name, icon: TopicIcon }) => (
-        <Card key={name} style={styles.card}>
+        // Focusable, so that a keyboard or a switch can scroll through the page.
+        <View key={name} tabIndex={0} style={styles.card}>
           <View style={styles.header}>
             <View style={styles.icon}>
               <TopicIcon color={colors.link} size={20} />
@@ -38,14 +39,14 @@ export function PrivacyScreen() {
             </Text>
           </View>
           <Text>{t(`privacy.${name}.body`)}</Text>
-        </Card>
+        </View>
       ))}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { ...surfaces.flat, gap: spacing.sm, padding: spacing.lg },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   icon: { backgroundColor: colors.primaryTint, borderRadius: radius.pill, padding: spacing.sm },
   title: { flex: 1 },

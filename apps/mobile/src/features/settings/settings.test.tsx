@@ -1,9 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { mockApi, type MockApi } from '../../../test/api';
+import { createFakeDevice } from '../../../test/device';
 import { enterPin, mockGuardian } from '../../../test/guardian';
 import { buildUser } from '../../../test/records/account';
 import { getCurrentRoute, renderApp, renderComponent, renderScreen } from '../../../test/render';
+import { startSyncQueue } from '../../../test/sync';
+import { defineOperation } from '../../sync';
 import { LicensesScreen } from './LicensesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -75,6 +78,20 @@ test('signing out ends the session on the server and returns to Welcome', async 
 
   expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
   expect(server.getRequests('post', '/auth/sign-out')).toHaveLength(1);
+});
+
+test('signing out with unsent work warns that it will be erased', async () => {
+  const device = createFakeDevice();
+  device.networkMonitor.setOnline(false);
+  const unsentEdit = defineOperation<object>({ kind: 'test.edit', send: jest.fn() });
+  const { queue, stop } = await startSyncQueue(device, [unsentEdit]);
+  await queue.enqueue(unsentEdit, { type: 'story', id: 'story-1' }, {});
+  stop();
+  const { user } = await renderComponent(<SettingsScreen />, { device });
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(screen.getByText(/^1 recording or edit is only on this phone/)).toBeOnTheScreen();
 });
 
 test('the account is not deleted before the PIN', async () => {

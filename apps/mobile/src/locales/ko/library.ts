@@ -19,7 +19,7 @@ export const library = {
   badge: {
     draft: '만드는 중',
     ready: '만드는 중',
-    recording: '이야기 모으는 중',
+    recording: '녹음 중',
     generating: '쓰는 중…',
     failed: '다시 시도',
     lifeBook: '인생책',

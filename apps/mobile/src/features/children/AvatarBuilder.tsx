@@ -97,7 +97,7 @@ export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summaryText: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  summaryText: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   preview: { alignSelf: 'center', padding: spacing.md, borderRadius: radius.lg, backgroundColor: moodTints.happy },
   swatch: {
     width: 32,

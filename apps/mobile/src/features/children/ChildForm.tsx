@@ -1,4 +1,4 @@
-import { genderValues, type Schemas } from '@dotori/api-types';
+import { genderValues, limits, type Schemas } from '@dotori/api-types';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -91,6 +91,7 @@ export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps)
         <TextField
           label={t('form.age')}
           defaultValue={initialDraft.age}
+          placeholder={`${limits.childMinAge}–${limits.childMaxAge}`}
           inputMode="numeric"
           error={describeError(shownErrors?.age)}
           onChangeText={(age) => updateDraft({ age })}

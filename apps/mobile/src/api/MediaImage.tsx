@@ -36,7 +36,7 @@ export function MediaImage({ mediaKey, alt, style, contentFit = 'cover', fallbac
       ) : (
         <Image
           source={source}
-          alt={alt}
+          accessibilityLabel={alt}
           accessible={alt !== ''}
           contentFit={contentFit}
           cachePolicy="memory"

@@ -19,3 +19,4 @@ mod photos;
 mod sessions;
 mod sign_in;
 mod social_sign_in;
+mod stories;

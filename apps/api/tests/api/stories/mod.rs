@@ -1,0 +1,13 @@
+mod admission;
+mod changes;
+mod creation;
+mod editing;
+pub mod fixtures;
+mod from_essay;
+mod illustrations;
+mod lifecycle;
+mod model_output;
+mod recovery;
+mod reference_images;
+mod state_machine;
+mod translation;

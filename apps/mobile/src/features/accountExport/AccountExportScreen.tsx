@@ -74,7 +74,7 @@ export function AccountExportScreen() {
   return (
     <Screen title={t('title')} footer={<ExportControls />}>
       <Card variant="raised" padded={false} style={styles.hero}>
-        <Scene name="cottage" />
+        <Scene name="cottage" align="bottom" />
       </Card>
       <View style={styles.intro}>
         <Text variant="heading">{t('heading')}</Text>
@@ -90,6 +90,6 @@ export function AccountExportScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { aspectRatio: 2.1 },
+  hero: { aspectRatio: 1.6 },
   intro: { gap: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import { Checkbox } from 'expo-checkbox';
+import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, RowGroup, Text } from '../../components';
 import { colors, spacing } from '../../theme';
 import { FormIntro } from './FormIntro';
+import { GuardianEmblem } from './GuardianEmblem';
 
 const PROMISES = [
   { name: 'purpose', icon: Paintbrush },
@@ -20,6 +22,7 @@ export function PhotoConsentForm({ isChecked, onChange }: { isChecked: boolean; 
   const { t } = useTranslation('guardian');
   return (
     <>
+      <GuardianEmblem icon={Camera} />
       <FormIntro title={t('consent.title')} message={t('consent.message')} />
       <RowGroup>
         {PROMISES.map(({ name, icon }) => (

@@ -1,7 +1,7 @@
 export const guardian = {
   invitation: {
     title: 'For grown-ups only',
-    message: 'A guardian PIN keeps your child’s moods and photos private. Setting one takes a minute.',
+    message: 'A guardian PIN keeps your child’s moods and photos private.',
     action: 'Verify as a guardian',
   },
   verification: { title: 'Guardian check', step: 'Step {{step}} of {{total}}' },
@@ -41,7 +41,8 @@ export const guardian = {
     },
     deletion: {
       title: 'Yours to take back',
-      detail: 'Withdraw in Settings, and every photo is deleted within 24 hours. Your illustrations stay.',
+      detail:
+        'Withdraw in Settings at any time, and every photo is deleted within 24 hours. Finished illustrations stay in your books.',
     },
     checkbox: 'I am this child’s parent or guardian, and I agree to this use of our photos.',
     agree: 'Agree and continue',
@@ -65,7 +66,7 @@ export const guardian = {
   code: {
     message: 'We will e-mail a 6-digit code to the address you sign in with.',
     send: 'E-mail me a code',
-    sent: 'Enter the 6-digit code from the e-mail we just sent.',
+    sent: 'Enter the code that we just e-mailed you.',
     label: '6-digit code',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{time}}',

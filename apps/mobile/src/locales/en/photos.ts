@@ -22,10 +22,10 @@ export const photos = {
     hint: 'Allow it in Settings, choose from your library, or go on without a photo.',
   },
   unreadable: { title: 'That photo can’t be opened.', hint: 'Please choose another one.' },
-  allowed: { title: 'You have allowed photos', message: 'They are used only to draw your family’s books.' },
+  allowed: { title: 'You have allowed photos', message: 'They are used only to draw your books.' },
   blocked: {
     title: 'Photos are off',
-    message: 'Dotori holds no photos of your family. With a guardian’s consent, characters can look like you.',
+    message: 'With a guardian’s consent, the characters in your books can look like you.',
     action: 'Allow photos',
   },
   empty: {

@@ -24,7 +24,7 @@ export const photos = {
   allowed: { title: '사진 사용에 동의했어요', message: '우리 가족의 책을 그리는 데만 써요.' },
   blocked: {
     title: '사진을 사용하지 않고 있어요',
-    message: '보관 중인 가족사진이 없어요. 보호자가 동의하면 우리 가족을 닮은 주인공을 그릴 수 있어요.',
+    message: '보호자가 동의하면 우리 가족을 닮은 주인공을 그릴 수 있어요.',
     action: '사진 사용 동의하기',
   },
   empty: {

@@ -21,7 +21,7 @@ export const photos = {
   allowed: { title: '已同意使用照片', message: '照片只用于绘制你们家的绘本。' },
   blocked: {
     title: '未使用照片',
-    message: 'Dotori 没有保存你家人的照片。经监护人同意后，角色可以画得像你们。',
+    message: '经监护人同意后，角色可以画得像你们。',
     action: '同意使用照片',
   },
   empty: { title: '还没有照片', message: '创作故事时添加的照片会保存在这里，下次还能用。', action: '创作故事' },

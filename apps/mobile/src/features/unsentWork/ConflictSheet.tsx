@@ -5,6 +5,7 @@ import { Button, Card, Sheet, Text } from '../../components';
 import type { Language } from '../../locales';
 import { keepLocalText, useSyncQueue, type SyncItem } from '../../sync';
 import { spacing } from '../../theme';
+import { skipCommonStart } from './skipCommonStart';
 
 interface ConflictSheetProps {
   item: SyncItem;
@@ -17,9 +18,10 @@ export function ConflictSheet({ item, language, visible, onClose }: ConflictShee
   const { t } = useTranslation('unsentWork');
   const queue = useSyncQueue();
   const content = queue.getContent(item);
+  const [localText, remoteText] = skipCommonStart(content?.type === 'text' ? content.text : '', item.remoteText ?? '');
   const versions = [
-    { name: 'local', text: content?.type === 'text' ? content.text : '', keep: () => keepLocalText(queue, item) },
-    { name: 'remote', text: item.remoteText, keep: () => void queue.discard(({ id }) => id === item.id) },
+    { name: 'local', text: localText, keep: () => keepLocalText(queue, item) },
+    { name: 'remote', text: remoteText, keep: () => void queue.discard(({ id }) => id === item.id) },
   ] as const;
 
   return (

@@ -156,13 +156,13 @@ export const essays = {
     title: 'Writing your essay',
     reading: 'Reading your words',
     section: 'Part {{number}} of {{total}}',
-    promise: 'We only tidy it up. The words stay yours.',
+    promise: 'We only tidy up. The words stay yours.',
     canLeave: 'You can leave. The essay will be in your Library.',
   },
   failure: {
     title: 'The essay isn’t written yet',
     timeout: 'It took too long this time. Everything you told us is safe.',
-    unavailable: 'We can’t write right now. It’s nothing you did, and everything you told us is safe.',
+    unavailable: 'It’s nothing you did, and everything you told us is safe. Please try again in a moment.',
     unusable: 'The draft didn’t pass our checks, so we set it aside. Everything you told us is safe.',
     openRecorder: 'Back to my recordings',
     refineTitle: 'We couldn’t refine it again.',
@@ -189,12 +189,13 @@ export const essays = {
     },
     refine: 'Refine again',
     readAloud: 'Read aloud',
+    conflict: 'First choose a version, at the top.',
     offline: 'Connect to the internet to refine or finish.',
     transcriptChanged:
       'Your clips have changed. “Refine again” brings the essay up to date, and keeps this text as an earlier version.',
     recordMore: {
       action: 'Record more',
-      description: 'Add a memory, or go over your clips',
+      description: 'Add or replay your clips',
     },
   },
   comparison: {

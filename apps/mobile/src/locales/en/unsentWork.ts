@@ -19,8 +19,8 @@ export const unsentWork = {
   pause: 'Pause',
   fileName: 'Saved from Dotori',
   conflict: {
-    title: 'This was also changed on another device.',
-    message: 'Both versions are safe. Pick the one to keep.',
+    title: 'Also changed on another device.',
+    message: 'Both versions are safe.',
     choose: 'Choose a version',
     local: {
       title: 'On this phone',

@@ -191,6 +191,7 @@ export const essays = {
     },
     refine: '整え直す',
     readAloud: '読み上げ',
+    conflict: '先に、いちばん上で残す文章をお選びください。',
     offline: '整え直しと完成には、インターネット接続が必要です。',
     transcriptChanged: 'お話が変わっています。「整え直す」で反映できます。いまの文章は以前の版として残ります。',
     recordMore: {

@@ -191,6 +191,7 @@ export const essays = {
     },
     refine: '다시 다듬기',
     readAloud: '읽어 주기',
+    conflict: '먼저 맨 위에서 남길 글을 골라 주세요.',
     offline: '다듬거나 완성하려면 인터넷에 연결해 주세요.',
     transcriptChanged: '이야기가 바뀌었어요. ‘다시 다듬기’를 누르면 반영되고, 지금 글은 이전 글로 보관돼요.',
     recordMore: {

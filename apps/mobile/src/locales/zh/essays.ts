@@ -191,6 +191,7 @@ export const essays = {
     },
     refine: '重新润色',
     readAloud: '朗读',
+    conflict: '请先到页面顶部选择版本。',
     offline: '联网后才能润色或完成。',
     transcriptChanged: '录音内容有变动。点“重新润色”即可更新，现在的文字会存为以前的版本。',
     recordMore: {

@@ -38,7 +38,10 @@ export function EssayEditor({ essay }: { essay: Essay }) {
   const finishing = useEssayFinishing(essay);
 
   const textError = findTextError('title', title.text) ?? findTextError('body', body.text);
-  const disabledReason = isOnline ? textError && t(textError) : t('editor.offline');
+  // The notice is above the text, which can be many screens long, so the footer points to it.
+  const hasConflict = title.status === 'conflict' || body.status === 'conflict';
+  const blockingError = hasConflict ? 'editor.conflict' : textError;
+  const disabledReason = isOnline ? blockingError && t(blockingError) : t('editor.offline');
   const actions: EssayAction[] = [
     {
       label: t('editor.recordMore.action'),
@@ -73,7 +76,7 @@ export function EssayEditor({ essay }: { essay: Essay }) {
             <Button
               variant="secondary"
               label={t('editor.refine')}
-              disabled={!isOnline || finishing.isPending}
+              disabled={!isOnline || hasConflict || finishing.isPending}
               loading={writing.isPending}
               onPress={writing.requestWriting}
             />

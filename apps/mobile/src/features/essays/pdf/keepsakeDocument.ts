@@ -17,9 +17,9 @@ const PAPER = { ...A4_PAPER, margin: 72 };
 
 // With this paper, 1rem is 7.5 pt, so the prose is 14 pt. Nothing has a fixed height: print engines differ in scale.
 const STYLES = `
-  .cover { border: 0.25rem solid ${colors.primary}; padding: 0.6rem; text-align: center; page-break-inside: avoid; }
+  .cover { margin-top: 6rem; border: 0.25rem solid ${colors.primary}; padding: 0.6rem; text-align: center; page-break-inside: avoid; }
   .cover-frame { border: 0.08rem solid ${colors.accent}; background: ${colors.background}; padding: 3rem 4rem; }
-  .cover-content { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 72rem; }
+  .cover-content { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 68rem; }
   .cover-content > * { max-width: 100%; }
   .cover .acorn { width: 6.6rem; height: 7.2rem; margin-bottom: 4rem; }
   .cover h1 { font-size: 4.6rem; line-height: 1.3; }

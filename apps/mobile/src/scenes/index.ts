@@ -1,2 +1,2 @@
 export { Scene } from './Scene';
-export { sceneSvgs, type SceneName } from './sceneSvgs';
+export type { SceneName } from './sceneSvgs';

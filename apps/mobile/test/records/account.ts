@@ -7,7 +7,6 @@ export function buildUser(fields: Partial<Schemas['User']> = {}): Schemas['User'
     id: TEST_USER_ID,
     email: 'parent@example.com',
     language: 'en',
-    narrationVoice: null,
     createdAt: '2026-12-15T12:00:00Z',
     ...fields,
   };

@@ -2,20 +2,25 @@
 
 #![allow(clippy::unwrap_used, reason = "a panic is how a test fails")]
 
+mod account_deletion;
 mod children;
 mod essay_collections;
 mod essays;
 mod events;
+mod export;
+mod full_account;
 mod guardian;
 mod harness;
 mod http;
-mod identity_provider;
 mod inference;
 mod inference_server;
 mod jobs;
+mod library;
 mod media;
+mod moods;
 mod narration;
 mod photos;
+mod process;
 mod sessions;
 mod sign_in;
 mod social_sign_in;

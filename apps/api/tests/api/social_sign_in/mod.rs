@@ -1,0 +1,5 @@
+mod accounts;
+mod apple;
+mod forgery;
+mod provider;
+mod scenario;

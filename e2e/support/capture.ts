@@ -8,6 +8,8 @@ import { artifactsDirectory } from '../../dev/paths.ts';
 export async function saveScreenshot(page: Page, projectName: string, name: string): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
+    // A lazy image outside the viewport never loads, so its decode() would never settle.
+    for (const image of Array.from(document.images)) image.loading = 'eager';
     await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
   });
   const screenshotPath = path.join(artifactsDirectory, 'screenshots', projectName, `${name}.png`);

@@ -19,6 +19,9 @@ export default defineConfig<AppOptions>({
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking', '--mute-audio'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--disable-gpu', '--mute-audio'],
+    },
   },
 });

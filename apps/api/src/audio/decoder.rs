@@ -35,8 +35,8 @@ pub fn measure_duration(content: Vec<u8>, max_duration: Duration) -> Result<Dura
 pub fn decode_recording(content: Vec<u8>, max_duration: Duration) -> Result<Vec<i16>, AudioError> {
     let mut reader = RecordingReader::open(content, max_duration)?;
     let mut resampler = MonoResampler::new(reader.sample_rate)?;
-    while let Some(samples) = reader.read_packet()? {
-        resampler.push(&samples)?;
+    while let Some(buffer) = reader.read_packet()? {
+        resampler.push(&mix_to_mono(&buffer))?;
     }
     resampler.finish()
 }
@@ -92,24 +92,25 @@ impl RecordingReader {
         })
     }
 
-    /// Returns the mono samples of the next decodable packet, or `None` at the end.
-    fn read_packet(&mut self) -> Result<Option<Vec<f32>>, AudioError> {
-        let Some(samples) = self.decode_next_packet()? else {
+    /// Returns the samples of the next decodable packet, or `None` at the end.
+    fn read_packet(&mut self) -> Result<Option<GenericAudioBufferRef<'_>>, AudioError> {
+        let Some(frame_count) = self.decode_next_packet()? else {
             return if self.frame_count == 0 {
                 Err(AudioError::Empty)
             } else {
                 Ok(None)
             };
         };
-        self.frame_count += samples.len() as u64;
+        self.frame_count += frame_count as u64;
         self.decoded_duration = Duration::from_secs(self.frame_count) / self.sample_rate;
         if self.decoded_duration > self.max_duration {
             return Err(AudioError::TooLong);
         }
-        Ok(Some(samples))
+        Ok(Some(self.decoder.last_decoded()))
     }
 
-    fn decode_next_packet(&mut self) -> Result<Option<Vec<f32>>, AudioError> {
+    /// Returns the number of frames that it decoded.
+    fn decode_next_packet(&mut self) -> Result<Option<usize>, AudioError> {
         loop {
             let packet = match self.format.next_packet() {
                 Ok(Some(packet)) if packet.track_id == self.track_id => packet,
@@ -123,7 +124,7 @@ impl RecordingReader {
                 Err(_) => return Err(AudioError::Unreadable),
             };
             match self.decoder.decode(&packet) {
-                Ok(buffer) => return Ok(Some(mix_to_mono(&buffer))),
+                Ok(buffer) => return Ok(Some(buffer.frames())),
                 Err(SymphoniaError::DecodeError(_) | SymphoniaError::IoError(_)) => {}
                 Err(_) => return Err(AudioError::Unreadable),
             }
@@ -131,14 +132,18 @@ impl RecordingReader {
     }
 }
 
+/// Keeps a running mean of the channels, so that a mono recording costs one copy.
 fn mix_to_mono(buffer: &GenericAudioBufferRef<'_>) -> Vec<f32> {
-    let channel_count = buffer.num_planes().max(1);
-    let mut interleaved = Vec::<f32>::new();
-    buffer.copy_to_vec_interleaved(&mut interleaved);
-    interleaved
-        .chunks_exact(channel_count)
-        .map(|frame| frame.iter().sum::<f32>() / channel_count as f32)
-        .collect()
+    let mut channels = Vec::<Vec<f32>>::new();
+    buffer.copy_to_vecs_planar(&mut channels);
+    let mut mix = channels.pop().unwrap_or_default();
+    for (index, channel) in channels.iter().enumerate() {
+        let weight = 1.0 / (index + 2) as f32;
+        for (mean, sample) in mix.iter_mut().zip(channel) {
+            *mean += (sample - *mean) * weight;
+        }
+    }
+    mix
 }
 
 #[cfg(test)]

@@ -3,8 +3,9 @@ use super::SAMPLE_RATE;
 const TARGET_SEGMENT_LENGTH: usize = 60 * SAMPLE_RATE;
 /// How far a cut may move from its even position to reach a pause.
 const CUT_SEARCH_RADIUS: usize = 4 * SAMPLE_RATE;
-const PAUSE_LENGTH: usize = SAMPLE_RATE * 3 / 10;
+/// 20 ms.
 const FRAME_LENGTH: usize = SAMPLE_RATE / 50;
+const PAUSE_FRAME_COUNT: usize = 15;
 /// The mean square of a frame at -50 dBFS, which is below quiet speech at arm's length.
 const AUDIBLE_MEAN_SQUARE: u64 = 100 * 100;
 /// 160 ms: longer than the click of a button, shorter than a word.
@@ -33,13 +34,15 @@ pub fn split_at_pauses(samples: &[i16], concurrency: usize) -> Vec<&[i16]> {
 /// Returns the center of the quietest window near `offset`. Segments last at least 30 s, so the
 /// search stays inside `samples`.
 fn find_pause(samples: &[i16], offset: usize) -> usize {
-    (offset - CUT_SEARCH_RADIUS..offset + CUT_SEARCH_RADIUS)
-        .step_by(FRAME_LENGTH)
-        .min_by_key(|&center| {
-            let window = &samples[center - PAUSE_LENGTH / 2..center + PAUSE_LENGTH / 2];
-            (compute_mean_square(window), center.abs_diff(offset))
-        })
-        .unwrap_or(offset)
+    let start = offset - CUT_SEARCH_RADIUS;
+    let frames = samples[start..offset + CUT_SEARCH_RADIUS].chunks_exact(FRAME_LENGTH);
+    let levels: Vec<u64> = frames.map(compute_mean_square).collect();
+    let centers = (start + PAUSE_FRAME_COUNT * FRAME_LENGTH / 2..).step_by(FRAME_LENGTH);
+    levels
+        .windows(PAUSE_FRAME_COUNT)
+        .zip(centers)
+        .min_by_key(|(window, center)| (window.iter().sum::<u64>(), center.abs_diff(offset)))
+        .map_or(offset, |(_, center)| center)
 }
 
 fn is_audible(segment: &[i16]) -> bool {

@@ -208,6 +208,9 @@ async fn update_clip(
         essay.require_unfinished()?;
         require_revision(clip.revision, body.base_revision)?;
         jobs::cancel_kind::<TranscribeClip>(connection, essay.user_id, clip.id)?;
+        if clip.transcript.is_empty() {
+            queue_follow_up_questions(connection, essay, clip.id)?;
+        }
         repository::store_edited_transcript(connection, clip.id, &transcript)
     })
     .await

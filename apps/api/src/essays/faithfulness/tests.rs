@@ -2,6 +2,9 @@ use super::*;
 
 /// Model-labelled pairs that the rules were developed on.
 const DEVELOPMENT_PAIRS: &str = include_str!("../../../tests/fixtures/essay-edits.tsv");
+/// Model-labelled pairs of harder speech, written after the rules. The rates in `docs/essays.md`
+/// hold only while no rule is fitted to them.
+const HELD_OUT_PAIRS: &str = include_str!("../../../tests/fixtures/essay-edits-held-out.tsv");
 
 struct Measurement {
     pair_count: usize,
@@ -55,6 +58,13 @@ fn at_least_95_percent_of_faithful_edits_pass() {
 fn at_least_95_percent_of_unfaithful_edits_are_rejected() {
     let measurement = measure_pairs(DEVELOPMENT_PAIRS);
     assert!(measurement.accepted_unfaithful_edits.len() * 100 <= measurement.pair_count * 5);
+}
+
+#[test]
+fn the_rates_on_harder_speech_do_not_fall() {
+    let measurement = measure_pairs(HELD_OUT_PAIRS);
+    assert!(measurement.rejected_faithful_edits.len() <= 24);
+    assert!(measurement.accepted_unfaithful_edits.len() <= 21);
 }
 
 #[test]

@@ -89,12 +89,7 @@ impl RefineEssay {
         let title = async {
             let first_section = sections.first().filter(|_| essay.title.is_empty())?;
             let _slot = refiner.wait_for_slot().await;
-            generate_title(
-                &state.inference.text,
-                &first_section.sentences,
-                essay.language,
-            )
-            .await
+            generate_title(state, &first_section.sentences, essay.language).await
         };
         let (_, title) = tokio::try_join!(try_join_all(refinements), async { Ok(title.await) })?;
         Ok(title)

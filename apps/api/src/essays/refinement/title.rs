@@ -10,10 +10,10 @@ use crate::essays::faithfulness::is_drawn_from;
 use crate::essays::segmentation::{
     collapse_whitespace, get_sentence_separator, split_sentences, split_tokens,
 };
-use crate::inference::Endpoint;
 use crate::inference::chat::{ChatRequest, build_object_schema, complete_chat};
 use crate::language::Language;
 use crate::limits::TITLE_MAX_LENGTH;
+use crate::state::AppState;
 use crate::text::normalize_text;
 
 const PROMPT: &str = include_str!("title_prompt.txt");
@@ -28,7 +28,7 @@ struct TitleReply {
 
 /// Returns `None` if the model gives no title, or one with a word that the speaker did not use.
 pub async fn generate_title(
-    endpoint: &Endpoint,
+    state: &AppState,
     sentences: &[SourceSentence],
     language: Language,
 ) -> Option<String> {
@@ -45,13 +45,18 @@ pub async fn generate_title(
         max_tokens: 256,
         temperature: 0.3,
     };
-    let reply: TitleReply = tokio::time::timeout(TIMEOUT, complete_chat(endpoint, &request))
-        .await
-        .ok()?
-        .ok()?;
+    let reply: TitleReply =
+        tokio::time::timeout(TIMEOUT, complete_chat(&state.inference.text, &request))
+            .await
+            .ok()?
+            .ok()?;
     let title = collapse_whitespace(&normalize_text(&reply.title));
-    (title.chars().count() <= TITLE_MAX_LENGTH && is_drawn_from(&title, &text, language))
-        .then_some(title)
+    let checked_title = state.cpu.run(move || {
+        let is_valid =
+            title.chars().count() <= TITLE_MAX_LENGTH && is_drawn_from(&title, &text, language);
+        Ok(is_valid.then_some(title))
+    });
+    checked_title.await.ok().flatten()
 }
 
 /// The title when the model gives none.

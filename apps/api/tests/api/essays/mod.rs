@@ -4,4 +4,5 @@ mod faithfulness;
 pub mod fixtures;
 mod recovery;
 mod refinement;
+mod state_machine;
 mod transcription;

@@ -6,7 +6,7 @@ export const home = {
     afternoon: 'こんにちは',
     evening: 'こんばんは',
   },
-  title: '今日は何をつくる？',
+  title: '何をつくろう？',
   kids: {
     title: 'キッズ',
     description: 'お子さまが\n主人公の絵本',
@@ -16,7 +16,7 @@ export const home = {
     description: '人生の思い出を語る',
   },
   fairyTales: {
-    title: 'むかしばなし',
+    title: '昔ばなし',
     description: 'いっしょに聞こう',
   },
   library: {

@@ -29,7 +29,10 @@ export function StoryLoader({ storyId, requiredStatus, children }: StoryLoaderPr
 
   return (
     <Screen>
-      <QueryState query={{ data: undefined, error: error ?? (story && 'invalid_state'), isFetching, refetch }} skeleton={skeleton}>
+      <QueryState
+        query={{ data: undefined, error: error ?? (story && 'invalid_state'), isFetching, refetch }}
+        skeleton={skeleton}
+      >
         {() => null}
       </QueryState>
     </Screen>

@@ -46,7 +46,7 @@ export const stories = {
     reason: {
       timeout: 'The writing took too long.',
       model_unavailable: 'The story writer can’t be reached right now.',
-      model_refused: 'The story writer couldn’t work with this request.',
+      model_refused: 'We couldn’t write this one.',
       invalid_output: 'The words didn’t come out right.',
       unsafe_content: 'What was written wasn’t right for a child, so we left it out.',
       safety_unavailable: 'We couldn’t check that the words suit a child.',

@@ -13,7 +13,10 @@ function renderPdfScreen(story: Story) {
 }
 
 test('inlines the cover picture and each picture that exists', async () => {
-  const story = buildStory({ status: 'finished', pages: [buildPage(0), buildUnpaintedPage(1, 'failed'), buildPage(2)] });
+  const story = buildStory({
+    status: 'finished',
+    pages: [buildPage(0), buildUnpaintedPage(1, 'failed'), buildPage(2)],
+  });
 
   const { device } = await renderPdfScreen(story);
 

@@ -24,7 +24,11 @@ test('narrates in the language of the essay, as its private audio', async () => 
 
   await screen.findByTestId('highlighted-text');
 
-  expect(server.getRequests('post', '/tts')[0]?.body).toEqual({ text: '柿の木がありました。', language: 'ja', essayId: ESSAY_ID });
+  expect(server.getRequests('post', '/tts')[0]?.body).toEqual({
+    text: '柿の木がありました。',
+    language: 'ja',
+    essayId: ESSAY_ID,
+  });
 });
 
 test('reads paragraph by paragraph', async () => {

@@ -43,7 +43,7 @@ test('lists a tale with its origin and listening time in the UI language', async
 
   await renderCatalog(createFakeDevice(), 'ja');
 
-  expect(screen.getByLabelText('つきの うさぎ, にほんの むかしばなし, 約2分・7ページ')).toBeOnTheScreen();
+  expect(screen.getByLabelText('つきの うさぎ, にほんの みんわ, 約2分・7ページ')).toBeOnTheScreen();
 });
 
 test('opens the pressed tale', async () => {

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { definePreference, usePreference } from '../../../session';
-import { colors, layout } from '../../../theme';
+import { colors, layout, spacing } from '../../../theme';
 import type { NarratedBook, Playlist } from '../book';
 import { selectBook } from '../playback/narratorState';
 import { useNarrator } from '../playback/useNarrator';
@@ -52,6 +53,7 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
           ) : (
             <PageText key={pageKey} narrator={narrator} isSilent={isSilent} />
           )}
+          <LinearGradient colors={[`${colors.night}00`, colors.night]} style={styles.textFade} />
         </View>
       </PageSwipe>
       <View style={styles.column}>
@@ -66,4 +68,5 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: colors.night, flex: 1, overflow: 'hidden' },
   column: { alignSelf: 'center', maxWidth: layout.maxContentWidth, width: '100%' },
   page: { flex: 1 },
+  textFade: { bottom: 0, height: spacing.xl, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
 });

@@ -4,9 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, useIsCompact } from '../../../theme';
+import { colors, layout, useIsCompact } from '../../../theme';
 
-const TABLET_WIDTH = 600;
 /** The pictures are square; a wider frame would crop their subjects. */
 const MAX_ASPECT_RATIO = 1.45;
 const HEADER_SHADE_HEIGHT = 104;
@@ -16,7 +15,7 @@ const { night } = colors;
 function useArtSize(): { width: number; height: number } {
   const window = useWindowDimensions();
   const isCompact = useIsCompact();
-  const regularShare = window.width >= TABLET_WIDTH ? 0.58 : 0.49;
+  const regularShare = window.width >= layout.maxContentWidth ? 0.58 : 0.49;
   const height = Math.min(window.width * 1.1, window.height * (isCompact ? 0.41 : regularShare));
   return { height, width: Math.min(window.width, height * MAX_ASPECT_RATIO) };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -35,6 +35,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
   const source = useStore(narrator.store, (state) => (isSilent ? null : state.source));
   const sentenceIndex = useStore(narrator.store, (state) => state.sentenceIndex);
   const { scrollRef, setViewportHeight, setTextHeight, stopFollowing } = useFollowingScroll(narrator);
+  const isTablet = useWindowDimensions().width >= layout.maxContentWidth;
   if (page === undefined) return null;
 
   const segments = source === 'device' ? splitSentences(page.text) : [page.text];
@@ -50,7 +51,12 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
       contentContainerStyle={styles.content}
     >
       <View onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>
-        <Text variant="book" language={page.language} color={source === 'device' ? 'nightTextMuted' : 'nightText'}>
+        <Text
+          variant="book"
+          language={page.language}
+          color={source === 'device' ? 'nightTextMuted' : 'nightText'}
+          style={isTablet && styles.tabletText}
+        >
           {segments.map((segment, index) =>
             index === highlightedIndex ? (
               <Text key={index} testID="highlighted-text" color="nightText" style={styles.highlight}>
@@ -72,6 +78,12 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: layout.gutter + spacing.xs, paddingVertical: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingBottom: spacing.xl,
+    paddingHorizontal: layout.gutter + spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  tabletText: { fontSize: 28, lineHeight: 44 },
   highlight: { backgroundColor: `${colors.highlight}2E` },
 });

@@ -16,7 +16,7 @@ use crate::background::Background;
 use crate::config::Config;
 use crate::error::{ApiError, ErrorCode};
 use crate::state::AppState;
-use crate::{database, media, routes, telemetry};
+use crate::{auth, database, media, routes, telemetry};
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
 
@@ -74,6 +74,7 @@ fn build_server(listener: TcpListener, state: Arc<AppState>) -> anyhow::Result<S
             .default_service(web::to(async || {
                 Err::<HttpResponse, _>(ApiError::not_found("route"))
             }))
+            .wrap(from_fn(auth::resolve_session))
             .wrap(
                 DefaultHeaders::new()
                     .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))

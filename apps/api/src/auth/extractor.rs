@@ -1,7 +1,10 @@
-use actix_web::dev::Payload;
+use std::future::{Ready, ready};
+
+use actix_web::body::MessageBody;
+use actix_web::dev::{Payload, ServiceRequest, ServiceResponse};
 use actix_web::http::header::AUTHORIZATION;
-use actix_web::{FromRequest, HttpRequest, web};
-use futures_util::future::LocalBoxFuture;
+use actix_web::middleware::Next;
+use actix_web::{FromRequest, HttpMessage, HttpRequest, web};
 use uuid::Uuid;
 
 use super::sessions;
@@ -51,31 +54,43 @@ impl AuthenticatedUser {
 
 impl FromRequest for AuthenticatedUser {
     type Error = ApiError;
-    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+    type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        let request = request.clone();
-        Box::pin(async move {
-            let state = request
-                .app_data::<web::Data<AppState>>()
-                .ok_or_else(|| ApiError::internal("AppState is not registered"))?;
-            authenticate(state, find_bearer_token(&request)).await
-        })
+        let outcome = request.extensions_mut().remove::<ApiResult<Self>>();
+        ready(outcome.unwrap_or_else(|| Err(build_unauthorized_error())))
     }
 }
 
+/// Middleware that looks up the Bearer token's session for the extractor.
+///
+/// Actix polls a handler's extractors concurrently. If the extractor did the lookup, a request with
+/// an ended session would have its body read, and could get that body's error instead of 401.
+pub async fn resolve_session(
+    state: web::Data<AppState>,
+    request: ServiceRequest,
+    next: Next<impl MessageBody>,
+) -> actix_web::Result<ServiceResponse<impl MessageBody>> {
+    let outcome = authenticate(&state, find_bearer_token(request.request())).await;
+    request.extensions_mut().insert(outcome);
+    next.call(request).await
+}
+
 pub async fn authenticate(state: &AppState, token: Option<&str>) -> ApiResult<AuthenticatedUser> {
-    let build_error = || ApiError::new(ErrorCode::Unauthorized, "the session is not valid");
     let session_id = token
         .and_then(|token| state.token_keys.read_session_id(token))
-        .ok_or_else(build_error)?;
+        .ok_or_else(build_unauthorized_error)?;
     let user = state
         .database
         .run(move |connection| sessions::resume_session(connection, session_id))
         .await?
-        .ok_or_else(build_error)?;
+        .ok_or_else(build_unauthorized_error)?;
     tracing::Span::current().record("user_id", tracing::field::display(user.id));
     Ok(user)
+}
+
+fn build_unauthorized_error() -> ApiError {
+    ApiError::new(ErrorCode::Unauthorized, "the session is not valid")
 }
 
 fn find_bearer_token(request: &HttpRequest) -> Option<&str> {

@@ -11,7 +11,7 @@ mod token;
 use diesel::prelude::*;
 
 pub use self::codes::{CodePurpose, CodeSent, delete_codes, parse_digits, redeem_code, send_code};
-pub use self::extractor::{AuthenticatedUser, authenticate};
+pub use self::extractor::{AuthenticatedUser, authenticate, resolve_session};
 pub use self::routes::configure;
 pub use self::secret_hash::{hash_secret, verify_secret};
 pub use self::sessions::{find_unlock_expiry, lock_all_sessions, lock_session, unlock_session};

@@ -36,6 +36,7 @@ struct UploadedMedia {
 /// within 24 hours is deleted.
 #[utoipa::path(
     tag = "media",
+    params(("key" = MediaKey, Path)),
     request_body(content = MediaUpload, content_type = "multipart/form-data"),
     responses((status = 200, description = "The stored file", body = UploadedMedia))
 )]
@@ -57,6 +58,7 @@ async fn upload_media(
 /// Download a file
 #[utoipa::path(
     tag = "media",
+    params(("key" = MediaKey, Path)),
     responses((status = 200, description = "The content", body = Binary, content_type = "*/*"))
 )]
 #[get("/media/{key}")]
@@ -69,7 +71,11 @@ async fn download_media(
 }
 
 /// Delete an upload that no record names
-#[utoipa::path(tag = "media", responses((status = 204, description = "Deleted")))]
+#[utoipa::path(
+    tag = "media",
+    params(("key" = MediaKey, Path)),
+    responses((status = 204, description = "Deleted"))
+)]
 #[delete("/media/{key}")]
 async fn delete_media(
     state: web::Data<AppState>,

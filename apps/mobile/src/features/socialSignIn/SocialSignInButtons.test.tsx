@@ -35,7 +35,6 @@ test('a grant is exchanged for a session', async () => {
       id: 'user-1',
       email: 'ana@example.test',
       language: 'en',
-      narrationVoice: null,
       createdAt: '2027-01-08T12:00:00Z',
     },
   });

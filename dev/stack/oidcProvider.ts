@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomBytes } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import Provider from 'oidc-provider';
+import Provider, { interactionPolicy } from 'oidc-provider';
 
 import { type HttpServer, startHttpServer } from './httpServer.ts';
 
@@ -23,6 +23,9 @@ const LOGIN_PAGE = `<!doctype html><meta name="viewport" content="width=device-w
 /** Stands in for Google or Apple. Its login page accepts any e-mail address, and reports it as verified. */
 export async function startOidcProvider(name: 'google' | 'apple', apiUrl: string): Promise<OidcProvider> {
   const clientSecret = randomBytes(32).toString('hex');
+  // The API sends Google `prompt=select_account`, which the default policy refuses.
+  const policy = interactionPolicy.base();
+  policy.add(new interactionPolicy.Prompt({ name: 'select_account', requestable: true }));
   const server = await startHttpServer((request, response) =>
     request.url?.startsWith('/interaction/')
       ? handleLogin(provider, request, response)
@@ -45,6 +48,7 @@ export async function startOidcProvider(name: 'google' | 'apple', apiUrl: string
       accountId: email,
       claims: () => ({ sub: email, email, email_verified: true }),
     }),
+    interactions: { policy },
     jwks: { keys: [generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({ format: 'jwk' })] },
     ttl: Object.fromEntries(
       ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((artifact) => [artifact, LIFETIME_SECONDS]),
@@ -75,6 +79,7 @@ async function handleLogin(provider: Provider, request: IncomingMessage, respons
   grant.addOIDCScope('openid email');
   await provider.interactionFinished(request, response, {
     login: { accountId },
+    select_account: {},
     consent: { grantId: await grant.save() },
   });
 }

@@ -10,5 +10,4 @@ export { persistQueries, restoreQueries } from './queryPersistence';
 export { getRetryDelayMs } from './retryDelay';
 export { toApiError } from './toApiError';
 export { useDescribeError } from './useDescribeError';
-export { useMediaFile } from './useMediaFile';
 export { useMediaPlayback } from './useMediaPlayback';

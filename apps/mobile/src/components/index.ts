@@ -14,7 +14,6 @@ export type { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { LanguagePicker } from './LanguagePicker';
 export { Notice } from './Notice';
-export { OfflineBanner } from './OfflineBanner';
 export { OptionSheet } from './OptionSheet';
 export { ProgressRing } from './ProgressRing';
 export { QueryState } from './QueryState';

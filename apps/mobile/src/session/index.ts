@@ -1,10 +1,4 @@
 export type { AccountStorage } from './accountStorage';
-export {
-  definePreference,
-  recordLanguagePreference,
-  uiLanguagePreference,
-  usePreference,
-  type Preference,
-} from './preferences';
+export { definePreference, recordLanguagePreference, uiLanguagePreference, usePreference } from './preferences';
 export { useAccountStorage, useSession } from './SessionContext';
 export { SessionProvider } from './SessionProvider';

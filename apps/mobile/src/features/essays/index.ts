@@ -9,4 +9,3 @@ export { useDeleteEssay, useEssay } from './queries';
 export { RecordingRecovery } from './recorder/RecordingRecovery';
 export { LocalEssayList } from './start/LocalEssayList';
 export { NewEssayScreen } from './start/NewEssayScreen';
-export { useTopicTitle } from './useTopicTitle';

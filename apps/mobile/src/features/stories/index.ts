@@ -1,7 +1,7 @@
 export { StoryPdfScreen } from './book/StoryPdfScreen';
 export { NewStoryScreen } from './newStory/NewStoryScreen';
 export { StoryFromEssayScreen } from './newStory/StoryFromEssayScreen';
-export { useDeleteStory, useStory } from './queries';
+export { useDeleteStory } from './queries';
 export { StoryPlayerScreen } from './StoryPlayerScreen';
 export { StoryScreen } from './StoryScreen';
 export { storyOperations } from './textEdits';

@@ -39,6 +39,7 @@ export function MediaImage({ mediaKey, alt, style, contentFit = 'cover', fallbac
           accessibilityLabel={alt}
           accessible={alt !== ''}
           contentFit={contentFit}
+          draggable={false}
           cachePolicy="memory"
           recyclingKey={mediaKey}
           onError={() => setFailedKey(mediaKey)}

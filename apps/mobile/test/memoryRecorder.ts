@@ -56,7 +56,11 @@ export async function createRefusedClip(device: FakeDevice, code: Schemas['Error
   mockApi().fail('post', '/essays/{id}/clips', code);
   const { queue, stop } = await startSyncQueue(device, [clipCreation]);
   const content = { type: 'text', text: 'We had a tree.' } as const;
-  await queue.enqueue(clipCreation, { type: 'essay', id: ESSAY_ID }, { essayId: ESSAY_ID, clipId: 'a', question: null, content });
+  await queue.enqueue(
+    clipCreation,
+    { type: 'essay', id: ESSAY_ID },
+    { essayId: ESSAY_ID, clipId: 'a', question: null, content },
+  );
   await queue.flush(ESSAY_ID);
   stop();
 }

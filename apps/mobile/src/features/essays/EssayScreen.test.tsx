@@ -144,9 +144,17 @@ test('Hear it plays the source clip', async () => {
 
 test('restoring a version replaces the text', async () => {
   const { server, updateEssay, pressButton } = await renderEssay();
-  const version = { id: 'v1', title: 'Old', body: 'An earlier text.', isEdited: true, createdAt: '2027-01-07T09:00:00Z' };
+  const version = {
+    id: 'v1',
+    title: 'Old',
+    body: 'An earlier text.',
+    isEdited: true,
+    createdAt: '2027-01-07T09:00:00Z',
+  };
   server.on('get', '/essays/{id}/versions', { items: [version] });
-  server.on('post', '/essays/{id}/versions/{versionId}/restore', () => updateEssay({ body: version.body, revision: 2 }));
+  server.on('post', '/essays/{id}/versions/{versionId}/restore', () =>
+    updateEssay({ body: version.body, revision: 2 }),
+  );
   await pressButton('More');
   await pressButton(/Earlier versions/);
 

@@ -34,5 +34,8 @@ test('an unsent deletion hides its clip', () => {
 });
 
 test('an unsent order ignores unknown ids and keeps unlisted clips at the end', () => {
-  expect(mergeClips(SERVER_CLIPS, { ...NO_CHANGES, clipOrder: ['gone', 'b'] })).toMatchObject([{ id: 'b' }, { id: 'a' }]);
+  expect(mergeClips(SERVER_CLIPS, { ...NO_CHANGES, clipOrder: ['gone', 'b'] })).toMatchObject([
+    { id: 'b' },
+    { id: 'a' },
+  ]);
 });

@@ -73,11 +73,10 @@ test('an edited transcript is saved with its revision', async () => {
 
   await fireEvent.changeText(screen.getByLabelText('Your words'), 'A pear tree.');
 
-  await waitFor(
-    () =>
-      expect(server.getRequests('patch', '/clips/{id}')).toMatchObject([
-        { body: { transcript: 'A pear tree.', baseRevision: 2 } },
-      ]),
+  await waitFor(() =>
+    expect(server.getRequests('patch', '/clips/{id}')).toMatchObject([
+      { body: { transcript: 'A pear tree.', baseRevision: 2 } },
+    ]),
   );
 });
 

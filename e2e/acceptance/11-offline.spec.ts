@@ -11,7 +11,7 @@ test('acceptance 11: offline, the banner shows, Generate is disabled and a finis
   const banner = page.getByRole('status').filter({ hasText: 'Offline.' });
   const openPdf = async () => {
     await page.getByRole('button', { name: `Options for ${story.title}` }).click();
-    await page.getByRole('button', { name: 'View PDF' }).click();
+    await page.getByRole('button', { name: 'Open PDF' }).click();
     await expect(page.getByTestId('pdf-page').first()).toBeVisible();
   };
   await openApp();

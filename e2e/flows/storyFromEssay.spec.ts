@@ -31,7 +31,7 @@ test('essay to story: the book and the essay link to each other', async ({ page,
   await openBook(story.title);
 
   await page.getByRole('button', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Read the original memory' }).click();
+  await page.getByRole('button', { name: 'Read the original essay' }).click();
   await page.getByRole('button', { name: story.title }).click();
 
   await expect(page.getByRole('textbox', { name: 'Text of page 1' })).toBeVisible();

@@ -50,7 +50,7 @@ async fn the_mail_is_in_the_chosen_language() {
         .await
         .expect_status(200);
 
-    assert!(app.mailbox.list_bodies(EMAIL)[0].contains("코드를 입력해 주세요"));
+    assert!(app.mailbox.list_bodies(EMAIL)[0].contains("인증번호를 입력해 주세요"));
 }
 
 #[actix_web::test]

@@ -44,7 +44,7 @@ test('an unverified account is led to verification', async () => {
   server.on('get', '/guardian', UNVERIFIED_STATUS);
   const { user } = await renderGate();
 
-  await user.press(await screen.findByRole('button', { name: 'Verify as a guardian' }));
+  await user.press(await screen.findByRole('button', { name: 'Verify as guardian' }));
 
   expect(getCurrentRoute().name).toBe('GuardianVerification');
 });

@@ -43,7 +43,7 @@ test('an unverified user is sent to verification first', async () => {
 test('a photo with one face is uploaded and chosen', async () => {
   await openPicker();
 
-  await pressButton('Choose from library');
+  await pressButton('Choose a photo');
 
   await waitFor(() => expect(onChange).toHaveBeenCalledWith('photo-mina'));
   const storageKey = server.getRequests('post', '/photos')[0]?.body.storageKey;
@@ -70,7 +70,7 @@ test.each([0, 3])('a photo with %d faces is refused and not uploaded', async (fa
   device.faceDetector.faceCount = faceCount;
   await openPicker();
 
-  await pressButton('Choose from library');
+  await pressButton('Choose a photo');
 
   expect(await screen.findByText('Use a photo showing one face.')).toBeOnTheScreen();
   expect(server.getRequests('put', '/media/{key}')).toEqual([]);
@@ -80,7 +80,7 @@ test('a failed upload leaves no copy on the phone', async () => {
   server.disconnect('put', '/media/{key}');
   await openPicker();
 
-  await pressButton('Choose from library');
+  await pressButton('Choose a photo');
 
   await screen.findByText('Dotori can’t be reached right now.');
   expect(device.fileSystem.listFiles('cache/photos')).toEqual([]);

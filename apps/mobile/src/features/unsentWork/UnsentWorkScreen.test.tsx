@@ -29,7 +29,7 @@ test('the banner leads to refused work', async () => {
 test('a refused item says why', async () => {
   await renderRefusedClip();
 
-  expect(screen.getByText('Your library is full.')).toBeOnTheScreen();
+  expect(screen.getByText('Your Library is full.')).toBeOnTheScreen();
 });
 
 test('a refused text can be shared', async () => {

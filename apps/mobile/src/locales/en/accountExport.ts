@@ -1,9 +1,9 @@
 export const accountExport = {
   title: 'Export everything',
   heading: 'Your family’s stories are yours',
-  message: 'Get one ZIP file with everything you have made. It opens on any computer, without Dotori.',
+  message: 'Get all your books and photos in one ZIP file. It opens on any computer, without Dotori.',
   contents: {
-    stories: { title: 'Picture books', detail: 'Every page and illustration' },
+    stories: { title: 'Picture books', detail: 'Every page and picture' },
     essays: { title: 'Essays and recordings', detail: 'With the original voices' },
     pdfs: { title: 'PDFs', detail: 'Finished books, ready to print' },
     index: { title: 'A page to browse it all', detail: 'Open index.html in any browser' },

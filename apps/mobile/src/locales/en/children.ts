@@ -94,7 +94,7 @@ export const children = {
     tooLong: 'Use {{limit}} characters or fewer.',
     ageRange: 'Enter an age from {{min}} to {{max}}.',
     interestRequired: 'Pick at least one.',
-    tooManyInterests: 'That’s more than {{limit}}. Unpick one first.',
+    tooManyInterests: 'That’s more than {{limit}}. Remove one first.',
     summary: 'Check the marked fields above.',
   },
   deletion: {

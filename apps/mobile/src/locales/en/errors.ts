@@ -34,10 +34,10 @@ export const errors = {
     hint: 'Your work is safe. Please try again in a moment.',
   },
   speech_unavailable: {
-    message: 'The narrator’s voice isn’t available.',
+    message: 'The narrator isn’t available.',
     hint: 'Your phone’s own voice can read instead.',
   },
-  job_cancelled: { message: 'That was cancelled.', hint: 'Your work is safe. Please try again.' },
+  job_cancelled: { message: 'That was canceled.', hint: 'Your work is safe. Please try again.' },
   invalid_request: {
     message: 'Something you entered can’t be used.',
     hint: 'Check that nothing is empty or too long.',
@@ -52,7 +52,7 @@ export const errors = {
     hint: 'Look over the latest version, then try again.',
   },
   invalid_state: { message: 'That can’t be changed right now.', hint: 'It may be finished, or still being written.' },
-  rate_limited: { message: 'That was too many tries.', hint: 'Please wait a little and try again.' },
+  rate_limited: { message: 'Too many tries.', hint: 'Please wait a little and try again.' },
   daily_limit_reached: {
     message: 'You have reached today’s limit.',
     hint: 'Your work is safe. You can go on tomorrow.',
@@ -61,7 +61,7 @@ export const errors = {
     message: 'Several books are being written already.',
     hint: 'Try again when one of them is ready.',
   },
-  storage_limit_reached: { message: 'Your library is full.', hint: 'Delete a book or essay that you no longer need.' },
+  storage_limit_reached: { message: 'Your Library is full.', hint: 'Delete a book or essay that you no longer need.' },
   child_limit_reached: { message: 'No more profiles can be added.', hint: 'Delete a profile to make room.' },
   regeneration_limit_reached: {
     message: 'This picture can’t be redrawn again.',
@@ -80,7 +80,7 @@ export const errors = {
   },
   unlock_required: { message: 'This needs the guardian PIN.', hint: 'Try again and enter the PIN.' },
   wrong_pin: { message: 'That PIN isn’t right.', hint: 'Please enter it again.' },
-  pin_locked: { message: 'The PIN was wrong too many times.', hint: 'Please wait a little and try again.' },
+  pin_locked: { message: 'Too many wrong PINs.', hint: 'Please wait a little and try again.' },
   pin_reset_required: { message: 'The PIN is locked.', hint: 'Set a new one with a code that we e-mail you.' },
   pin_already_set: { message: 'A guardian PIN is already set.', hint: 'You can change it in Settings.' },
   face_count_invalid: { message: 'Use a photo showing one face.', hint: 'A bright photo from the front works best.' },

@@ -5,7 +5,7 @@ export const essays = {
     heading: 'Tell a memory',
     description: 'Just talk. Dotori writes it down in your own words.',
     action: 'Start telling',
-    resume: 'Carry on where you stopped',
+    resume: 'Pick up where you left off',
     recovered: 'The work that couldn’t be sent will be in this essay.',
   },
   local: {
@@ -141,7 +141,7 @@ export const essays = {
     title_one: '{{count}} clip isn’t ready',
     title_other: '{{count}} clips aren’t ready',
     inProgress: {
-      message: 'We are still writing down what you said. It usually takes less than a minute.',
+      message: 'We are still writing down what you said. Please wait a moment.',
       action: 'Wait',
     },
     failed: {
@@ -200,7 +200,7 @@ export const essays = {
   },
   comparison: {
     ownWords: '{{percentage}}% your own words.',
-    explanation: 'Every change is marked below.',
+    explanation: 'Changed words are marked.',
     added: 'added',
     removed: 'left out',
     hearIt: 'Hear it · Clip {{number}}',
@@ -208,7 +208,7 @@ export const essays = {
   versions: {
     title: 'Earlier versions',
     description: 'Bring back an earlier text',
-    explanation: 'If you go back to one, the present text is kept here too.',
+    explanation: 'If you go back to one, the current text is kept here too.',
     edited: 'With your edits',
     refined: 'As first written',
     restore: 'Go back to this version',
@@ -232,7 +232,7 @@ export const essays = {
     cancel: 'Not yet',
   },
   finished: {
-    openPdf: 'Open the PDF',
+    openPdf: 'Open PDF',
     duplicate: {
       action: 'Make a copy to edit',
       description: 'This one stays as it is',

@@ -17,6 +17,6 @@ export const fairyTales = {
     offline: 'Connect to the internet to download. The phone’s voice can read it now.',
     remove: 'Remove the download of {{title}}',
     removeTitle: 'Remove this download?',
-    removeMessage: '“{{title}}” stays on the shelf. Offline, the phone’s voice will read it.',
+    removeMessage: '“{{title}}” stays in the list. Offline, the phone’s voice will read it.',
   },
 };

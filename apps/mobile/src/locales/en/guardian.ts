@@ -1,8 +1,8 @@
 export const guardian = {
   invitation: {
     title: 'For grown-ups only',
-    message: 'A guardian PIN keeps your child’s moods and photos private.',
-    action: 'Verify as a guardian',
+    message: 'A guardian PIN protects mood reports and photo consent.',
+    action: 'Verify as guardian',
   },
   verification: { title: 'Guardian check', step: 'Step {{step}} of {{total}}' },
   gate: {
@@ -37,7 +37,7 @@ export const guardian = {
     },
     privacy: {
       title: 'Private to your account',
-      detail: 'Other families never see it. Its location data is removed first.',
+      detail: 'Other families never see it. Its location data is not kept.',
     },
     deletion: {
       title: 'Yours to take back',
@@ -47,7 +47,7 @@ export const guardian = {
     checkbox: 'I am this child’s parent or guardian, and I agree to this use of our photos.',
     agree: 'Agree and continue',
     skip: 'Continue without photos',
-    unchecked: 'Tick the box to allow photos.',
+    unchecked: 'Check the box to allow photos.',
   },
   unlock: {
     title: 'Ask a grown-up',

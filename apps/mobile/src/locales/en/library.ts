@@ -43,12 +43,12 @@ export const library = {
   },
   lifeBook: {
     title: 'Make a life book',
-    description: 'Bind finished essays into one volume.',
+    description: 'Bind finished essays into one book.',
   },
   menu: {
     label: 'Options for {{title}}',
     open: 'Open',
-    pdf: 'View PDF',
+    pdf: 'Open PDF',
   },
   delete: {
     title: 'Delete “{{title}}”?',

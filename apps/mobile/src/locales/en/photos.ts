@@ -11,7 +11,7 @@ export const photos = {
       parent: 'You will join the story, drawn to look like you.',
     },
     camera: 'Take a photo',
-    library: 'Choose from library',
+    library: 'Choose a photo',
     checking: 'Checking the photo…',
     tip: 'One face, from the front, in good light. Faces are counted on this phone before anything is uploaded.',
     saved: 'Saved photos',
@@ -19,7 +19,7 @@ export const photos = {
   },
   denied: {
     title: 'Dotori can’t use the camera.',
-    hint: 'Allow it in Settings, choose from your library, or go on without a photo.',
+    hint: 'Allow it in phone settings, choose a photo, or go on without one.',
   },
   unreadable: { title: 'That photo can’t be opened.', hint: 'Please choose another one.' },
   allowed: { title: 'You have allowed photos', message: 'They are used only to draw your books.' },

@@ -49,7 +49,7 @@ export const settings = {
     exportDescription: 'Every book and recording in one file',
     action: 'Delete my account',
     confirmTitle: 'Delete everything for good?',
-    confirmMessage: 'Every book, essay, recording and photo will be erased. Nobody can bring them back, not even us.',
+    confirmMessage: 'Every book, essay, recording and photo will be erased. This can’t be undone.',
     confirmAction: 'Delete everything',
   },
   licenses: {
@@ -66,7 +66,7 @@ export const settings = {
     },
     generation: {
       title: 'How AI is used',
-      body: 'To write, draw, transcribe and read aloud, Dotori’s server passes the profile, idea, text or recording to the AI models it works with. Every story page gets a safety check, but AI can make mistakes, so read along with your child.',
+      body: 'To write, draw, transcribe and read aloud, Dotori’s server passes the profile, mood, text, photo or recording to the AI models it works with. AI story text gets a safety check, but AI can make mistakes, so read along with your child.',
     },
     photos: {
       title: 'Photos',

@@ -23,7 +23,7 @@ export const stories = {
     title: 'Make a picture book',
     message: '{{name}}’s memory, retold for a child. The essay stays as it is.',
     credit: 'From a memory told by {{name}}',
-    openEssay: 'Read the original memory',
+    openEssay: 'Read the original essay',
   },
   progress: {
     writing: 'Writing page {{number}} of {{total}}',
@@ -68,7 +68,7 @@ export const stories = {
     alt: 'Illustration for page {{number}}',
     painting: 'Painting…',
     failed: 'This picture didn’t come out.',
-    redrawFailed: 'The new picture didn’t come out. It cost no redraw.',
+    redrawFailed: 'The new picture didn’t come out. No redraw used.',
     paintAgain: 'Paint it again',
     redraw: 'Redraw · {{remaining}} left',
     noRedraws: 'No redraws left',

@@ -3,7 +3,7 @@ import type { accountExport as source } from '../en/accountExport';
 export const accountExport = {
   title: 'すべて書き出す',
   heading: '家族の物語は、家族のものです',
-  message: 'これまでに作ったものを、ひとつのZIPファイルにまとめます。Dotoriがなくても、どのパソコンでも開けます。',
+  message: 'すべての本と写真を、ひとつのZIPファイルにまとめます。Dotoriがなくても、どのパソコンでも開けます。',
   contents: {
     stories: { title: '絵本', detail: 'すべての文章と絵' },
     essays: { title: 'エッセイと録音', detail: '語り手の声もそのまま' },

@@ -13,7 +13,7 @@ export const children = {
   },
   form: {
     editTitle: 'プロフィールを編集',
-    name: 'なまえ',
+    name: '名前',
     namePlaceholder: 'おうちでの呼び名',
     age: '年齢',
     gender: '性別',
@@ -91,8 +91,8 @@ export const children = {
     },
   },
   errors: {
-    nameRequired: 'なまえを入力してください。',
-    nameTaken: '同じなまえのなかよしがいます。',
+    nameRequired: '名前を入力してください。',
+    nameTaken: '同じ名前のなかよしがいます。',
     tooLong: '{{limit}}文字以内で入力してください。',
     ageRange: '{{min}}〜{{max}}歳で入力してください。',
     interestRequired: '1つ以上選んでください。',

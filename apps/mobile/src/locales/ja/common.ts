@@ -35,9 +35,9 @@ export const common = {
   },
   offline: {
     title: 'オフラインです。',
-    message: '本はそのまま読めます。',
+    message: '本は残っています。',
     reason: 'インターネットに接続すると使えます。',
-    unreachableTitle: 'サーバーにつながりません。',
+    unreachableTitle: 'Dotoriにつながりません。',
     reconnect: '再接続',
     unavailableTitle: 'この端末にはまだありません',
     unavailableMessage: 'インターネットにつながると表示されます。',

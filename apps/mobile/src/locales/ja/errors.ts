@@ -12,21 +12,21 @@ export const errors = {
     hint: '作ったものは残っています。接続してから、もう一度お試しください。',
   },
   unreachable: {
-    message: 'いまは Dotori につながりません。',
+    message: 'いまはDotoriにつながりません。',
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
   timeout: { message: '応答に時間がかかっています。', hint: '作ったものは残っています。もう一度お試しください。' },
   device_storage_full: {
-    message: 'スマートフォンの空き容量が足りません。',
+    message: '端末の空き容量が足りません。',
     hint: '写真や動画、アプリを少し削除してから、もう一度お試しください。',
   },
   unexpected: { message: '問題が起きました。', hint: '作ったものは残っています。もう一度お試しください。' },
   internal_error: {
-    message: 'こちら側で問題が起きました。',
+    message: 'こちらで問題が起きました。',
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
   service_unavailable: {
-    message: 'いまは Dotori をご利用いただけません。',
+    message: 'いまはDotoriをご利用いただけません。',
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
   generation_busy: {
@@ -41,7 +41,7 @@ export const errors = {
     message: 'いまはファイルを保存できません。',
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
-  speech_unavailable: { message: '読み上げの声を使えません。', hint: 'スマートフォンの声で聞くことができます。' },
+  speech_unavailable: { message: '読み手につながりません。', hint: '端末の声で聞くことができます。' },
   job_cancelled: { message: '処理が取り消されました。', hint: '作ったものは残っています。もう一度お試しください。' },
   invalid_request: {
     message: '入力内容に使えないものがあります。',
@@ -78,7 +78,7 @@ export const errors = {
     hint: '使っていないプロフィールを削除してください。',
   },
   regeneration_limit_reached: { message: 'この絵はもう描き直せません。', hint: '前に描いた絵から選べます。' },
-  invalid_code: { message: 'コードが違います。', hint: 'Dotori からの最新のメールをご確認ください。' },
+  invalid_code: { message: 'コードが違います。', hint: 'Dotoriからの最新のメールをご確認ください。' },
   code_expired: { message: 'コードの有効期限が切れました。', hint: '新しいコードを受け取ってください。' },
   sign_in_failed: {
     message: 'ログインできませんでした。',
@@ -87,7 +87,7 @@ export const errors = {
   wrong_answer: { message: '答えが違います。', hint: 'もう一度計算してみてください。' },
   challenge_expired: { message: '問題の有効期限が切れました。', hint: '新しい問題にお答えください。' },
   guardian_too_young: { message: '保護者は18歳以上の方に限ります。', hint: 'おとなの ひとに わたしてください。' },
-  verification_required: { message: '先に保護者の確認が必要です。', hint: '「設定」から行えます。' },
+  verification_required: { message: '先に保護者確認が必要です。', hint: '「設定」から行えます。' },
   consent_required: {
     message: '写真を使うには保護者の同意が必要です。',
     hint: '「設定」で同意するか、写真なしで続けてください。',
@@ -120,7 +120,7 @@ export const errors = {
     hint: '再生や共有はできます。短く分けて、もう一度お話しください。',
   },
   too_many_clips: {
-    message: 'このエッセイには、これ以上録音を追加できません。',
+    message: 'このエッセイには、これ以上お話を追加できません。',
     hint: '新しいエッセイで続けられます。',
   },
   transcript_too_short: { message: 'もう少しお話しください。', hint: '1〜2分ほどで十分です。' },

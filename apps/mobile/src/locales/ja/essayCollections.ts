@@ -10,7 +10,7 @@ export const essayCollections = {
   fields: {
     title: '本の題名',
     storytellerName: '表紙に入れるお名前',
-    dedication: '献辞（なくてもかまいません）',
+    dedication: 'メッセージ（任意）',
     language: '表紙と目次の言語',
   },
   dedicationExample: '孫たちへ',

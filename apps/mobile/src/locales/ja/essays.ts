@@ -12,7 +12,7 @@ export const essays = {
   },
   local: {
     title: 'この端末にだけあります',
-    footer: 'つながると本だなに入ります。',
+    footer: '接続すると本だなに入ります。',
   },
   details: {
     title: '語り手',
@@ -83,7 +83,7 @@ export const essays = {
   },
   microphoneDenied: {
     title: 'マイクがオフになっています',
-    message: '録音するには、端末の設定で Dotori にマイクの使用を許可してください。',
+    message: '録音するには、端末の設定でDotoriにマイクの使用を許可してください。',
     type: 'かわりに文字で書く',
   },
   typing: {
@@ -95,9 +95,9 @@ export const essays = {
     save: '保存する',
   },
   clip: {
-    title: 'お話 {{number}}',
-    play: 'お話 {{number}} を再生',
-    pause: 'お話 {{number}} を止める',
+    title: 'お話{{number}}',
+    play: 'お話{{number}}を再生',
+    pause: 'お話{{number}}を止める',
     state: {
       unsent: '端末に保存済み',
       refused: '送れませんでした',
@@ -122,7 +122,7 @@ export const essays = {
     moveDown: '後ろへ移す',
     delete: {
       action: 'お話を削除',
-      title: 'お話 {{number}} を削除しますか？',
+      title: 'お話{{number}}を削除しますか？',
       recordedMessage: '録音と文章が消え、元に戻せません。',
       typedMessage: '文章が消え、元に戻せません。',
     },
@@ -137,13 +137,13 @@ export const essays = {
     action: 'エッセイにする',
     empty: 'まずは録音するか、文字でお書きください。',
     tooShort: 'もう少しお話しください · {{wordCount}} / {{minimum}} 語',
-    offline: 'エッセイはつながってから作れます。',
+    offline: '接続するとエッセイにできます。',
   },
   unreadyClips: {
-    title_one: '{{count}}件のお話がまだです',
-    title_other: '{{count}}件のお話がまだです',
+    title_one: '未完了のお話が{{count}}件あります',
+    title_other: '未完了のお話が{{count}}件あります',
     inProgress: {
-      message: 'お話を文字に起こしています。ふつうは1分もかかりません。',
+      message: 'お話を文字に起こしています。少々お待ちください。',
       action: '待つ',
     },
     failed: {
@@ -157,7 +157,7 @@ export const essays = {
   generating: {
     title: 'エッセイにしています',
     reading: 'お話を読んでいます',
-    section: '{{number}} / {{total}} の部分',
+    section: 'パート{{number}} / {{total}}',
     promise: '言葉はそのままに、少し整えるだけです。',
     canLeave: '画面を離れても大丈夫です。できあがると本だなに入ります。',
   },
@@ -201,10 +201,10 @@ export const essays = {
   },
   comparison: {
     ownWords: '{{percentage}}%がご自身の言葉です。',
-    explanation: '変えたところは、すべて下に示しています。',
+    explanation: '変えた言葉を、下に示しています。',
     added: '足した言葉',
     removed: '省いた言葉',
-    hearIt: '録音を聞く · お話 {{number}}',
+    hearIt: '録音を聞く · お話{{number}}',
   },
   versions: {
     title: '以前の版',
@@ -223,30 +223,30 @@ export const essays = {
     action: '完成',
     title: 'エッセイを完成させますか？',
     complete: {
-      message: '印刷や共有ができる PDF にします。あとで直すときは、コピーを作れます。',
-      confirm: '完成して PDF にする',
+      message: '印刷や共有ができるPDFにします。あとで直すときは、コピーを作れます。',
+      confirm: '完成してPDFを作る',
     },
     incomplete: {
       message: 'まだ文章に入っていないお話があります。入れるには、戻って「整え直す」を押してください。',
       confirm: '入れずに完成する',
     },
-    cancel: 'まだにする',
+    cancel: 'あとで',
   },
   finished: {
-    openPdf: 'PDF を開く',
+    openPdf: 'PDFを開く',
     duplicate: {
-      action: 'コピーを作って直す',
+      action: 'コピーして直す',
       description: 'このエッセイはそのまま残ります',
       done: 'コピーを作りました。自由に直せます。',
     },
     lifeBook: {
-      action: '人生の本をつくる',
+      action: '人生の本を作る',
       description: '完成したエッセイを一冊にまとめます',
     },
   },
   pictureBook: {
     action: '絵本にする',
-    description: 'この思い出を子ども向けのお話にします',
+    description: 'この思い出を子ども向けのおはなしにします',
     list: 'この思い出から生まれた絵本',
   },
   pdf: {

@@ -1,7 +1,7 @@
 import type { fairyTales as source } from '../en/fairyTales';
 
 export const fairyTales = {
-  title: 'むかしばなし',
+  title: '昔ばなし',
   tonight: '今夜のおはなし',
   continueListening: 'つづきから聞く',
   length: '約{{minutes}}分・{{pageCount}}ページ',
@@ -16,9 +16,9 @@ export const fairyTales = {
     running: '「{{title}}」をダウンロード中',
     finished: '「{{title}}」をオフラインでも聞けるようになりました。',
     failed: 'ダウンロードが止まりました。',
-    offline: 'ダウンロードにはインターネット接続が必要です。今はスマホの声で聞けます。',
+    offline: 'ダウンロードにはインターネット接続が必要です。今は端末の声で聞けます。',
     remove: '「{{title}}」のダウンロードを削除',
     removeTitle: 'ダウンロードを削除しますか？',
-    removeMessage: '「{{title}}」は本だなに残ります。オフラインではスマホの声で読みます。',
+    removeMessage: '「{{title}}」は一覧に残ります。オフラインでは端末の声で読みます。',
   },
 } satisfies typeof source;

@@ -3,18 +3,18 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: 'ここからは保護者の方専用です',
-    message: '暗証番号で、お子さまの気持ちや写真を守ります。設定は1分ほどで終わります。',
-    action: '保護者の確認をする',
+    message: '暗証番号で、きもちのレポートと写真への同意を守ります。',
+    action: '保護者確認をする',
   },
-  verification: { title: '保護者の確認', step: 'ステップ{{step}}／{{total}}' },
+  verification: { title: '保護者確認', step: 'ステップ{{step}}／{{total}}' },
   gate: {
     title: '保護者の方ですか？',
-    message: '写真と気持ちのレポートは、保護者の方だけが使えます。2つの質問にお答えください。',
+    message: '写真やきもちのレポートは、保護者の方だけが使えます。2つの質問にお答えください。',
     birthYear: '生まれた年（西暦）',
-    birthYearPlaceholder: '4けたの数字',
+    birthYearPlaceholder: '4桁の数字',
     question: '{{multiplicand}} × {{multiplier}} はいくつですか？',
     answerPlaceholder: '答え',
-    invalidYear: '生まれた年を西暦4けたで入力してください。',
+    invalidYear: '生まれた年を西暦4桁で入力してください。',
     tooYoung: '保護者は{{age}}歳以上の方に限ります。',
     missingAnswer: '答えを入力してください。',
     wrongAnswer: '答えが違います。もう一度ご確認ください。',
@@ -22,10 +22,10 @@ export const guardian = {
   },
   newPin: {
     title: '暗証番号を決めてください',
-    message: 'お子さまに推測されにくい4けたの数字にしてください。',
+    message: 'お子さまに推測されにくい4桁の数字にしてください。',
     label: '新しい暗証番号',
     repeatTitle: 'もう一度入力してください',
-    repeatMessage: '確認のため、同じ4けたを入力してください。',
+    repeatMessage: '確認のため、同じ4桁を入力してください。',
     repeatLabel: '新しい暗証番号（確認）',
     mismatch: '暗証番号が一致しません。最初から入力してください。',
   },
@@ -39,7 +39,7 @@ export const guardian = {
     },
     privacy: {
       title: 'ほかの人には公開されません',
-      detail: 'ほかの利用者には見えません。位置情報はあらかじめ削除します。',
+      detail: 'ほかの利用者には見えません。位置情報は保存しません。',
     },
     deletion: {
       title: 'いつでも取り消せます',
@@ -65,12 +65,12 @@ export const guardian = {
     codeTitle: 'ご本人の確認',
   },
   code: {
-    message: 'ログインに使うメールアドレスに、6けたの確認コードをお送りします。',
+    message: 'ログインに使うメールアドレスに、6桁の確認コードをお送りします。',
     send: '確認コードを受け取る',
-    sent: 'お送りしたメールの6けたの確認コードを入力してください。',
-    label: '6けたの確認コード',
+    sent: 'お送りしたメールの6桁の確認コードを入力してください。',
+    label: '6桁の確認コード',
     resend: 'コードを再送する',
-    resendIn: 'あと{{time}}で再送できます',
+    resendIn: '再送まで{{time}}',
   },
   change: {
     title: '暗証番号の変更',

@@ -24,7 +24,7 @@ export const home = {
     seeAll: 'すべて見る',
   },
   firstBook: {
-    action: 'はじめての本をつくる',
-    message: '名前と今日の気持ちから始められます。',
+    action: 'はじめての本を作る',
+    message: '名前と今日のきもちから始められます。',
   },
 } satisfies typeof source;

@@ -25,18 +25,18 @@ export const library = {
     lifeBook: '人生の本',
   },
   untitled: {
-    story: '{{name}}のお話',
+    story: '{{name}}のおはなし',
     essay: '{{name}}の思い出',
   },
   search: {
     open: '検索',
     close: '検索を閉じる',
-    label: 'タイトルで探す',
+    label: '題名で探す',
   },
   empty: {
     title: 'まだ本がありません',
-    message: 'つくった絵本や人生の物語が、\nここに並びます。',
-    action: 'はじめての本をつくる',
+    message: '作った絵本や人生の物語が、\nここに並びます。',
+    action: 'はじめての本を作る',
   },
   noMatches: {
     title: '本が見つかりません',
@@ -44,18 +44,18 @@ export const library = {
     action: 'すべての本を見る',
   },
   lifeBook: {
-    title: '人生の本をつくる',
+    title: '人生の本を作る',
     description: '完成したエッセイを一冊にまとめます。',
   },
   menu: {
     label: '「{{title}}」のメニュー',
     open: '開く',
-    pdf: 'PDFを見る',
+    pdf: 'PDFを開く',
   },
   delete: {
     title: '「{{title}}」を削除しますか？',
     message: {
-      story: '文章、絵、PDFが削除され、元に戻せません。その日の気持ちの記録は残ります。',
+      story: '文章、絵、PDFが削除され、元に戻せません。その日のきもちの記録は残ります。',
       essay: '録音、文章、PDFが削除され、元に戻せません。人生の本からも外れます。',
       essay_collection: 'この本とPDFが削除され、元に戻せません。収録したエッセイは本だなに残ります。',
     },

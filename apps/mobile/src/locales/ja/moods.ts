@@ -3,7 +3,7 @@ import type { moods as source } from '../en/moods';
 export const moods = {
   title: 'きもち',
   child: {
-    choose: 'だれの気持ちを見ますか？',
+    choose: 'だれのきもちを見ますか？',
     current: 'お子さま：{{name}}',
   },
   period: {
@@ -12,15 +12,15 @@ export const moods = {
       name: '週',
       previous: '前の週',
       next: '次の週',
-      currentStories: '今週のお話',
-      pastStories: 'この週のお話',
+      currentStories: '今週のおはなし',
+      pastStories: 'この週のおはなし',
     },
     month: {
       name: '月',
       previous: '前の月',
       next: '次の月',
-      currentStories: '今月のお話',
-      pastStories: 'この月のお話',
+      currentStories: '今月のおはなし',
+      pastStories: 'この月のおはなし',
     },
   },
   summary: {
@@ -42,8 +42,8 @@ export const moods = {
       excited: 'わくわく',
       scared: 'こわい',
     },
-    stories_one: 'お話{{count}}話',
-    stories_other: 'お話{{count}}話',
+    stories_one: 'おはなし{{count}}話',
+    stories_other: 'おはなし{{count}}話',
     streak: '{{days}}日連続',
   },
   chart: {
@@ -67,10 +67,10 @@ export const moods = {
     scared: '「こわい とき、なにが あると あんしんする？」',
   },
   notEnough: {
-    title: '気持ちの記録がまだ足りません',
-    current: 'お話をつくると、その日の気持ちが記録されます。2話からレポートが見られます。',
-    past: 'この期間のお話は2話未満です。',
-    noChild: 'お子さまとお話をつくると、気持ちの記録がここに集まります。',
-    action: 'お話をつくる',
+    title: 'きもちの記録がまだ足りません',
+    current: 'おはなしを作ると、その日のきもちが記録されます。2話からレポートが見られます。',
+    past: 'この期間のおはなしは2話未満です。',
+    noChild: 'お子さまとおはなしを作ると、きもちの記録がここに集まります。',
+    action: 'おはなしを作る',
   },
 } satisfies typeof source;

@@ -19,7 +19,7 @@ export const unsentWork = {
   recording: '録音',
   play: '再生',
   pause: '一時停止',
-  fileName: 'Dotori で保存した内容',
+  fileName: 'Dotoriで保存した内容',
   conflict: {
     title: 'この文章は、ほかの端末でも変更されています。',
     message: 'どちらも残っています。残すほうをお選びください。',

@@ -3,7 +3,7 @@ import type { accountExport as source } from '../en/accountExport';
 export const accountExport = {
   title: '모두 내보내기',
   heading: '가족의 이야기는 가족의 것이니까요',
-  message: '지금까지 만든 모든 것을 ZIP 파일 하나에 담아 드려요. Dotori가 없어도 어느 컴퓨터에서나 열 수 있어요.',
+  message: '모든 책과 사진을 ZIP 파일 하나에 담아 드려요. Dotori가 없어도 어느 컴퓨터에서나 열 수 있어요.',
   contents: {
     stories: { title: '그림책', detail: '모든 글과 그림' },
     essays: { title: '에세이와 녹음', detail: '들려주신 목소리 그대로' },

@@ -44,7 +44,7 @@ export const children = {
   appearance: {
     change: '모습 꾸미기',
     hint: '사진이 없어도 이 모습을 닮게 그려요.',
-    clear: '그림 작가에게 맡기기',
+    clear: '알아서 그려 주세요',
     skinTone: '피부색',
     hairColor: '머리 색',
     hairStyle: '머리 모양',
@@ -94,7 +94,7 @@ export const children = {
     nameRequired: '이름을 입력해 주세요.',
     nameTaken: '같은 이름의 단짝이 있어요.',
     tooLong: '{{limit}}자 이내로 입력해 주세요.',
-    ageRange: '{{min}}~{{max}}세 사이로 입력해 주세요.',
+    ageRange: '{{min}}~{{max}}살 사이로 입력해 주세요.',
     interestRequired: '하나 이상 골라 주세요.',
     tooManyInterests: '{{limit}}개까지 고를 수 있어요. 하나를 먼저 빼 주세요.',
     summary: '위에 표시된 항목을 확인해 주세요.',

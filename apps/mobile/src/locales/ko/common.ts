@@ -37,7 +37,7 @@ export const common = {
     title: '오프라인이에요.',
     message: '책은 그대로 있어요.',
     reason: '인터넷에 연결하면 할 수 있어요.',
-    unreachableTitle: '서버에 연결할 수 없어요.',
+    unreachableTitle: 'Dotori에 연결할 수 없어요.',
     reconnect: '다시 연결',
     unavailableTitle: '아직 이 휴대폰에 없어요',
     unavailableMessage: '인터넷에 연결되면 바로 보여 드릴게요.',

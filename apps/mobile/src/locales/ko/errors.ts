@@ -38,7 +38,7 @@ export const errors = {
     message: '지금은 파일을 보관할 수 없어요.',
     hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
   },
-  speech_unavailable: { message: '낭독 목소리를 불러올 수 없어요.', hint: '휴대폰 목소리로 대신 들을 수 있어요.' },
+  speech_unavailable: { message: '이야기꾼과 연결되지 않아요.', hint: '휴대폰 목소리로 대신 들을 수 있어요.' },
   job_cancelled: { message: '작업이 취소되었어요.', hint: '만든 내용은 그대로 있어요. 다시 시도해 주세요.' },
   invalid_request: {
     message: '입력한 내용 중에 쓸 수 없는 것이 있어요.',
@@ -66,13 +66,13 @@ export const errors = {
     message: '이 그림은 더 이상 다시 그릴 수 없어요.',
     hint: '앞서 그린 그림 중에서 고를 수 있어요.',
   },
-  invalid_code: { message: '인증 번호가 맞지 않아요.', hint: '가장 최근에 받은 이메일을 확인해 주세요.' },
-  code_expired: { message: '인증 번호가 만료되었어요.', hint: '새 인증 번호를 받아 주세요.' },
+  invalid_code: { message: '인증번호가 맞지 않아요.', hint: '가장 최근에 받은 이메일을 확인해 주세요.' },
+  code_expired: { message: '인증번호가 만료되었어요.', hint: '새 인증번호를 받아 주세요.' },
   sign_in_failed: { message: '로그인하지 못했어요.', hint: '다시 시도하거나 이메일로 로그인해 주세요.' },
   wrong_answer: { message: '답이 맞지 않아요.', hint: '다시 계산해 보세요.' },
   challenge_expired: { message: '문제의 유효 시간이 지났어요.', hint: '새 문제를 풀어 주세요.' },
   guardian_too_young: { message: '보호자는 18세 이상이어야 해요.', hint: '어른에게 휴대폰을 건네주세요.' },
-  verification_required: { message: '먼저 보호자 확인이 필요해요.', hint: '설정에서 확인할 수 있어요.' },
+  verification_required: { message: '먼저 보호자 확인이 필요해요.', hint: '설정에서 할 수 있어요.' },
   consent_required: {
     message: '사진을 쓰려면 보호자 동의가 필요해요.',
     hint: '설정에서 동의하거나 사진 없이 계속해 주세요.',
@@ -80,7 +80,7 @@ export const errors = {
   unlock_required: { message: '보호자 PIN이 필요해요.', hint: '다시 시도하고 PIN을 입력해 주세요.' },
   wrong_pin: { message: 'PIN이 맞지 않아요.', hint: '다시 입력해 주세요.' },
   pin_locked: { message: 'PIN을 여러 번 틀렸어요.', hint: '잠시 기다렸다가 다시 시도해 주세요.' },
-  pin_reset_required: { message: 'PIN이 잠겼어요.', hint: '이메일로 인증 번호를 받아 새 PIN을 정해 주세요.' },
+  pin_reset_required: { message: 'PIN이 잠겼어요.', hint: '이메일로 인증번호를 받아 새 PIN을 정해 주세요.' },
   pin_already_set: { message: '보호자 PIN이 이미 있어요.', hint: '설정에서 바꿀 수 있어요.' },
   face_count_invalid: {
     message: '얼굴이 하나만 나온 사진을 골라 주세요.',
@@ -98,7 +98,7 @@ export const errors = {
     message: '녹음이 10분을 넘었어요.',
     hint: '듣거나 공유할 수는 있어요. 짧게 나누어 다시 들려주세요.',
   },
-  too_many_clips: { message: '이 에세이에는 녹음을 더 담을 수 없어요.', hint: '새 에세이에서 이어 가실 수 있어요.' },
+  too_many_clips: { message: '이 에세이에는 이야기를 더 담을 수 없어요.', hint: '새 에세이에서 이어 가실 수 있어요.' },
   transcript_too_short: { message: '조금만 더 들려주세요.', hint: '1~2분 정도면 충분해요.' },
   transcript_too_long: {
     message: '에세이 한 편에 담기에는 너무 길어요.',

@@ -10,7 +10,7 @@ export const essayCollections = {
   fields: {
     title: '책 제목',
     storytellerName: '표지에 넣을 성함',
-    dedication: '책머리에 남길 말 (선택)',
+    dedication: '헌사 (선택)',
     language: '표지와 차례의 언어',
   },
   dedicationExample: '사랑하는 손주들에게',
@@ -41,6 +41,6 @@ export const essayCollections = {
   pdf: {
     eyebrow: '인생책',
     contents: '차례',
-    toldBy: '이야기 · {{name}}',
+    toldBy: '{{name}} 구술',
   },
 } satisfies typeof source;

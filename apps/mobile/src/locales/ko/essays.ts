@@ -122,7 +122,7 @@ export const essays = {
     moveDown: '뒤로 옮기기',
     delete: {
       action: '이야기 삭제',
-      title: '{{number}}번째 이야기를 삭제할까요?',
+      title: '이야기 {{number}}번을 삭제할까요?',
       recordedMessage: '녹음과 옮긴 글이 모두 지워지고 되돌릴 수 없어요.',
       typedMessage: '쓰신 글이 지워지고 되돌릴 수 없어요.',
     },
@@ -130,7 +130,7 @@ export const essays = {
   capacity: {
     nearlyFull: '이 에세이가 거의 다 찼어요.',
     full: '이 에세이가 다 찼어요.',
-    message: '나머지는 다음 에세이에서 들려주세요. 나중에 인생책으로 묶을 수 있어요.',
+    message: '나머지는 다음 에세이에서 들려주세요. 나중에 인생책으로 엮을 수 있어요.',
     action: '다음 에세이 시작',
   },
   write: {
@@ -143,7 +143,7 @@ export const essays = {
     title_one: '이야기 {{count}}개가 아직 준비되지 않았어요',
     title_other: '이야기 {{count}}개가 아직 준비되지 않았어요',
     inProgress: {
-      message: '하신 말씀을 글로 옮기고 있어요. 보통 1분이 안 걸려요.',
+      message: '하신 말씀을 글로 옮기고 있어요. 잠시만 기다려 주세요.',
       action: '기다리기',
     },
     failed: {
@@ -157,15 +157,15 @@ export const essays = {
   generating: {
     title: '에세이를 쓰고 있어요',
     reading: '말씀을 읽는 중',
-    section: '{{total}}부분 중 {{number}}번째',
+    section: '다듬는 중 {{number}} / {{total}}',
     promise: '말투는 그대로 두고, 살짝 다듬기만 해요.',
-    canLeave: '나가셔도 괜찮아요. 다 되면 책장에 있어요.',
+    canLeave: '나가셔도 괜찮아요. 다 되면 책장에 담겨요.',
   },
   failure: {
     title: '에세이를 쓰지 못했어요',
     timeout: '이번에는 너무 오래 걸렸어요. 들려주신 이야기는 모두 그대로 있어요.',
     unavailable: '저희 쪽 사정으로 지금은 쓸 수 없어요. 들려주신 이야기는 모두 그대로 있어요.',
-    unusable: '초안이 검토를 통과하지 못해 쓰지 않았어요. 들려주신 이야기는 모두 그대로 있어요.',
+    unusable: '초안이 검토를 통과하지 못했어요. 들려주신 이야기는 모두 그대로 있어요.',
     openRecorder: '녹음으로 돌아가기',
     refineTitle: '다시 다듬지 못했어요.',
     refineMessage: '에세이는 그대로 있어요.',
@@ -201,7 +201,7 @@ export const essays = {
   },
   comparison: {
     ownWords: '{{percentage}}%가 직접 하신 말씀이에요.',
-    explanation: '바뀐 곳은 아래에 모두 표시했어요.',
+    explanation: '바뀐 말은 아래에 표시했어요.',
     added: '더한 말',
     removed: '뺀 말',
     hearIt: '녹음 듣기 · 이야기 {{number}}',
@@ -230,10 +230,10 @@ export const essays = {
       message: '들려주신 이야기 중에 아직 글에 담기지 않은 것이 있어요. 담으려면 돌아가서 ‘다시 다듬기’를 눌러 주세요.',
       confirm: '빼고 완성하기',
     },
-    cancel: '아직이에요',
+    cancel: '나중에',
   },
   finished: {
-    openPdf: 'PDF 보기',
+    openPdf: 'PDF 열기',
     duplicate: {
       action: '사본 만들어 고치기',
       description: '이 에세이는 그대로 남아요',
@@ -241,7 +241,7 @@ export const essays = {
     },
     lifeBook: {
       action: '인생책 만들기',
-      description: '완성한 에세이를 한 권으로 묶어요',
+      description: '완성한 에세이를 한 권으로 엮어요',
     },
   },
   pictureBook: {

@@ -19,6 +19,6 @@ export const fairyTales = {
     offline: '내려받으려면 인터넷에 연결해 주세요. 지금은 휴대폰 목소리로 들을 수 있어요.',
     remove: '{{title}} 내려받은 음성 지우기',
     removeTitle: '내려받은 음성을 지울까요?',
-    removeMessage: '‘{{title}}’ 이야기는 그대로 남아요. 오프라인에서는 휴대폰 목소리가 읽어 줘요.',
+    removeMessage: '‘{{title}}’ 이야기는 그대로 남아요. 오프라인에서는 휴대폰 목소리로 읽어 줘요.',
   },
 } satisfies typeof source;

@@ -3,7 +3,7 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: '보호자만 볼 수 있어요',
-    message: '보호자 PIN으로 아이의 기분과 사진을 안전하게 지켜요. 1분이면 설정할 수 있어요.',
+    message: '보호자 PIN으로 기분 리포트와 사진 사용 동의를 보호해요.',
     action: '보호자 확인하기',
   },
   verification: { title: '보호자 확인', step: '{{total}}단계 중 {{step}}단계' },
@@ -37,7 +37,7 @@ export const guardian = {
       title: '우리 책에만 써요',
       detail: '사진은 Dotori의 AI가 주인공을 그릴 수 있도록 업로드되고, 다른 데는 쓰지 않아요.',
     },
-    privacy: { title: '내 계정에서만 보여요', detail: '다른 이용자는 볼 수 없고, 위치 정보는 미리 지워요.' },
+    privacy: { title: '내 계정에서만 보여요', detail: '다른 이용자는 볼 수 없고, 위치 정보는 저장하지 않아요.' },
     deletion: {
       title: '언제든 철회할 수 있어요',
       detail: '설정에서 철회하면 24시간 안에 사진을 모두 삭제해요. 이미 그린 그림은 남아요.',
@@ -56,14 +56,14 @@ export const guardian = {
     forgotten: 'PIN을 잊으셨나요?',
     lockedFor: '{{time}} 뒤에 다시 입력할 수 있어요.',
   },
-  reset: { action: '새 PIN 정하기', message: '이메일로 받는 인증 번호로 확인할게요.', codeTitle: '본인 확인' },
+  reset: { action: '새 PIN 정하기', message: '이메일로 받은 인증번호로 확인해요.', codeTitle: '본인 확인' },
   code: {
-    message: '로그인에 쓰는 이메일로 6자리 인증 번호를 보내 드려요.',
-    send: '인증 번호 받기',
-    sent: '방금 보내 드린 이메일의 6자리 인증 번호를 입력해 주세요.',
-    label: '6자리 인증 번호',
-    resend: '인증 번호 다시 받기',
-    resendIn: '{{time}} 뒤에 다시 받기',
+    message: '로그인에 쓰는 이메일로 6자리 인증번호를 보내 드려요.',
+    send: '인증번호 받기',
+    sent: '방금 보내 드린 이메일의 6자리 인증번호를 입력해 주세요.',
+    label: '6자리 인증번호',
+    resend: '인증번호 다시 받기',
+    resendIn: '{{time}} 후에 다시 받기',
   },
   change: {
     title: 'PIN 변경',

@@ -3,7 +3,7 @@ import type { home as source } from '../en/home';
 export const home = {
   greeting: {
     morning: '좋은 아침이에요',
-    afternoon: '좋은 오후예요',
+    afternoon: '반가워요',
     evening: '포근한 저녁이에요',
   },
   title: '오늘은 뭘 만들까요?',

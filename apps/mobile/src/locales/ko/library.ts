@@ -11,14 +11,14 @@ export const library = {
   status: {
     label: '상태',
     all: '모든 상태',
-    draft: '만드는 중',
+    draft: '초안',
     generating: '쓰는 중',
     failed: '다시 시도 필요',
     finished: '완성',
   },
   badge: {
-    draft: '만드는 중',
-    ready: '만드는 중',
+    draft: '초안',
+    ready: '초안',
     recording: '녹음 중',
     generating: '쓰는 중…',
     failed: '다시 시도',
@@ -50,7 +50,7 @@ export const library = {
   menu: {
     label: '{{title}} 메뉴',
     open: '열기',
-    pdf: 'PDF 보기',
+    pdf: 'PDF 열기',
   },
   delete: {
     title: '‘{{title}}’ 책을 삭제할까요?',

@@ -9,7 +9,7 @@ export const settings = {
   },
   guardian: {
     title: '보호자',
-    verify: '보호자 인증',
+    verify: '보호자 확인',
     verifyDescription: '기분 리포트와 사진에 쓸 PIN을 정해요',
     changePin: 'PIN 변경',
     photos: '사진과 동의',
@@ -51,7 +51,7 @@ export const settings = {
     exportDescription: '모든 책과 녹음을 파일 하나로 받아요',
     action: '내 계정 삭제하기',
     confirmTitle: '정말 모두 삭제할까요?',
-    confirmMessage: '모든 책과 에세이, 녹음, 사진이 지워져요. 저희도 복구해 드릴 수 없어요.',
+    confirmMessage: '모든 책과 에세이, 녹음, 사진이 지워져요. 되돌릴 수 없어요.',
     confirmAction: '모두 삭제',
   },
   licenses: {
@@ -64,11 +64,11 @@ export const settings = {
     introduction: 'Dotori에는 광고도, 추적도, 공개 프로필도 없어요. 무엇을 왜 보관하는지 알려 드릴게요.',
     storage: {
       title: '보관하는 정보',
-      body: '이메일 주소, 입력한 아이 프로필, 만든 책을 보관해요. 보호자 인증을 하면 출생 연도도 보관해요. 다른 계정에서는 볼 수 없어요.',
+      body: '이메일 주소, 입력한 아이 프로필, 만든 책을 보관해요. 보호자 확인을 하면 출생 연도도 보관해요. 다른 계정에서는 볼 수 없어요.',
     },
     generation: {
       title: 'AI를 쓰는 방식',
-      body: '글과 그림을 만들고, 받아쓰고, 읽어 주기 위해 Dotori 서버가 프로필과 아이디어, 글, 녹음을 AI 모델에 전달해요. 모든 쪽은 안전 검사를 거치지만 AI도 실수할 수 있으니 아이와 함께 읽어 주세요.',
+      body: '글과 그림을 만들고, 받아쓰고, 읽어 주기 위해 Dotori 서버가 프로필과 기분, 글, 사진, 녹음을 AI 모델에 전달해요. AI가 쓴 이야기는 안전 검사를 거치지만 실수가 있을 수 있으니 아이와 함께 읽어 주세요.',
     },
     photos: {
       title: '사진',

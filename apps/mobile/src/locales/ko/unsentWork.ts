@@ -11,7 +11,7 @@ export const unsentWork = {
   },
   empty: {
     title: '확인할 내용이 없어요',
-    message: '오프라인에서 만든 내용은 인터넷에 연결되면 보내져요.',
+    message: '오프라인에서 만든 내용은 인터넷에 연결되면 보내요.',
   },
   storyText: '그림책에 쓴 글',
   essayText: '에세이에 쓴 글',

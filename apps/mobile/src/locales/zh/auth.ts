@@ -16,7 +16,7 @@ export const auth = {
     help: '验证码10分钟内有效。\n没收到？请看看垃圾邮件。',
     submit: '登录',
     resend: '重新发送验证码',
-    resendIn: '{{time}} 后可重新发送',
+    resendIn: '{{time}}后可重新发送',
     resent: '新的验证码已发送。',
   },
 } satisfies typeof source;

@@ -18,7 +18,7 @@ export const children = {
     age: '年龄',
     gender: '性别',
     interests: '喜欢什么',
-    interestsHint: '最多选 {{limit}} 个，它们会出现在故事里。',
+    interestsHint: '最多选{{limit}}个，它们会出现在故事里。',
     ownInterest: '其他爱好',
     addInterest: '添加这个爱好',
   },
@@ -93,10 +93,10 @@ export const children = {
   errors: {
     nameRequired: '请输入名字。',
     nameTaken: '已经有同名的小伙伴了。',
-    tooLong: '请不要超过 {{limit}} 个字。',
-    ageRange: '请输入 {{min}} 到 {{max}} 岁。',
+    tooLong: '请不要超过{{limit}}个字。',
+    ageRange: '请输入{{min}}到{{max}}岁。',
     interestRequired: '请至少选一个。',
-    tooManyInterests: '最多选 {{limit}} 个，请先去掉一个。',
+    tooManyInterests: '最多选{{limit}}个，请先去掉一个。',
     summary: '请检查上面标出的内容。',
   },
   deletion: {

@@ -37,7 +37,7 @@ export const common = {
     title: '当前离线。',
     message: '书都还在。',
     reason: '联网后即可使用。',
-    unreachableTitle: '暂时连不上服务器。',
+    unreachableTitle: '暂时连不上 Dotori。',
     reconnect: '重新连接',
     unavailableTitle: '还没有保存到这部手机',
     unavailableMessage: '恢复联网后会自动显示。',

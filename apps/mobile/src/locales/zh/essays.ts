@@ -20,7 +20,7 @@ export const essays = {
       label: '是谁来讲？',
       placeholder: '姓名或称呼',
       required: '请填写姓名，它会印在扉页上。',
-      tooLong: '姓名最多 {{limit}} 个字。',
+      tooLong: '姓名最多{{limit}}个字。',
     },
     language: '讲述用的语言',
     languageChange: '没有修改过的录音会用这种语言重新转成文字。',
@@ -54,7 +54,7 @@ export const essays = {
     recovered: '上次中断的录音已为您保存。',
     outcome: {
       limitReached: {
-        title: '10 分钟的录音已保存。',
+        title: '10分钟的录音已保存。',
         message: '再点一下按钮，就能接着讲。',
       },
       interrupted: {
@@ -95,9 +95,9 @@ export const essays = {
     save: '保存',
   },
   clip: {
-    title: '第 {{number}} 段',
-    play: '播放第 {{number}} 段',
-    pause: '暂停第 {{number}} 段',
+    title: '第{{number}}段',
+    play: '播放第{{number}}段',
+    pause: '暂停第{{number}}段',
     state: {
       unsent: '已存在手机里',
       refused: '未能发送',
@@ -122,7 +122,7 @@ export const essays = {
     moveDown: '往后移',
     delete: {
       action: '删除这段',
-      title: '要删除第 {{number}} 段吗？',
+      title: '要删除第{{number}}段吗？',
       recordedMessage: '录音和文字都会被删除，无法恢复。',
       typedMessage: '这段文字会被删除，无法恢复。',
     },
@@ -136,14 +136,14 @@ export const essays = {
   write: {
     action: '写成文章',
     empty: '请先录一段，或者写一段。',
-    tooShort: '请再多讲一点 · {{wordCount}} / {{minimum}} 词',
+    tooShort: '请再多讲一点 · {{wordCount}}/{{minimum}}词',
     offline: '联网后就能写成文章。',
   },
   unreadyClips: {
-    title_one: '还有 {{count}} 段没准备好',
-    title_other: '还有 {{count}} 段没准备好',
+    title_one: '还有{{count}}段没准备好',
+    title_other: '还有{{count}}段没准备好',
     inProgress: {
-      message: '正在把您的话转成文字，一般不到一分钟。',
+      message: '正在把您的话转成文字，请稍等。',
       action: '再等等',
     },
     failed: {
@@ -157,7 +157,7 @@ export const essays = {
   generating: {
     title: '正在写您的文章',
     reading: '正在读您的话',
-    section: '第 {{number}} 部分，共 {{total}} 部分',
+    section: '第{{number}}部分，共{{total}}部分',
     promise: '我们只稍作整理，话还是您的话。',
     canLeave: '您可以先离开，写好后会放在书架上。',
   },
@@ -201,10 +201,10 @@ export const essays = {
   },
   comparison: {
     ownWords: '{{percentage}}% 是您的原话。',
-    explanation: '改动的地方都标在下面。',
+    explanation: '改动的字词标在下面。',
     added: '添加的',
     removed: '删去的',
-    hearIt: '听原声 · 第 {{number}} 段',
+    hearIt: '听原声 · 第{{number}}段',
   },
   versions: {
     title: '以前的版本',

@@ -4,7 +4,7 @@ export const fairyTales = {
   title: '经典童话',
   tonight: '今晚的故事',
   continueListening: '继续听',
-  length: '约 {{minutes}} 分钟 · {{pageCount}} 页',
+  length: '约{{minutes}}分钟 · {{pageCount}}页',
   traditions: {
     korea: '韩国故事',
     china: '中国故事',
@@ -19,6 +19,6 @@ export const fairyTales = {
     offline: '联网后才能下载。现在可以用手机语音朗读。',
     remove: '移除已下载的《{{title}}》',
     removeTitle: '要移除下载吗？',
-    removeMessage: '《{{title}}》仍会留在书架上。离线时将由手机语音朗读。',
+    removeMessage: '《{{title}}》仍会留在列表里。离线时将由手机语音朗读。',
   },
 } satisfies typeof source;

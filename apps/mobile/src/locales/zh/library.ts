@@ -45,17 +45,17 @@ export const library = {
   },
   lifeBook: {
     title: '制作人生之书',
-    description: '把写好的文章汇编成册。',
+    description: '把完成的文章合成一本书。',
   },
   menu: {
     label: '《{{title}}》的更多操作',
     open: '打开',
-    pdf: '查看 PDF',
+    pdf: '打开 PDF',
   },
   delete: {
     title: '删除《{{title}}》？',
     message: {
-      story: '文字、插图和 PDF 将被永久删除。当天的心情记录会保留。',
+      story: '文字、插画和 PDF 将被永久删除。当天的心情记录会保留。',
       essay: '录音、文字和 PDF 将被永久删除，也会从人生之书中移除。',
       essay_collection: '这本书和 PDF 将被永久删除。其中的文章仍会留在书架上。',
     },

@@ -10,8 +10,8 @@ export const settings = {
   guardian: {
     title: '监护人',
     verify: '监护人验证',
-    verifyDescription: '设置 PIN 码，保护心情报告和照片',
-    changePin: '修改 PIN 码',
+    verifyDescription: '为心情报告和照片授权设置密码',
+    changePin: '修改密码',
     photos: '照片与授权',
     consentGiven: '已授权',
     consentNotGiven: '未授权',
@@ -40,15 +40,15 @@ export const settings = {
     heading: '注销前请确认',
     introduction: '注销后所有设备都会退出登录，且无法恢复。已另存或分享的 PDF 不受影响。',
     listTitle: '将被删除的内容',
-    books: '绘本和插图',
+    books: '绘本和插画',
     essays: '文章、人生之书和录音',
     children: '孩子档案和心情记录',
-    photos: '照片、授权记录和 PIN 码',
+    photos: '照片、授权记录和密码',
     exportFirst: '先保存一份副本',
     exportDescription: '所有书和录音打包成一个文件',
     action: '注销我的账号',
     confirmTitle: '确定永久删除全部内容？',
-    confirmMessage: '所有绘本、文章、录音和照片都将被删除，我们也无法找回。',
+    confirmMessage: '所有绘本、文章、录音和照片都将被删除，无法恢复。',
     confirmAction: '全部删除',
   },
   licenses: {
@@ -65,11 +65,11 @@ export const settings = {
     },
     generation: {
       title: 'AI 如何参与',
-      body: '为了写作、绘图、转写和朗读，Dotori 服务器会把档案、点子、文字或录音交给 AI 模型处理。故事的每一页都经过安全检查，但 AI 也可能出错，请陪孩子一起阅读。',
+      body: '为了写作、绘图、转写和朗读，Dotori 服务器会把档案、心情、文字、照片或录音交给 AI 模型处理。AI 写的故事文字会经过安全检查，但仍可能出错，请陪孩子一起阅读。',
     },
     photos: {
       title: '照片',
-      body: '照片为可选项，需监护人同意，仅用于绘制角色，并会去除位置信息。撤回同意后，照片立即隐藏，并在24小时内删除。已画好的插图会保留。',
+      body: '照片为可选项，需监护人同意，仅用于绘制角色，并会去除位置信息。撤回授权后，照片立即隐藏，并在24小时内删除。已画好的插画会保留。',
     },
     recordings: {
       title: '录音',
@@ -77,7 +77,7 @@ export const settings = {
     },
     moods: {
       title: '心情记录',
-      body: '孩子选择的心情会融入当天的故事，并出现在受 PIN 码保护的报告中。它只是聊天的话题，不是诊断。',
+      body: '孩子选择的心情会融入当天的故事，并出现在受密码保护的报告中。它只是聊天的话题，不是诊断。',
     },
     crashReports: {
       title: '崩溃报告',

@@ -4,8 +4,8 @@ export const unsentWork = {
   title: '未发送的内容',
   introduction: '这些内容都安全地保存在手机里，请逐一选择如何处理。',
   banner: {
-    title_one: '有 {{count}} 项内容未能发送。',
-    title_other: '有 {{count}} 项内容未能发送。',
+    title_one: '有{{count}}项内容未能发送。',
+    title_other: '有{{count}}项内容未能发送。',
     message: '内容没有丢失。',
     action: '查看',
   },

@@ -14,7 +14,7 @@ export const en: QuestionSet = {
   childhood: [
     'What could you see from the door of your first home?',
     'What did the kitchen smell like when you came in from school?',
-    'Who was your best friend, and what did you get up to?',
+    'Who was your best friend, and what did you two do?',
     'Which teacher do you still think about?',
     'How did you spend a long summer day?',
     'What did you buy with your first pocket money?',
@@ -27,13 +27,13 @@ export const en: QuestionSet = {
     'Who sat where at the dinner table?',
     'What do you know about your grandparents’ lives?',
     'Which family recipe has a story behind it?',
-    'How did your family keep the holidays?',
+    'How did your family spend the holidays?',
     'What do you remember of the day you first held a baby?',
     'When did your family pull together through a hard time?',
   ],
   work: [
     'What happened on the first day of your first job?',
-    'What did you do with your first pay?',
+    'What did you do with your first paycheck?',
     'Who taught you your trade, and how?',
     'What was an ordinary working day like, from the alarm clock on?',
     'Which piece of work are you proudest of?',
@@ -52,7 +52,7 @@ export const en: QuestionSet = {
     'Which friend has stayed with you the longest?',
   ],
   places: [
-    'Walk me down the main street of your home town. What do we pass?',
+    'Walk me down the main street of your hometown. What do we pass?',
     'What was it like to leave home for the first time?',
     'When did you first see the sea, or a big city?',
     'Where did you go when you wanted to be alone?',

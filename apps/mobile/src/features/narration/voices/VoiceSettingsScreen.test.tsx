@@ -19,7 +19,7 @@ test('selects the first server voice by default', async () => {
   mockSpeechServer();
   await renderSettings();
 
-  expect(await findVoice(/Storyteller 1/)).toBeChecked();
+  expect(await findVoice(/Narrator 1/)).toBeChecked();
 });
 
 test('selects the device voice when the server offers none', async () => {
@@ -34,7 +34,7 @@ test('plays a sample in the language of the pressed voice', async () => {
   const { device, user } = await renderSettings();
   await user.press(screen.getByRole('radio', { name: '日本語' }));
 
-  await user.press(await findVoice(/Storyteller 2/));
+  await user.press(await findVoice(/Narrator 2/));
 
   await waitFor(() => expect(getPlayingText(device)).toBe(resources.ja.narration.voices.sample));
 });
@@ -53,17 +53,17 @@ test('stops the sample when the screen closes', async () => {
 test('keeps a separate choice for each language', async () => {
   mockSpeechServer();
   const { user } = await renderSettings();
-  await user.press(await findVoice(/Storyteller 2/));
+  await user.press(await findVoice(/Narrator 2/));
 
   await user.press(screen.getByRole('radio', { name: '한국어' }));
 
-  expect(await findVoice(/Storyteller 1/)).toBeChecked();
+  expect(await findVoice(/Narrator 1/)).toBeChecked();
 });
 
 test('makes the player read in the chosen voice', async () => {
   const server = mockSpeechServer();
   const { device, user, unmount } = await renderSettings();
-  await user.press(await findVoice(/Storyteller 2/));
+  await user.press(await findVoice(/Narrator 2/));
   await unmount();
 
   await renderComponent(<NarrationPlayer playlist={[createBook(['Owl woke.'])]} renderArt={() => null} />, { device });
@@ -77,10 +77,10 @@ test('keeps the choice when its sample fails', async () => {
   failSpeech(mockSpeechServer());
   const { user } = await renderSettings();
 
-  await user.press(await findVoice(/Storyteller 2/));
+  await user.press(await findVoice(/Narrator 2/));
 
   expect(await screen.findByText(/sample can’t be played/)).toBeOnTheScreen();
-  expect(await findVoice(/Storyteller 2/)).toBeChecked();
+  expect(await findVoice(/Narrator 2/)).toBeChecked();
 });
 
 test('offers Retry when the server voices cannot be listed', async () => {
@@ -92,7 +92,7 @@ test('offers Retry when the server voices cannot be listed', async () => {
 
   await user.press(retryButton);
 
-  expect(await findVoice(/Storyteller 1/)).toBeOnTheScreen();
+  expect(await findVoice(/Narrator 1/)).toBeOnTheScreen();
 });
 
 test('says how to install a missing device voice', async () => {

@@ -3,6 +3,8 @@ import { useState } from 'react';
 
 import { mockApi } from '../../test/api';
 import { renderComponent } from '../../test/render';
+import type { Language } from '../locales';
+import { LanguagePicker } from './LanguagePicker';
 import { TextField } from './TextField';
 
 beforeEach(() => void mockApi());
@@ -27,6 +29,24 @@ test('text that the parent echoes is not written back during a composition', asy
   await fireEvent.changeText(screen.getByLabelText('Name'), '민ㅈ');
 
   expect(screen.getByLabelText('Name')).toHaveProp('defaultValue', '민');
+});
+
+test('a font change does not restore the text from before typing', async () => {
+  function LanguageForm() {
+    const [language, setLanguage] = useState<Language>('en');
+    return (
+      <>
+        <TextField label="Title" language={language} defaultValue="Draft" />
+        <LanguagePicker value={language} onChange={setLanguage} />
+      </>
+    );
+  }
+  const { user } = await renderComponent(<LanguageForm />);
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Edited');
+
+  await user.press(screen.getByRole('radio', { name: '한국어' }));
+
+  expect(screen.getByLabelText('Title')).toHaveProp('defaultValue', 'Edited');
 });
 
 test('an error is an alert that replaces the hint', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type TextInputInstance,
@@ -64,14 +65,18 @@ export function TextField({
 }: TextFieldProps) {
   const { touchTarget } = useSizeMode();
   const { lineHeight, ...fontStyle } = useTextStyle(textVariant, language);
+  const fontKey = [fontStyle.fontFamily, fontStyle.fontSize, lineHeight, useWindowDimensions().fontScale].join();
   // React Native writes a changed `defaultValue` into the input, which would end a composition too.
-  const [initial, setInitial] = useState({ inputKey, text: defaultValue });
+  const [initial, setInitial] = useState({ inputKey, fontKey, text: defaultValue });
   const [text, setText] = useState(defaultValue);
   const [isFocused, setIsFocused] = useState(false);
   if (inputKey !== initial.inputKey) {
-    setInitial({ inputKey, text: defaultValue });
+    setInitial({ inputKey, fontKey, text: defaultValue });
     setText(defaultValue);
     setIsFocused(false);
+  } else if (fontKey !== initial.fontKey) {
+    // A font change makes React Native write `defaultValue` again, so it must hold what has been typed since.
+    setInitial({ inputKey, fontKey, text });
   }
 
   const extras = (characterLimit !== undefined || accessory) && (

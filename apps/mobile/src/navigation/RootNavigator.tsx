@@ -30,6 +30,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back by default, which would compete with the swipe that turns a page. */
+const PAGED_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { userId } = useSession();
   return (
@@ -45,7 +48,7 @@ export function RootNavigator() {
           <Stack.Screen name="ChildList" component={ChildListScreen} />
           <Stack.Screen name="ChildForm" component={ChildFormScreen} />
           <Stack.Screen name="NewStory" component={NewStoryScreen} />
-          <Stack.Screen name="Story" component={StoryScreen} />
+          <Stack.Screen name="Story" component={StoryScreen} options={PAGED_SCREEN_OPTIONS} />
           <Stack.Screen name="StoryPdf" component={StoryPdfScreen} />
           <Stack.Screen name="StoryFromEssay" component={StoryFromEssayScreen} />
           <Stack.Screen name="NewEssay" component={NewEssayScreen} />
@@ -56,9 +59,9 @@ export function RootNavigator() {
           <Stack.Screen name="EssayCollectionPdf" component={EssayCollectionPdfScreen} />
           <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
           <Stack.Screen name="FairyTales" component={FairyTalesScreen} />
-          <Stack.Screen name="FairyTalePlayer" component={FairyTalePlayerScreen} />
-          <Stack.Screen name="StoryPlayer" component={StoryPlayerScreen} />
-          <Stack.Screen name="EssayPlayer" component={EssayPlayerScreen} />
+          <Stack.Screen name="FairyTalePlayer" component={FairyTalePlayerScreen} options={PAGED_SCREEN_OPTIONS} />
+          <Stack.Screen name="StoryPlayer" component={StoryPlayerScreen} options={PAGED_SCREEN_OPTIONS} />
+          <Stack.Screen name="EssayPlayer" component={EssayPlayerScreen} options={PAGED_SCREEN_OPTIONS} />
           <Stack.Screen name="VoiceSettings" component={VoiceSettingsScreen} />
           <Stack.Screen name="GuardianVerification" component={GuardianVerificationScreen} />
           <Stack.Screen name="ChangePin" component={ChangePinScreen} />

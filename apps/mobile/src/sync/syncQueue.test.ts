@@ -1,8 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { TEST_USER_ID } from '../../test/api';
 import { createFakeDevice } from '../../test/device';
 import { startSyncQueue } from '../../test/sync';
 import { ApiError } from '../api';
+import { getAccountStorage } from '../session/accountStorage';
 import { defineOperation } from './operation';
 
 const ESSAY = { type: 'essay', id: 'essay' } as const;
@@ -37,6 +39,19 @@ test('items made offline survive a restart and are sent once, in order', async (
 
   await waitFor(() => expect(getItems()).toEqual([]));
   expect(sentPayloads).toEqual(['first', 'second']);
+});
+
+test('a truncated item file does not keep the other items from loading', async () => {
+  const { device, queue, operation, getItems, stop, restartQueue } = await arrangeQueue();
+  device.networkMonitor.setOnline(false);
+  await queue.enqueue(operation, ESSAY, 'first');
+  await queue.enqueue(operation, ESSAY, 'second');
+  stop();
+  await device.fileSystem.writeText(`${getAccountStorage(TEST_USER_ID).directory}/sync/${getItems()[0]?.id}.json`, '');
+
+  const restarted = await restartQueue();
+
+  expect(restarted.getItems()).toMatchObject([{ payload: 'second' }]);
 });
 
 test('a sent item leaves nothing on the phone', async () => {

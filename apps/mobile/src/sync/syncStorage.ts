@@ -45,7 +45,12 @@ export function createSyncStorage(
 
   async function readItem(entry: JournalEntry): Promise<SyncItem[]> {
     const content = await fileSystem.readText(getContentPath(entry.id));
-    return content === null ? [] : [{ ...entry, ...(JSON.parse(content) as ItemContent) }];
+    try {
+      return [{ ...entry, ...(JSON.parse(content ?? '') as ItemContent) }];
+    } catch {
+      // A power loss can leave a file missing or truncated. Rejecting would block every later launch.
+      return [];
+    }
   }
 
   return {

@@ -7,11 +7,10 @@ import { useMediaCache } from '../../api';
 import { Button, ConfirmDialog, ErrorNotice } from '../../components';
 import { useDevice, type FilePath } from '../../device';
 import { useAppNavigation } from '../../routes';
+import { useAccountStorage } from '../../session';
 import { useSyncQueue, type SyncItem } from '../../sync';
 import { spacing } from '../../theme';
 import { isRecoverable } from './syncIssues';
-
-const SHARED_TEXT_PATH: FilePath = 'cache/unsent/text.txt';
 
 export function RefusedItemActions({ item }: { item: SyncItem }) {
   const { t } = useTranslation(['unsentWork', 'common']);
@@ -19,13 +18,15 @@ export function RefusedItemActions({ item }: { item: SyncItem }) {
   const navigation = useAppNavigation();
   const mediaCache = useMediaCache();
   const queue = useSyncQueue();
+  // In the account's directory, so that signing out erases it.
+  const textPath: FilePath = `${useAccountStorage().directory}/shared.txt`;
   const content = queue.getContent(item);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const share = useMutation({
     mutationFn: async () => {
-      if (content?.type === 'text') await fileSystem.writeText(SHARED_TEXT_PATH, content.text);
-      const path = content?.type === 'audio' ? mediaCache.getPath(content.mediaKey) : SHARED_TEXT_PATH;
+      if (content?.type === 'text') await fileSystem.writeText(textPath, content.text);
+      const path = content?.type === 'audio' ? mediaCache.getPath(content.mediaKey) : textPath;
       await shareSheet.share({ path, title: t('fileName') });
     },
   });

@@ -14,12 +14,11 @@ export interface ScreenHeaderProps {
   titleLanguage?: Language;
   /** For a tab's root screen: a large title and no back button. */
   largeTitle?: boolean;
-  onBack?: () => void;
   headerRight?: ReactNode;
   night?: boolean;
 }
 
-export function ScreenHeader({ title, titleLanguage, largeTitle, onBack, headerRight, night }: ScreenHeaderProps) {
+export function ScreenHeader({ title, titleLanguage, largeTitle, headerRight, night }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { touchTarget } = useSizeMode();
@@ -38,7 +37,7 @@ export function ScreenHeader({ title, titleLanguage, largeTitle, onBack, headerR
   }
   return (
     <View style={styles.bar}>
-      <IconButton icon={ChevronLeft} label={t('back')} color={color} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton icon={ChevronLeft} label={t('back')} color={color} onPress={() => navigation.goBack()} />
       <View style={styles.titleArea}>
         {/* Centers a short title on the screen, and gives way to a long one. */}
         <View style={[styles.counterweight, { flexBasis: Math.max(actionsWidth - touchTarget, 0) }]} />

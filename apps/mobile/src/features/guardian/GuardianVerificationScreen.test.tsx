@@ -113,3 +113,12 @@ test('a verified guardian gives consent with the existing PIN', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
   expect(server.getRequests('put', '/guardian/consent')).toMatchObject([{ body: { photoConsent: true } }]);
 });
+
+test('going back from the PIN step returns to the answered gate', async () => {
+  await renderVerification();
+  await answerGate();
+
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('1988')).toBeOnTheScreen();
+});

@@ -1,5 +1,7 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api';
@@ -16,8 +18,17 @@ import { useVerificationForm, VERIFICATION_STEPS } from './useVerificationForm';
 export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
   const { t } = useTranslation(['guardian', 'common']);
   const isOnline = useIsOnline();
-  const form = useVerificationForm(onVerified);
-  const { step } = form;
+  const form = useVerificationForm();
+  const { step, isVerified } = form;
+
+  // The header's button, Android's back button and the iOS swipe all go back one step.
+  usePreventRemove(step !== 'gate' && !isVerified, form.goToPreviousStep);
+
+  // Leaving waits for the render in which that guard turns off.
+  const notifyVerified = useEffectEvent(onVerified);
+  useEffect(() => {
+    if (isVerified) notifyVerified();
+  }, [isVerified]);
 
   const footers = {
     gate: form.challenge.data && <Button label={t('common:continue')} onPress={form.submitGate} />,
@@ -37,11 +48,7 @@ export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
   };
 
   return (
-    <Screen
-      title={t('verification.title')}
-      onBack={step === 'gate' ? undefined : form.goToPreviousStep}
-      footer={footers[step]}
-    >
+    <Screen title={t('verification.title')} footer={footers[step]}>
       <StepIndicator stepIndex={VERIFICATION_STEPS.indexOf(step)} stepCount={VERIFICATION_STEPS.length} />
       {step === 'gate' && (
         <QueryState query={form.challenge} skeleton={<FormSkeleton />}>

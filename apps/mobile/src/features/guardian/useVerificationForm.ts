@@ -16,7 +16,7 @@ function getGateErrors(error: unknown): GateErrors | null {
 }
 
 /** The server checks everything in one request. When it refuses the gate, the form returns there and keeps the rest. */
-export function useVerificationForm(onVerified: () => void) {
+export function useVerificationForm() {
   const challenge = useChallenge();
   const verification = useVerifyGuardian();
   const [step, setStep] = useState<VerificationStep>('gate');
@@ -45,6 +45,7 @@ export function useVerificationForm(onVerified: () => void) {
     setPhotoConsent,
     error: verification.error,
     isPending: verification.isPending,
+    isVerified: verification.isSuccess,
     changeAnswer(field: keyof GateAnswers, text: string) {
       setAnswers({ ...answers, [field]: text });
       setGateErrors({ ...gateErrors, [field]: undefined });
@@ -66,10 +67,7 @@ export function useVerificationForm(onVerified: () => void) {
     submitVerification() {
       if (challenge.data === undefined || pin === null) return;
       const gate = { birthYear: parseNumber(answers.birthYear), answer: parseNumber(answers.answer) };
-      verification.mutate(
-        { ...gate, challengeId: challenge.data.id, pin, photoConsent },
-        { onSuccess: onVerified, onError: handleRefusal },
-      );
+      verification.mutate({ ...gate, challengeId: challenge.data.id, pin, photoConsent }, { onError: handleRefusal });
     },
   };
 }

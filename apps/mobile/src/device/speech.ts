@@ -27,10 +27,15 @@ export interface SpeechSynthesizer {
   stop: () => void;
 }
 
+export interface RecognizedSegment {
+  text: string;
+  isFinal: boolean;
+}
+
 export interface RecognitionRequest {
   language: SpeechLanguage;
   /** Each final segment arrives once; an interim segment replaces the previous interim one. */
-  onSegment: (segment: { text: string; isFinal: boolean }) => void;
+  onSegment: (segment: RecognizedSegment) => void;
 }
 
 export interface FileTranscriptionRequest {

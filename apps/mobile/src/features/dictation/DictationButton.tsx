@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton, Text, useAnnouncement } from '../../components';
-import { useDevice } from '../../device';
+import { useDevice, type RecognizedSegment } from '../../device';
 import type { Language } from '../../locales';
 import { colors, spacing } from '../../theme';
 import { useDictation } from './useDictation';
 
 interface DictationButtonProps {
   language: Language;
-  onText: (segment: string) => void;
+  onSegment: (segment: RecognizedSegment) => void;
 }
 
 /** Renders nothing where the phone cannot recognize `language` without a network service. */
-export function DictationButton({ language, onText }: DictationButtonProps) {
+export function DictationButton({ language, onSegment }: DictationButtonProps) {
   const { t } = useTranslation(['dictation', 'common']);
   const { settingsLauncher } = useDevice();
-  const { isAvailable, state, interimText, startListening, stopListening } = useDictation(language, onText);
+  const { isAvailable, state, interimText, startListening, stopListening } = useDictation(language, onSegment);
   const isListening = state === 'listening';
   const problem = state === 'denied' || state === 'failed' ? t(state) : null;
   useAnnouncement(problem);

@@ -1,2 +1,1 @@
-export { appendSegment } from '../../device';
-export { DictationButton } from './DictationButton';
+export { DictationField } from './DictationField';

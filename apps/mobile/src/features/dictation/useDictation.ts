@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { useDevice } from '../../device';
+import { useDevice, type RecognizedSegment } from '../../device';
 import type { Language } from '../../locales';
 
 type DictationState = 'idle' | 'listening' | 'denied' | 'failed';
 
-/** `onText` receives each final segment once. Listening stops when the component unmounts. */
-export function useDictation(language: Language, onText: (segment: string) => void) {
+/** Unmounting stops listening, and `onSegment` is not called afterwards. */
+export function useDictation(language: Language, onSegment: (segment: RecognizedSegment) => void) {
   const { speechRecognizer } = useDevice();
   const [state, setState] = useState<DictationState>('idle');
   const [interimText, setInterimText] = useState('');
@@ -18,9 +18,12 @@ export function useDictation(language: Language, onText: (segment: string) => vo
   });
 
   // A dictation spans many renders, and each segment must be appended to the current text.
-  const onTextRef = useRef(onText);
+  const onSegmentRef = useRef<typeof onSegment>(null);
   useEffect(() => {
-    onTextRef.current = onText;
+    onSegmentRef.current = onSegment;
+    return () => {
+      onSegmentRef.current = null;
+    };
   });
 
   useEffect(() => (state === 'listening' ? speechRecognizer.stop : undefined), [speechRecognizer, state]);
@@ -30,9 +33,9 @@ export function useDictation(language: Language, onText: (segment: string) => vo
     try {
       const result = await speechRecognizer.listen({
         language,
-        onSegment({ text, isFinal }) {
-          setInterimText(isFinal ? '' : text);
-          if (isFinal) onTextRef.current(text);
+        onSegment(segment) {
+          setInterimText(segment.isFinal ? '' : segment.text);
+          onSegmentRef.current?.(segment);
         },
       });
       setState(result === 'denied' ? 'denied' : 'idle');

@@ -45,6 +45,7 @@ export function TypeMemorySheet({ essay, question, draft, visible, onChangeDraft
         language={essay.language}
         text={draft}
         onChangeText={onChangeDraft}
+        editable={visible}
         autoFocus
       />
     </Sheet>

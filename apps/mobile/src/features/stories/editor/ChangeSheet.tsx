@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Sheet } from '../../../components';
 import { normalizeText } from '../../../text';
-import { IdeaField } from '../IdeaField';
+import { DictationField } from '../../dictation';
 import { type ChangeRequest, useRequestChange } from '../queries';
 import type { Story } from '../story';
 import { useLengthError } from '../useLengthError';
@@ -58,13 +58,14 @@ export function ChangeSheet({ story, kind, pageIndex, visible, onClose }: Change
         />
       }
     >
-      <IdeaField
+      <DictationField
         labelHidden
         minHeight={96}
         label={t(`change.${kind}.label`)}
         placeholder={t(`change.${kind}.placeholder`)}
         hint={isBookFull ? t('change.bookFull', { limit: limits.storyPageMaxCount }) : t(`change.${kind}.hint`)}
-        text={text}
+        defaultValue={text}
+        editable={visible}
         language={story.language}
         characterLimit={limits.instructionMaxLength}
         error={isSubmitted && instruction === '' ? t('change.required') : lengthError}

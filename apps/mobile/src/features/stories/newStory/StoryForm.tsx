@@ -8,8 +8,8 @@ import { Button, ErrorNotice, RowGroup, Screen, Section } from '../../../compone
 import { useDevice } from '../../../device';
 import { useAppNavigation } from '../../../routes';
 import { ChildPicker } from '../../children';
+import { DictationField } from '../../dictation';
 import { AddPhotoRow } from '../../photos';
-import { IdeaField } from '../IdeaField';
 import { useCreateStory } from '../queries';
 import { useLengthError } from '../useLengthError';
 import { useOfflineReason } from '../useOfflineReason';
@@ -86,11 +86,11 @@ export function StoryForm({ title, profiles, initialChildId, essay }: StoryFormP
       <MoodPicker childName={draft.child.name} selectedMood={draft.mood} onSelect={draft.setMood} />
       {!essay && (
         <Section title={t('form.idea')}>
-          <IdeaField
+          <DictationField
             label={t('form.idea')}
             labelHidden
             placeholder={t('form.ideaPlaceholder')}
-            text={draft.idea}
+            defaultValue={draft.idea}
             language={draft.language}
             characterLimit={limits.ideaMaxLength}
             error={ideaError}

@@ -26,7 +26,6 @@ export interface SyncQueue {
   /** Makes a refused item pending again, optionally with a changed payload. */
   retry: (itemId: string, payload?: unknown) => void;
   discard: (isDiscarded: (item: SyncItem) => boolean) => Promise<void>;
-  discardRecord: (recordId: string) => Promise<void>;
   getContent: (item: SyncItem) => SyncContent | null;
   isDisposable: (item: SyncItem) => boolean;
 }
@@ -147,7 +146,6 @@ export async function openSyncQueue({ device, operations, context, storage }: Sy
       void scheduler.runNow(item.record.id);
     },
     discard,
-    discardRecord: (recordId) => discard(({ record }) => record.id === recordId),
     getContent: (item) => operationsByKind.get(item.kind)?.getContent?.(item.payload) ?? null,
     isDisposable,
   };

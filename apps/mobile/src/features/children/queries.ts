@@ -2,7 +2,7 @@ import type { Schemas } from '@dotori/api-types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '../../api';
-import { useDeleteNarration } from '../narration';
+import { useRemoveLocalRecords } from '../deletion';
 
 type Child = Schemas['Child'];
 
@@ -38,12 +38,14 @@ export function useSaveChild({ id, isNew }: { id: string; isNew: boolean }) {
 export function useDeleteChild(id: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const deleteNarration = useDeleteNarration();
+  const removeLocalRecords = useRemoveLocalRecords();
   return useMutation({
     mutationFn: () => api.delete('/children/{id}', { path: { id } }),
     onSuccess: () => {
       const cachedStories = queryClient.getQueriesData<Schemas['Story']>({ queryKey: ['story'] });
-      void deleteNarration(cachedStories.flatMap(([, story]) => (story?.childId === id ? [story.id] : [])));
+      const storyIds = cachedStories.flatMap(([, story]) => (story?.childId === id ? [story.id] : []));
+      void removeLocalRecords(storyIds.map((storyId) => ({ type: 'story', id: storyId })));
+      queryClient.removeQueries({ queryKey: ['moods', id] });
       queryClient.setQueryData<Child[]>(CHILDREN_KEY, (profiles) => profiles?.filter((child) => child.id !== id));
       // The child's stories, photos and mood entries are deleted too, so nearly every query is stale.
       void queryClient.invalidateQueries();

@@ -1,3 +1,2 @@
 export { EssayCollectionFormScreen } from './EssayCollectionFormScreen';
 export { EssayCollectionPdfScreen } from './EssayCollectionPdfScreen';
-export { useDeleteEssayCollection } from './queries';

@@ -4,7 +4,6 @@ import { useState } from 'react';
 
 import { hasErrorCode, invalidateLibrary, storeRecord, useApi, useMediaCache } from '../../api';
 import { useDevice } from '../../device';
-import { useSyncQueue } from '../../sync';
 import type { CollectionFields, EssayCollection, FinishedEssay } from './collection';
 
 function getCollectionKey(collectionId: string | undefined) {
@@ -69,26 +68,6 @@ export function useSaveEssayCollection(collection: EssayCollection | undefined) 
       if (!hasErrorCode(error, 'edit_conflict')) return;
       setShownRevision(undefined);
       await queryClient.invalidateQueries({ queryKey: getCollectionKey(id) });
-    },
-  });
-}
-
-export function useDeleteEssayCollection() {
-  const api = useApi();
-  const mediaCache = useMediaCache();
-  const queue = useSyncQueue();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: async (id: string) => {
-      await api.delete('/essay-collections/{id}', { path: { id } }).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
-      const pdfKey = queryClient.getQueryData<EssayCollection>(getCollectionKey(id))?.pdfKey;
-      await queue.discardRecord(id);
-      if (pdfKey) await mediaCache.remove(pdfKey);
-      queryClient.removeQueries({ queryKey: getCollectionKey(id) });
-      invalidateLibrary(queryClient);
     },
   });
 }

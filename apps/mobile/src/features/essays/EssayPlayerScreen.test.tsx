@@ -5,8 +5,8 @@ import { finishAudio, getPlayingText, listNarrationFiles, mockSpeechServer } fro
 import { buildEssay, buildUnwrittenEssay, ESSAY_ID } from '../../../test/records/essays';
 import { renderComponent, renderScreen } from '../../../test/render';
 import { Button } from '../../components';
+import { useDeleteRecord } from '../deletion';
 import { EssayPlayerScreen } from './EssayPlayerScreen';
-import { useDeleteEssay } from './queries';
 
 async function renderPlayer(essay: Schemas['Essay']) {
   const server = mockSpeechServer();
@@ -15,8 +15,8 @@ async function renderPlayer(essay: Schemas['Essay']) {
 }
 
 function DeleteButton() {
-  const deletion = useDeleteEssay();
-  return <Button label="Delete" onPress={() => deletion.mutate(ESSAY_ID)} />;
+  const deletion = useDeleteRecord();
+  return <Button label="Delete" onPress={() => deletion.mutate({ type: 'essay', id: ESSAY_ID })} />;
 }
 
 test('narrates in the language of the essay, as its private audio', async () => {

@@ -5,7 +5,7 @@ export { moveItem } from './moveItem';
 export { essayOperations } from './operations';
 export { createKeepsakeDocument, renderChapter, renderTitleSheet } from './pdf/keepsakeDocument';
 export { EssayPdfScreen } from './pdf/EssayPdfScreen';
-export { useDeleteEssay, useEssay } from './queries';
+export { useEssay } from './queries';
 export { RecordingRecovery } from './recorder/RecordingRecovery';
 export { LocalEssayList } from './start/LocalEssayList';
 export { NewEssayScreen } from './start/NewEssayScreen';

@@ -1,10 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { hasErrorCode, invalidateLibrary, storeRecord, useApi, useMediaCache } from '../../api';
+import { hasErrorCode, storeRecord, useApi } from '../../api';
 import { useDevice } from '../../device';
 import { useSyncItems, useSyncQueue } from '../../sync';
-import { useDeleteNarration } from '../narration';
 import { buildLocalEssay, getEssayKey, type Essay } from './essay';
 import { essayCreation, essayDetailsUpdate } from './operations';
 
@@ -135,33 +134,5 @@ export function useRetryTranscription(essayId: string) {
   return useMutation({
     mutationFn: (clipId: string) => api.post('/clips/{id}/transcribe', { path: { id: clipId } }),
     onSuccess: (essay) => storeRecord(queryClient, getEssayKey(essayId), essay),
-  });
-}
-
-/** Deletes an essay on the server, then everything of it on this phone. */
-export function useDeleteEssay() {
-  const api = useApi();
-  const mediaCache = useMediaCache();
-  const deleteNarration = useDeleteNarration();
-  const queue = useSyncQueue();
-  const queryClient = useQueryClient();
-
-  return useMutation({
-    mutationFn: async (essayId: string) => {
-      await api.delete('/essays/{id}', { path: { id: essayId } }).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
-      const essay = queryClient.getQueryData<Essay>(getEssayKey(essayId));
-      const unsentKeys = queue.state.getState().items.map((item) => {
-        const content = item.record.id === essayId ? queue.getContent(item) : null;
-        return content?.type === 'audio' ? content.mediaKey : null;
-      });
-      const mediaKeys = [essay?.pdfKey, ...(essay?.clips ?? []).map((clip) => clip.audioKey), ...unsentKeys];
-      await queue.discardRecord(essayId);
-      await deleteNarration([essayId]);
-      await Promise.all(mediaKeys.map(async (key) => key && mediaCache.remove(key)));
-      queryClient.removeQueries({ queryKey: getEssayKey(essayId) });
-      invalidateLibrary(queryClient);
-    },
   });
 }

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, useDescribeError } from '../../api';
 import { useToast } from '../../components';
-import { useDeleteEssayCollection } from '../essayCollections';
-import { useDeleteEssay } from '../essays';
+import { useDeleteRecord } from '../deletion';
 import { useGuardianAction } from '../guardian';
-import { useDeleteStory } from '../stories';
 import type { LibraryItem } from './libraryFilter';
 
 /** Deletes an item. The server decides whether that needs the guardian's PIN, which is then asked for. */
@@ -14,11 +12,14 @@ export function useDeleteItem(): (item: LibraryItem) => void {
   const showToast = useToast();
   const describeError = useDescribeError();
   const runGuardianAction = useGuardianAction();
-  const mutations = { story: useDeleteStory(), essay: useDeleteEssay(), essay_collection: useDeleteEssayCollection() };
+  const deleteRecord = useDeleteRecord();
 
   async function deleteItem(item: LibraryItem, canAskForPin: boolean) {
     try {
-      await mutations[item.type].mutateAsync(item.id);
+      await deleteRecord.mutateAsync({
+        type: item.type === 'essay_collection' ? 'essayCollection' : item.type,
+        id: item.id,
+      });
       showToast(t('delete.done'));
     } catch (error) {
       if (canAskForPin && hasErrorCode(error, 'unlock_required')) {

@@ -6,7 +6,7 @@ import { getPlayingText, listNarrationFiles, mockSpeechServer } from '../../../t
 import { buildPage, buildStory } from '../../../test/records/stories';
 import { renderComponent, renderScreen } from '../../../test/render';
 import { Button } from '../../components';
-import { useDeleteStory } from './queries';
+import { useDeleteRecord } from '../deletion';
 import { StoryPlayerScreen } from './StoryPlayerScreen';
 
 const bilingualStory = buildStory({
@@ -34,8 +34,8 @@ async function renderPlayingStory(story: Schemas['Story']) {
 }
 
 function DeleteButton() {
-  const deletion = useDeleteStory();
-  return <Button label="Delete" onPress={() => deletion.mutate('story-1')} />;
+  const deletion = useDeleteRecord();
+  return <Button label="Delete" onPress={() => deletion.mutate({ type: 'story', id: 'story-1' })} />;
 }
 
 test('narrates in the language of the story, as its private audio', async () => {

@@ -1,9 +1,8 @@
 import type { Schemas } from '@dotori/api-types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { type ApiClient, invalidateLibrary, storeRecord, useApi, useMediaCache } from '../../api';
+import { type ApiClient, storeRecord, useApi } from '../../api';
 import { useSyncQueue } from '../../sync';
-import { useDeleteNarration } from '../narration';
 import { isStoryBusy, type Story } from './story';
 
 const POLL_INTERVAL_MS = 2000;
@@ -106,39 +105,4 @@ export function useTranslateStory(storyId: string) {
 
 export function useRemoveTranslation(storyId: string) {
   return useStoryMutation(storyId, (api, path) => api.delete('/stories/{id}/translation', { path }));
-}
-
-function listMediaKeys({ pages, pdfKey }: Story): string[] {
-  const imageKeys = pages
-    .flatMap((page) => page.illustrations)
-    .flatMap((image) => [image.imageKey, image.thumbnailKey]);
-  return pdfKey === null ? imageKeys : [...imageKeys, pdfKey];
-}
-
-export function useDeleteStory() {
-  const api = useApi();
-  const queue = useSyncQueue();
-  const mediaCache = useMediaCache();
-  const deleteNarration = useDeleteNarration();
-  const queryClient = useQueryClient();
-
-  /** A duplicate shares illustration keys with its original, so a file stays while another story names it. */
-  async function removeLocalCopy(storyId: string) {
-    const story = queryClient.getQueryData<Story>(getStoryKey(storyId));
-    queryClient.removeQueries({ queryKey: getStoryKey(storyId) });
-    const otherStories = queryClient.getQueriesData<Story>({ queryKey: ['story'] });
-    const usedKeys = new Set(otherStories.flatMap(([, other]) => (other ? listMediaKeys(other) : [])));
-    const unusedKeys = (story ? listMediaKeys(story) : []).filter((key) => !usedKeys.has(key));
-    await Promise.allSettled(unusedKeys.map((key) => mediaCache.remove(key)));
-  }
-
-  return useMutation({
-    mutationFn: (storyId: string) => api.delete('/stories/{id}', { path: { id: storyId } }),
-    onSuccess: async (_response, storyId) => {
-      await queue.discardRecord(storyId);
-      await removeLocalCopy(storyId);
-      await deleteNarration([storyId]);
-      invalidateLibrary(queryClient);
-    },
-  });
 }

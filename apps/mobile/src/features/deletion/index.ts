@@ -1,0 +1,2 @@
+export { useDeleteRecord } from './useDeleteRecord';
+export { useRemoveLocalRecords } from './useRemoveLocalRecords';

@@ -13,6 +13,7 @@ use secrecy::SecretString;
 use url::Url;
 
 use crate::auth::oidc::OidcConfig;
+use crate::database::add_connection_defaults;
 use crate::inference::InferenceConfig;
 use crate::mail::MailConfig;
 use crate::narration::NarrationConfig;
@@ -31,6 +32,7 @@ pub struct Config {
     pub shutdown_timeout: Duration,
     pub database_url: SecretString,
     pub database_pool_size: NonZeroU32,
+    pub database_timeout: Duration,
     pub storage_directory: PathBuf,
     pub jwt_secret: SecretString,
     pub code_resend_interval: Duration,
@@ -57,6 +59,11 @@ impl Config {
             !job_lease_duration.is_zero(),
             "JOB_LEASE_SECONDS must be positive"
         );
+        let database_timeout = variables.parse_seconds_or("DATABASE_TIMEOUT_SECONDS", 15)?;
+        ensure!(
+            !database_timeout.is_zero(),
+            "DATABASE_TIMEOUT_SECONDS must be positive"
+        );
 
         Ok(Self {
             bind_address: variables.parse_or("BIND_ADDRESS", ([127, 0, 0, 1], 8080).into())?,
@@ -66,8 +73,9 @@ impl Config {
             trusted_proxy_count: variables.parse_or("TRUSTED_PROXY_COUNT", 0)?,
             http_worker_count: variables.parse_optional("HTTP_WORKER_COUNT")?,
             shutdown_timeout: variables.parse_seconds_or("SHUTDOWN_TIMEOUT_SECONDS", 25)?,
-            database_url: database_url.into(),
+            database_url: add_connection_defaults(database_url).into(),
             database_pool_size: variables.parse_or("DATABASE_POOL_SIZE", 10.try_into()?)?,
+            database_timeout,
             storage_directory: variables.parse_required("STORAGE_DIRECTORY")?,
             jwt_secret: jwt_secret.into(),
             code_resend_interval: variables.parse_seconds_or("CODE_RESEND_SECONDS", 60)?,

@@ -25,7 +25,11 @@ impl AppState {
     pub fn new(config: Config) -> anyhow::Result<Self> {
         Ok(Self {
             cpu: CpuPool::default(),
-            database: Database::new(&config.database_url, config.database_pool_size),
+            database: Database::new(
+                &config.database_url,
+                config.database_pool_size,
+                config.database_timeout,
+            ),
             events: EventHub::default(),
             inference: Inference::new(&config.inference)?,
             mailer: Mailer::new(&config.mail)?,

@@ -1,3 +1,4 @@
+use diesel::pg::sql_state;
 use diesel::result::{DatabaseErrorKind, Error as DieselError};
 
 use super::{ApiError, ErrorCode};
@@ -15,6 +16,17 @@ impl From<DieselError> for ApiError {
             DieselError::DatabaseError(ClosedConnection | UnableToSendCommand, _) => {
                 Self::new(ErrorCode::ServiceUnavailable, "database is unavailable")
                     .with_cause(error)
+            }
+            // A commit that lost its connection also fails to roll back.
+            DieselError::RollbackErrorOnCommit { commit_error, .. } => Self::from(*commit_error),
+            DieselError::DatabaseError(_, ref details)
+                if details.sqlstate() == Some(sql_state::T_R_DEADLOCK_DETECTED) =>
+            {
+                Self::new(
+                    ErrorCode::ServiceUnavailable,
+                    "the transaction was rolled back by a deadlock",
+                )
+                .with_cause(error)
             }
             _ => Self::internal(error),
         }

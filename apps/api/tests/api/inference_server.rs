@@ -3,6 +3,7 @@
 //! Replies are keyed by operation: a chat request's schema name, or `image`, `transcription` or `speech`.
 
 use std::collections::{HashMap, VecDeque};
+use std::io;
 use std::sync::{Arc, Mutex};
 use std::time::Duration;
 
@@ -41,6 +42,8 @@ pub enum Step {
     Finish(&'static str),
     Bytes(Vec<u8>),
     Wait(Gate),
+    /// Closes the connection before the body is complete.
+    Abort,
 }
 
 #[derive(Clone)]
@@ -271,7 +274,7 @@ async fn handle_request(
         .send_modify(|requests| requests.push(request));
     let body = stream::unfold(ReplyBody { steps, state }, |mut body| async {
         let chunk = body.read_chunk().await?;
-        Some((Ok::<_, std::io::Error>(Bytes::from(chunk)), body))
+        Some((chunk.map(Bytes::from), body))
     });
     HttpResponse::build(StatusCode::from_u16(status).expect("the status is valid")).streaming(body)
 }
@@ -282,15 +285,18 @@ struct ReplyBody {
 }
 
 impl ReplyBody {
-    async fn read_chunk(&mut self) -> Option<Vec<u8>> {
+    async fn read_chunk(&mut self) -> Option<io::Result<Vec<u8>>> {
         loop {
             match self.steps.pop_front()? {
-                Step::Content(text) => return Some(encode_chunk(json!({ "content": text }), None)),
+                Step::Content(text) => {
+                    return Some(Ok(encode_chunk(json!({ "content": text }), None)));
+                }
                 Step::Finish(reason) => {
                     let chunk = encode_chunk(json!({}), Some(reason));
-                    return Some([chunk.as_slice(), b"data: [DONE]\n\n"].concat());
+                    return Some(Ok([chunk.as_slice(), b"data: [DONE]\n\n"].concat()));
                 }
-                Step::Bytes(bytes) => return Some(bytes),
+                Step::Bytes(bytes) => return Some(Ok(bytes)),
+                Step::Abort => return Some(Err(io::ErrorKind::ConnectionReset.into())),
                 Step::Wait(gate) => drop(gate.0.subscribe().wait_for(|is_open| *is_open).await),
             }
         }

@@ -2,12 +2,14 @@
 
 #![allow(clippy::unwrap_used, reason = "a panic is how a test fails")]
 
+mod access;
 mod account_deletion;
 mod children;
 mod essay_collections;
 mod essays;
 mod events;
 mod export;
+mod faults;
 mod full_account;
 mod guardian;
 mod harness;
@@ -21,6 +23,7 @@ mod moods;
 mod narration;
 mod photos;
 mod process;
+mod server_process;
 mod sessions;
 mod sign_in;
 mod social_sign_in;

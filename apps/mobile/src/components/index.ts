@@ -30,4 +30,5 @@ export { TextSizeButton, textSizePreference } from './TextSizeButton';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useConfirmation } from './useConfirmation';
 export { useCountdown } from './useCountdown';

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDescribeError, useIsOnline } from '../../api';
-import { ConfirmDialog, Row, useToast, type Icon } from '../../components';
+import { ConfirmDialog, Row, useConfirmation, useToast, type Icon } from '../../components';
 import { useGuardianAction } from '../guardian';
 
 interface GuardedDeletionRowProps {
@@ -19,7 +18,6 @@ export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowP
   const describeError = useDescribeError();
   const showToast = useToast();
   const runGuardianAction = useGuardianAction();
-  const [dialogState, setDialogState] = useState<'closed' | 'open' | 'confirmed'>('closed');
 
   const deleteAndReport = async () => {
     try {
@@ -30,11 +28,9 @@ export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowP
     }
   };
 
-  const handleDialogHidden = () => {
-    if (dialogState !== 'confirmed') return;
-    setDialogState('closed');
-    runGuardianAction('unlockIfPinSet', () => void deleteAndReport());
-  };
+  const { openDialog, dialogProps } = useConfirmation(() =>
+    runGuardianAction('unlockIfPinSet', () => void deleteAndReport()),
+  );
 
   return (
     <>
@@ -43,17 +39,14 @@ export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowP
         label={t(`${kind}.label`)}
         destructive
         disabledReason={isOnline ? undefined : t('common:offline.reason')}
-        onPress={() => setDialogState('open')}
+        onPress={openDialog}
       />
       <ConfirmDialog
-        visible={dialogState === 'open'}
+        {...dialogProps}
         title={t(`${kind}.title`)}
         message={t(`${kind}.message`)}
         confirmLabel={t(`${kind}.confirm`)}
         destructive
-        onConfirm={() => setDialogState('confirmed')}
-        onClose={() => setDialogState('closed')}
-        onHidden={handleDialogHidden}
       />
     </>
   );

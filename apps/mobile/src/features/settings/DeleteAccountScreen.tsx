@@ -3,11 +3,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import Mic from 'lucide-react-native/icons/mic';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api';
-import { Button, ConfirmDialog, ErrorNotice, Row, RowGroup, Screen, Text } from '../../components';
+import { Button, ConfirmDialog, ErrorNotice, Row, RowGroup, Screen, Text, useConfirmation } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { useGuardianAction } from '../guardian';
 import { useDeleteAccount } from './queries';
@@ -17,7 +16,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const isOnline = useIsOnline();
   const runGuardianAction = useGuardianAction();
   const deleteAccount = useDeleteAccount();
-  const [confirmation, setConfirmation] = useState<'asking' | 'confirmed' | null>(null);
+  const { openDialog, dialogProps } = useConfirmation(() => runGuardianAction('unlock', () => deleteAccount.mutate()));
 
   const footer = (
     <>
@@ -27,7 +26,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         label={t('deleteAccount.action')}
         loading={deleteAccount.isPending}
         disabledReason={isOnline ? undefined : t('common:offline.reason')}
-        onPress={() => setConfirmation('asking')}
+        onPress={openDialog}
       />
     </>
   );
@@ -51,14 +50,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       </RowGroup>
       <ConfirmDialog
-        visible={confirmation === 'asking'}
+        {...dialogProps}
         title={t('deleteAccount.confirmTitle')}
         message={t('deleteAccount.confirmMessage')}
         confirmLabel={t('deleteAccount.confirmAction')}
         destructive
-        onConfirm={() => setConfirmation('confirmed')}
-        onClose={() => setConfirmation(null)}
-        onHidden={() => confirmation === 'confirmed' && runGuardianAction('unlock', () => deleteAccount.mutate())}
       />
     </Screen>
   );

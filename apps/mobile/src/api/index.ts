@@ -11,3 +11,4 @@ export { getRetryDelayMs } from './retryDelay';
 export { toApiError } from './toApiError';
 export { useDescribeError } from './useDescribeError';
 export { useMediaPlayback } from './useMediaPlayback';
+export { useOfflineReason } from './useOfflineReason';

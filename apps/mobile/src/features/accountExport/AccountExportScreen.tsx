@@ -6,7 +6,7 @@ import Package from 'lucide-react-native/icons/package';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Button, Card, ErrorNotice, Notice, Row, RowGroup, Screen, Text, useAnnouncement } from '../../components';
 import { Scene } from '../../scenes';
 import { colors, spacing } from '../../theme';
@@ -24,7 +24,7 @@ const CONTENTS = [
 
 function ExportControls() {
   const { t } = useTranslation(['accountExport', 'common']);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const { archive, error, isDownloading, receivedBytes, startDownload, cancelDownload } = useAccountExport();
   useAnnouncement(archive && t('ready.title', { size: formatMegabytes(archive.sizeBytes) }));
@@ -62,7 +62,7 @@ function ExportControls() {
       <Button
         icon={Package}
         label={error ? t('common:retry') : t('start')}
-        disabledReason={isOnline ? undefined : t('common:offline.reason')}
+        disabledReason={offlineReason}
         onPress={() => runGuardianAction('unlock', startDownload)}
       />
     </>

@@ -2,15 +2,15 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useIsOnline } from '../../api';
+import { hasErrorCode, useOfflineReason } from '../../api';
 import { Button, ErrorNotice, TextField } from '../../components';
 import type { RootStackParamList } from '../../routes';
 import { parseEmailAddress } from './emailAddress';
 import { useSendCode } from './queries';
 
 export function EmailForm({ onCodeSent }: { onCodeSent: (request: RootStackParamList['SignInCode']) => void }) {
-  const { t } = useTranslation(['auth', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('auth');
+  const offlineReason = useOfflineReason();
   const sendCode = useSendCode();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
@@ -49,7 +49,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (request: RootStackParam
       <Button
         label={t('email.submit')}
         loading={sendCode.isPending}
-        disabledReason={isOnline ? undefined : t('common:offline.reason')}
+        disabledReason={offlineReason}
         onPress={handleSubmit}
       />
     </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode, useDescribeError, useIsOnline } from '../../api';
+import { hasErrorCode, useDescribeError, useIsOnline, useOfflineReason } from '../../api';
 import { Button, CodeField, ErrorNotice, Screen, Text, useCountdown, useToast } from '../../components';
 import { formatDuration } from '../../locales';
 import type { ScreenProps } from '../../routes';
@@ -13,8 +13,9 @@ import { useSendCode, useVerifyCode } from './queries';
 
 export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>) {
   const { email, resendAtMs } = route.params;
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
   const showToast = useToast();
   const sendCode = useSendCode();
@@ -53,7 +54,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
         <Button
           label={t('code.submit')}
           loading={verifyCode.isPending}
-          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          disabledReason={offlineReason}
           onPress={() => submitCode(code)}
         />
       }

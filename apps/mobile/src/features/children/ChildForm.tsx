@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Button, Chip, ChipGroup, DiscardChangesDialog, ErrorNotice, Screen, Text, TextField } from '../../components';
 import { useDevice } from '../../device';
 import { spacing, useIsCompact } from '../../theme';
@@ -27,9 +27,9 @@ interface ChildFormProps {
 
 /** A whole screen. */
 export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps) {
-  const { t } = useTranslation(['children', 'common']);
+  const { t } = useTranslation('children');
   const { crypto } = useDevice();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isCompact = useIsCompact();
   const describeError = useDescribeFieldError();
   const [id] = useState(() => child?.id ?? crypto.createUuid());
@@ -70,7 +70,7 @@ export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps)
           <Button
             label={submitLabel}
             loading={saveChild.isPending}
-            disabledReason={isOnline ? undefined : t('common:offline.reason')}
+            disabledReason={offlineReason}
             onPress={submitDraft}
           />
         </>

@@ -2,7 +2,7 @@ import type { Schemas } from '@dotori/api-types';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { ConfirmDialog, ErrorNotice, Row, RowGroup, useConfirmation } from '../../components';
 import { useGuardianAction } from '../guardian';
 import { useDeleteChild } from './queries';
@@ -14,7 +14,7 @@ interface DeleteChildRowProps {
 
 export function DeleteChildRow({ child, onDeleted }: DeleteChildRowProps) {
   const { t } = useTranslation(['children', 'common']);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const deleteChild = useDeleteChild(child.id);
   const { openDialog, dialogProps } = useConfirmation(() =>
@@ -29,7 +29,7 @@ export function DeleteChildRow({ child, onDeleted }: DeleteChildRowProps) {
           icon={Trash}
           label={t('deletion.action')}
           disabled={deleteChild.isPending}
-          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          disabledReason={offlineReason}
           onPress={openDialog}
         />
       </RowGroup>

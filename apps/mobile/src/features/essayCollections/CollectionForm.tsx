@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import {
   Button,
   ClothCover,
@@ -39,9 +39,9 @@ interface CollectionFormProps {
 }
 
 export function CollectionForm({ collection, essays, initialFields }: CollectionFormProps) {
-  const { t } = useTranslation(['essayCollections', 'common']);
+  const { t } = useTranslation('essayCollections');
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const save = useSaveEssayCollection(collection);
   const [editedFields, setEditedFields] = useState(initialFields);
   const [hasChanges, setHasChanges] = useState(false);
@@ -95,7 +95,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
           <Button
             icon={BookOpen}
             label={t(collection ? 'update' : 'create')}
-            disabledReason={isOnline ? null : t('common:offline.reason')}
+            disabledReason={offlineReason}
             loading={save.isPending}
             onPress={submitForm}
           />

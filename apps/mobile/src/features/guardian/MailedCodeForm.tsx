@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useDescribeError, useIsOnline } from '../../api';
+import { hasErrorCode, useDescribeError, useIsOnline, useOfflineReason } from '../../api';
 import { Button, CodeField, ErrorNotice, useCountdown } from '../../components';
 import { formatDuration } from '../../locales';
 import { FormIntro } from './FormIntro';
@@ -18,8 +18,9 @@ interface MailedCodeFormProps {
 
 /** Mails a code to the account's address on request, and submits it at its last digit. */
 export function MailedCodeForm({ title, submission, onSubmit }: MailedCodeFormProps) {
-  const { t } = useTranslation(['guardian', 'common']);
+  const { t } = useTranslation('guardian');
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
   const sendCode = useSendGuardianCode();
   const [resendAtMs, setResendAtMs] = useState<number | null>(null);
@@ -48,7 +49,7 @@ export function MailedCodeForm({ title, submission, onSubmit }: MailedCodeFormPr
           icon={Mail}
           label={t('code.send')}
           loading={sendCode.isPending}
-          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          disabledReason={offlineReason}
           onPress={handleSend}
         />
       </>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Button, ErrorNotice, Screen } from '../../components';
 import { PhotoConsentForm } from './PhotoConsentForm';
 import { useSetPhotoConsent } from './queries';
@@ -9,8 +9,8 @@ import { useGuardianAction } from './useGuardianAction';
 
 /** The consent step alone, for a guardian who is already verified. */
 export function PhotoConsentRequest({ onConsented }: { onConsented: () => void }) {
-  const { t } = useTranslation(['guardian', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('guardian');
+  const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const setPhotoConsent = useSetPhotoConsent();
   const [isChecked, setIsChecked] = useState(false);
@@ -25,7 +25,7 @@ export function PhotoConsentRequest({ onConsented }: { onConsented: () => void }
           <Button
             label={t('consent.agree')}
             loading={setPhotoConsent.isPending}
-            disabledReason={isOnline ? uncheckedReason : t('common:offline.reason')}
+            disabledReason={offlineReason ?? uncheckedReason}
             onPress={() => runGuardianAction('unlock', () => setPhotoConsent.mutate(true, { onSuccess: onConsented }))}
           />
         </>

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Button, ErrorNotice, QueryState, Screen } from '../../components';
 import { FormIntro } from './FormIntro';
 import { FormSkeleton } from './FormSkeleton';
@@ -17,7 +17,7 @@ import { useVerificationForm, VERIFICATION_STEPS } from './useVerificationForm';
 
 export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
   const { t } = useTranslation(['guardian', 'common']);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const form = useVerificationForm();
   const { step, isVerified } = form;
 
@@ -40,7 +40,7 @@ export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
           label={t(form.photoConsent ? 'consent.agree' : 'consent.skip')}
           variant={form.photoConsent ? 'primary' : 'secondary'}
           loading={form.isPending}
-          disabledReason={isOnline ? undefined : t('common:offline.reason')}
+          disabledReason={offlineReason}
           onPress={form.submitVerification}
         />
       </>

@@ -6,7 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { ConfirmDialog, Row, RowGroup, Sheet } from '../../components';
 import { useAppNavigation } from '../../routes';
 import { openItem, openPdf } from './itemRoutes';
@@ -25,7 +25,7 @@ interface ItemMenuProps {
 export function ItemMenu({ item, onDelete, onDone }: ItemMenuProps) {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { title } = useItemLabels(item);
   const [choice, setChoice] = useState<MenuChoice | null>(null);
   const [confirmation, setConfirmation] = useState<'asking' | 'confirmed' | 'cancelled' | null>(null);
@@ -61,7 +61,7 @@ export function ItemMenu({ item, onDelete, onDone }: ItemMenuProps) {
             icon={Trash2}
             label={t('common:delete')}
             destructive
-            disabledReason={isOnline ? undefined : t('common:offline.reason')}
+            disabledReason={offlineReason}
             onPress={() => setChoice('delete')}
           />
         </RowGroup>

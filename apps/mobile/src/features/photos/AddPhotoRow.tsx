@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Row } from '../../components';
 import { radius } from '../../theme';
 import { useGuardianAction } from '../guardian';
@@ -21,7 +21,7 @@ interface AddPhotoRowProps {
 /** Chooses the likeness photo of a story: one of `childId` or of a parent. It belongs inside a `RowGroup`. */
 export function AddPhotoRow({ childId, photoId, onChange }: AddPhotoRowProps) {
   const { t } = useTranslation(['photos', 'common']);
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const getPhotoName = usePhotoName();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -46,7 +46,7 @@ export function AddPhotoRow({ childId, photoId, onChange }: AddPhotoRowProps) {
         leading={photo && <PhotoImage photo={photo} style={styles.thumbnail} />}
         label={t(photo ? 'row.chosen' : 'row.add')}
         value={photo ? getPhotoName(photo) : t('common:optional')}
-        disabledReason={isOnline ? undefined : t('common:offline.reason')}
+        disabledReason={offlineReason}
         onPress={() => runGuardianAction('photoConsent', () => setIsPickerOpen(true))}
       />
       <PhotoPickerSheet

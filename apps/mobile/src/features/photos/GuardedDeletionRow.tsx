@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDescribeError, useIsOnline } from '../../api';
+import { useDescribeError, useOfflineReason } from '../../api';
 import { ConfirmDialog, Row, useConfirmation, useToast, type Icon } from '../../components';
 import { useGuardianAction } from '../guardian';
 
@@ -13,8 +13,8 @@ interface GuardedDeletionRowProps {
 
 /** A destructive row that asks for a confirmation, then for the PIN, and reports the outcome in a toast. */
 export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowProps) {
-  const { t } = useTranslation(['photos', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('photos');
+  const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
   const showToast = useToast();
   const runGuardianAction = useGuardianAction();
@@ -34,13 +34,7 @@ export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowP
 
   return (
     <>
-      <Row
-        icon={icon}
-        label={t(`${kind}.label`)}
-        destructive
-        disabledReason={isOnline ? undefined : t('common:offline.reason')}
-        onPress={openDialog}
-      />
+      <Row icon={icon} label={t(`${kind}.label`)} destructive disabledReason={offlineReason} onPress={openDialog} />
       <ConfirmDialog
         {...dialogProps}
         title={t(`${kind}.title`)}

@@ -2,7 +2,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { EmptyState, Notice, QueryState, RowGroup, Screen, Skeleton } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
@@ -57,8 +57,8 @@ function SavedPhotos({ onCreateStory }: { onCreateStory: () => void }) {
 }
 
 export function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
-  const { t } = useTranslation(['photos', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('photos');
+  const offlineReason = useOfflineReason();
   const guardian = useGuardian();
 
   return (
@@ -73,7 +73,7 @@ export function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
               message={t('blocked.message')}
               action={{
                 label: t('blocked.action'),
-                disabledReason: isOnline ? undefined : t('common:offline.reason'),
+                disabledReason: offlineReason,
                 onPress: () => navigation.navigate('GuardianVerification'),
               }}
             />

@@ -5,15 +5,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useOfflineReason } from '../../api';
 import { Button, ConfirmDialog, ErrorNotice, Row, RowGroup, Screen, Text, useConfirmation } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { useGuardianAction } from '../guardian';
 import { useDeleteAccount } from './queries';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
-  const { t } = useTranslation(['settings', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('settings');
+  const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const deleteAccount = useDeleteAccount();
   const { openDialog, dialogProps } = useConfirmation(() => runGuardianAction('unlock', () => deleteAccount.mutate()));
@@ -25,7 +25,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         variant="danger"
         label={t('deleteAccount.action')}
         loading={deleteAccount.isPending}
-        disabledReason={isOnline ? undefined : t('common:offline.reason')}
+        disabledReason={offlineReason}
         onPress={openDialog}
       />
     </>

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../../api';
+import { useOfflineReason } from '../../../api';
 import { Button, Row, RowGroup, Sheet, type Icon } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { useSyncQueue } from '../../../sync';
@@ -23,7 +23,7 @@ export function EssayToolbar({ essayId, actions }: { essayId: string; actions: E
   const { t } = useTranslation(['essays', 'common']);
   const navigation = useAppNavigation();
   const queue = useSyncQueue();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [isOpen, setIsOpen] = useState(false);
   const chosenAction = useRef<EssayAction | null>(null);
 
@@ -55,7 +55,7 @@ export function EssayToolbar({ essayId, actions }: { essayId: string; actions: E
               icon={action.icon}
               label={action.label}
               description={action.description}
-              disabledReason={action.requiresConnection && !isOnline ? t('common:offline.reason') : null}
+              disabledReason={action.requiresConnection ? offlineReason : null}
               onPress={() => chooseAction(action)}
             />
           ))}

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../../api';
+import { useOfflineReason } from '../../../api';
 import { Button, EmptyState, ErrorNotice, Screen } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import type { Essay } from '../essay';
@@ -11,7 +11,7 @@ import { getFailureMessageKey } from './failureMessage';
 export function FailedEssay({ essay }: { essay: Essay }) {
   const { t } = useTranslation(['essays', 'common']);
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const writing = useEssayWriting(essay, t('common:retry'));
 
   return (
@@ -24,7 +24,7 @@ export function FailedEssay({ essay }: { essay: Essay }) {
           <Button
             icon={RotateCw}
             label={t('common:retry')}
-            disabledReason={isOnline ? null : t('common:offline.reason')}
+            disabledReason={offlineReason}
             loading={writing.isPending}
             onPress={writing.requestWriting}
           />

@@ -2,11 +2,11 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOfflineReason } from '../../../api';
 import { Button, ErrorNotice, LanguagePicker, Sheet, Text } from '../../../components';
 import { type Language, languages, useLanguage } from '../../../locales';
 import { useTranslateStory } from '../queries';
 import type { Story } from '../story';
-import { useOfflineReason } from '../useOfflineReason';
 
 function suggestLanguage(storyLanguage: Language, uiLanguage: Language): Language {
   if (uiLanguage !== storyLanguage) return uiLanguage;

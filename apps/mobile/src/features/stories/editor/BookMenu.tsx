@@ -5,13 +5,13 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOfflineReason } from '../../../api';
 import { Button, ConfirmDialog, Row, RowGroup, Sheet, useToast } from '../../../components';
 import { useDevice } from '../../../device';
 import { languageNames } from '../../../locales';
 import { useAppNavigation } from '../../../routes';
 import { useDuplicateStory, useRemoveTranslation } from '../queries';
 import type { Story } from '../story';
-import { useOfflineReason } from '../useOfflineReason';
 import { AddTranslationSheet } from './AddTranslationSheet';
 import { BookDetailFields } from './BookDetailFields';
 import { useErrorToast } from './useErrorToast';

@@ -3,13 +3,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOfflineReason } from '../../../api';
 import { Button, ErrorNotice, Sheet } from '../../../components';
 import { normalizeText } from '../../../text';
 import { DictationField } from '../../dictation';
 import { type ChangeRequest, useRequestChange } from '../queries';
 import type { Story } from '../story';
 import { useLengthError } from '../useLengthError';
-import { useOfflineReason } from '../useOfflineReason';
 
 interface ChangeSheetProps extends Omit<ChangeRequest, 'instruction'> {
   story: Story;

@@ -2,13 +2,13 @@ import BookCheck from 'lucide-react-native/icons/book-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useOfflineReason } from '../../../api';
 import { Button, ErrorNotice, Notice, PictureCover, Sheet, Text } from '../../../components';
 import { useDevice } from '../../../device';
 import { useAppNavigation } from '../../../routes';
 import { spacing } from '../../../theme';
 import { useFinishStory } from '../queries';
 import { listFinishWarnings, type Story } from '../story';
-import { useOfflineReason } from '../useOfflineReason';
 import { BookDetailFields } from './BookDetailFields';
 
 export function FinishSheet({ story, visible, onClose }: { story: Story; visible: boolean; onClose: () => void }) {

@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, toApiError } from '../../../api';
+import { hasErrorCode, toApiError, useOfflineReason } from '../../../api';
 import { Button, ErrorNotice, RowGroup, Screen, Section } from '../../../components';
 import { useDevice } from '../../../device';
 import { useAppNavigation } from '../../../routes';
@@ -12,7 +12,6 @@ import { DictationField } from '../../dictation';
 import { AddPhotoRow } from '../../photos';
 import { useCreateStory } from '../queries';
 import { useLengthError } from '../useLengthError';
-import { useOfflineReason } from '../useOfflineReason';
 import { GuestPicker } from './GuestPicker';
 import { MoodPicker } from './MoodPicker';
 import { StyleRow } from './StyleRow';

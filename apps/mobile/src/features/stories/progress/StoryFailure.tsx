@@ -1,11 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
+import { useOfflineReason } from '../../../api';
 import { Button, EmptyState, ErrorNotice, Screen, useAnnouncement } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { useRetryStory } from '../queries';
 import type { Story } from '../story';
-import { useOfflineReason } from '../useOfflineReason';
 import { IdeaSummary } from './IdeaSummary';
 
 export function StoryFailure({ story, onRead }: { story: Story; onRead: () => void }) {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode, toApiError } from '../../../api';
+import { hasErrorCode, toApiError, useOfflineReason } from '../../../api';
 import { Button, EmptyState, ErrorNotice, Screen } from '../../../components';
 import { formatDuration } from '../../../locales';
 import { useAppNavigation } from '../../../routes';
@@ -11,7 +11,6 @@ import { Scene } from '../../../scenes';
 import { surfaces } from '../../../theme';
 import { useRetryStory } from '../queries';
 import type { Story } from '../story';
-import { useOfflineReason } from '../useOfflineReason';
 import { IdeaSummary } from './IdeaSummary';
 
 interface StoryWaitingProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../api';
+import { useIsOnline } from './ApiContext';
 
 /** The `disabledReason` of a control that needs the server. */
 export function useOfflineReason(): string | undefined {

@@ -18,7 +18,7 @@ export function EmptyState({ title, message, art, action, style }: EmptyStatePro
   return (
     <View style={[styles.container, style]}>
       {art ?? (
-        <View style={styles.medallion}>
+        <View style={styles.artFrame}>
           <Mascot scale={4} />
         </View>
       )}
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xxl,
   },
-  medallion: {
+  artFrame: {
     alignItems: 'center',
     backgroundColor: colors.primaryTint,
     borderRadius: radius.pill,

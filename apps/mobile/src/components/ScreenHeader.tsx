@@ -40,7 +40,7 @@ export function ScreenHeader({ title, titleLanguage, largeTitle, headerRight, ni
       <IconButton icon={ChevronLeft} label={t('back')} color={color} onPress={() => navigation.goBack()} />
       <View style={styles.titleArea}>
         {/* Centers a short title on the screen, and gives way to a long one. */}
-        <View style={[styles.counterweight, { flexBasis: Math.max(actionsWidth - touchTarget, 0) }]} />
+        <View style={[styles.spacer, { flexBasis: Math.max(actionsWidth - touchTarget, 0) }]} />
         {title ? (
           <Text
             role="heading"
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   largeBar: { gap: spacing.md, marginTop: spacing.xs, paddingHorizontal: layout.gutter },
   largeTitle: { flexGrow: 1 },
   titleArea: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  counterweight: { flexShrink: 1000 },
+  spacer: { flexShrink: 1000 },
   title: { flexShrink: 1 },
   actions: { alignItems: 'center', flexDirection: 'row', justifyContent: 'flex-end', marginRight: spacing.xs },
 });

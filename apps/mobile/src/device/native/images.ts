@@ -26,7 +26,7 @@ async function saveJpeg(uri: string, maxPixels: number): Promise<ImageResult> {
   }
 }
 
-/** Deletes the picker's copy at `uri`, which still holds the place where the photo was taken. */
+/** Deletes the picker's copy at `uri`, which still holds the photo's GPS metadata. */
 async function normalizePhoto(uri: string): Promise<PickResult> {
   const jpeg = await saveJpeg(uri, MAX_PHOTO_PIXELS).catch(() => null);
   deleteIfPresent(new File(uri));

@@ -10,30 +10,30 @@ export function ArchiveActions({ archive }: { archive: ExportRequest }) {
   const { t } = useTranslation(['accountExport', 'common']);
   const { shareSheet } = useDevice();
   const showToast = useToast();
-  const handOver = useMutation({
+  const archiveExport = useMutation({
     mutationFn: async (method: 'share' | 'save') => {
       if (method === 'share') await shareSheet.share(archive);
       else if ((await shareSheet.saveToDevice(archive)) === 'saved') showToast(t('saved'), { tone: 'success' });
     },
   });
-  const pendingMethod = handOver.isPending ? handOver.variables : undefined;
+  const pendingMethod = archiveExport.isPending ? archiveExport.variables : undefined;
 
   return (
     <>
-      <ErrorNotice error={handOver.error} />
+      <ErrorNotice error={archiveExport.error} />
       <ButtonRow>
         <Button
           variant="secondary"
           icon={Share}
           label={t('common:share')}
           loading={pendingMethod === 'share'}
-          onPress={() => handOver.mutate('share')}
+          onPress={() => archiveExport.mutate('share')}
         />
         <Button
           icon={Download}
           label={t('save')}
           loading={pendingMethod === 'save'}
-          onPress={() => handOver.mutate('save')}
+          onPress={() => archiveExport.mutate('save')}
         />
       </ButtonRow>
     </>

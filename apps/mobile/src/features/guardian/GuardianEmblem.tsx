@@ -7,7 +7,7 @@ import { colors, layout, radius } from '../../theme';
 /** The mascot with a badge that shows what it guards. */
 export function GuardianEmblem({ icon: BadgeIcon }: { icon: Icon }) {
   return (
-    <View aria-hidden style={styles.medallion}>
+    <View aria-hidden style={styles.artFrame}>
       <Mascot scale={3} />
       <View style={styles.badge}>
         <BadgeIcon color={colors.text} size={20} strokeWidth={2.25} />
@@ -17,7 +17,7 @@ export function GuardianEmblem({ icon: BadgeIcon }: { icon: Icon }) {
 }
 
 const styles = StyleSheet.create({
-  medallion: {
+  artFrame: {
     alignItems: 'center',
     alignSelf: 'center',
     backgroundColor: colors.primaryTint,

@@ -2,7 +2,7 @@ import { Checkbox } from 'expo-checkbox';
 import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { colors, spacing } from '../../theme';
 import { FormIntro } from './FormIntro';
 import { GuardianEmblem } from './GuardianEmblem';
 
-const PROMISES = [
+const CONSENT_TERMS = [
   { name: 'purpose', icon: Paintbrush },
   { name: 'privacy', icon: EyeOff },
   { name: 'deletion', icon: Trash },
@@ -25,7 +25,7 @@ export function PhotoConsentForm({ isChecked, onChange }: { isChecked: boolean; 
       <GuardianEmblem icon={Camera} />
       <FormIntro title={t('consent.title')} message={t('consent.message')} />
       <RowGroup>
-        {PROMISES.map(({ name, icon }) => (
+        {CONSENT_TERMS.map(({ name, icon }) => (
           <Row key={name} icon={icon} label={t(`consent.${name}.title`)} description={t(`consent.${name}.detail`)} />
         ))}
       </RowGroup>

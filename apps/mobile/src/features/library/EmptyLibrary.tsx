@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../routes';
 import { Scene, type SceneName } from '../../scenes';
 import { spacing, surfaces } from '../../theme';
 
-const fannedBooks: { scene: SceneName; rotate: string }[] = [
+const sampleCovers: { scene: SceneName; rotate: string }[] = [
   { scene: 'grandmother', rotate: '-9deg' },
   { scene: 'moonDinosaur', rotate: '0deg' },
   { scene: 'cottage', rotate: '9deg' },
@@ -20,7 +20,7 @@ export function EmptyLibrary() {
     <EmptyState
       art={
         <View style={styles.fan}>
-          {fannedBooks.map(({ scene, rotate }, index) => (
+          {sampleCovers.map(({ scene, rotate }, index) => (
             <View key={scene} style={[styles.book, index === 1 && styles.frontBook, { transform: [{ rotate }] }]}>
               <Scene name={scene} />
             </View>

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../routes';
 import { ConversationCard } from './ConversationCard';
 import { MoodCalendar } from './MoodCalendar';
 import { MoodChart } from './MoodChart';
-import { MoodParade } from './MoodParade';
+import { MoodFaceGrid } from './MoodFaceGrid';
 import { getPeriod, type PeriodUnit } from './period';
 import { PeriodStepper } from './PeriodStepper';
 import { PeriodStories } from './PeriodStories';
@@ -60,7 +60,7 @@ export function ChildReport({ child }: { child: Schemas['Child'] }) {
                 </>
               ) : (
                 <EmptyState
-                  art={<MoodParade />}
+                  art={<MoodFaceGrid />}
                   title={t('notEnough.title')}
                   message={t(isCurrent ? 'notEnough.current' : 'notEnough.past')}
                   action={isCurrent ? newStoryAction : undefined}

@@ -7,7 +7,7 @@ import { useChildren } from '../children';
 import { PinGate, useGuardianLock } from '../guardian';
 import { ChildReport } from './ChildReport';
 import { ChildSwitcher } from './ChildSwitcher';
-import { MoodParade } from './MoodParade';
+import { MoodFaceGrid } from './MoodFaceGrid';
 import { ReportSkeleton } from './ReportSkeleton';
 
 export function MoodsScreen() {
@@ -32,7 +32,7 @@ export function MoodsScreen() {
               <ChildReport child={child} />
             ) : (
               <EmptyState
-                art={<MoodParade />}
+                art={<MoodFaceGrid />}
                 title={t('notEnough.title')}
                 message={t('notEnough.noChild')}
                 action={{ label: t('notEnough.action'), onPress: () => navigation.navigate('NewStory') }}

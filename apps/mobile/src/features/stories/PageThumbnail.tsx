@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaImage } from '../../api';
 import { Text } from '../../components';
 import { PaintingPlaceholder } from './PaintingPlaceholder';
-import { isPainting, type StoryPage } from './story';
+import { isImagePending, type StoryPage } from './story';
 
 interface PageThumbnailProps {
   /** Null for a page that is not written yet. */
@@ -14,7 +14,7 @@ interface PageThumbnailProps {
 
 /** Fills its parent with the page's picture, or with its number while there is none. */
 export function PageThumbnail({ page, index, size }: PageThumbnailProps) {
-  if (page && isPainting(page)) return <PaintingPlaceholder iconSize={size === 'large' ? 28 : 16} />;
+  if (page && isImagePending(page)) return <PaintingPlaceholder iconSize={size === 'large' ? 28 : 16} />;
   const pageNumber = (
     <View style={styles.number}>
       <Text

@@ -5,7 +5,7 @@ import { StoryEditor } from './editor/StoryEditor';
 import { StoryFailure } from './progress/StoryFailure';
 import { StoryProgress } from './progress/StoryProgress';
 import { StoryWaiting } from './progress/StoryWaiting';
-import { isPainting, type Story } from './story';
+import { isImagePending, type Story } from './story';
 import { StoryLoader } from './StoryLoader';
 
 export function StoryScreen({ route }: ScreenProps<'Story'>) {
@@ -21,7 +21,7 @@ function StoryByStatus({ story, retryAfterSeconds }: { story: Story; retryAfterS
   const isWritten = story.status !== 'generating' && story.status !== 'failed' && story.pages.length > 0;
   // Null until the book opens. It then stays open, whatever happens to the story.
   const [openedPageIndex, setOpenedPageIndex] = useState(isWritten ? 0 : null);
-  if (openedPageIndex === null && isWritten && !story.pages.some(isPainting)) setOpenedPageIndex(0);
+  if (openedPageIndex === null && isWritten && !story.pages.some(isImagePending)) setOpenedPageIndex(0);
 
   if (openedPageIndex !== null) return <StoryEditor story={story} initialPageIndex={openedPageIndex} />;
   if (story.status === 'failed') return <StoryFailure story={story} onRead={() => setOpenedPageIndex(0)} />;

@@ -3,7 +3,7 @@ import { limits, type Schemas } from '@dotori/api-types';
 export type Story = Schemas['Story'];
 export type StoryPage = Schemas['StoryPage'];
 
-export function isPainting(page: StoryPage): boolean {
+export function isImagePending(page: StoryPage): boolean {
   return page.imageStatus === 'pending';
 }
 
@@ -11,7 +11,7 @@ export function isPainting(page: StoryPage): boolean {
 export function isStoryBusy(story: Story): boolean {
   return (
     story.status === 'generating' ||
-    story.pages.some(isPainting) ||
+    story.pages.some(isImagePending) ||
     story.activeChange?.status === 'pending' ||
     story.translation?.status === 'pending'
   );
@@ -34,11 +34,11 @@ export interface Progress {
 }
 
 export function getProgress({ status, pages, pageCount }: Story): Progress {
-  const paintedCount = pages.filter((page) => !isPainting(page)).length;
-  const ratio = (pages.length + paintedCount) / (2 * Math.max(pageCount, 1));
+  const settledImageCount = pages.filter((page) => !isImagePending(page)).length;
+  const ratio = (pages.length + settledImageCount) / (2 * Math.max(pageCount, 1));
   if (status === 'generating' && pages.length < pageCount)
     return { ratio, step: 'writing', pageNumber: pages.length + 1 };
-  return { ratio, step: 'painting', pageNumber: (pages.find(isPainting)?.index ?? pageCount - 1) + 1 };
+  return { ratio, step: 'painting', pageNumber: (pages.find(isImagePending)?.index ?? pageCount - 1) + 1 };
 }
 
 export interface FinishWarning {
@@ -48,14 +48,14 @@ export interface FinishWarning {
 
 /** Lists what the book would lack if it were finished now. */
 export function listFinishWarnings({ pages, activeChange, translation }: Story): FinishWarning[] {
-  const warnAbout = (kind: FinishWarning['kind'], isAffected: (page: StoryPage) => boolean) => ({
+  const createWarning = (kind: FinishWarning['kind'], isAffected: (page: StoryPage) => boolean) => ({
     kind,
     pageNumbers: pages.filter(isAffected).map((page) => page.index + 1),
   });
   const warnings = [
-    warnAbout('missingPictures', (page) => page.imageKey === null),
-    warnAbout('pendingRedraws', (page) => page.imageKey !== null && isPainting(page)),
-    warnAbout('staleTranslations', (page) => translation !== null && (page.translation?.isOutdated ?? true)),
+    createWarning('missingPictures', (page) => page.imageKey === null),
+    createWarning('pendingRedraws', (page) => page.imageKey !== null && isImagePending(page)),
+    createWarning('staleTranslations', (page) => translation !== null && (page.translation?.isOutdated ?? true)),
   ].filter(({ pageNumbers }) => pageNumbers.length > 0);
   return activeChange?.status === 'pending' ? [...warnings, { kind: 'pendingChange', pageNumbers: [] }] : warnings;
 }

@@ -1,4 +1,4 @@
-/** Enough of the common text to recognize the place. */
+/** The number of common code points kept before the first difference. */
 const CONTEXT_LENGTH = 30;
 
 /** Shortens two texts so that each begins shortly before their first difference. */

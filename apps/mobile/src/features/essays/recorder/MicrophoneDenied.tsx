@@ -13,7 +13,7 @@ export function MicrophoneDenied({ onType }: { onType: () => void }) {
   const { settingsLauncher } = useDevice();
   return (
     <Card style={styles.card}>
-      <View style={styles.medallion}>
+      <View style={styles.artFrame}>
         <MicOff color={colors.link} size={32} />
       </View>
       <Text variant="heading" align="center">
@@ -34,7 +34,7 @@ export function MicrophoneDenied({ onType }: { onType: () => void }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  medallion: {
+  artFrame: {
     alignSelf: 'center',
     backgroundColor: colors.primaryTint,
     borderRadius: radius.pill,

@@ -8,7 +8,7 @@ import { Mascot } from '../../../sprites';
 import { colors, layout, radius, spacing } from '../../../theme';
 import { PaintingPlaceholder } from '../PaintingPlaceholder';
 import { useRedrawPage, useSelectIllustration } from '../queries';
-import { countRemainingRedraws, isPainting, type StoryPage } from '../story';
+import { countRemainingRedraws, isImagePending, type StoryPage } from '../story';
 import { useErrorToast } from './useErrorToast';
 
 interface PagePictureProps {
@@ -33,7 +33,7 @@ export function PagePicture({ storyId, page, height, isEditable }: PagePicturePr
 
   return (
     <View style={[styles.frame, { height }]}>
-      {page.imageKey === null && isPainting(page) ? (
+      {page.imageKey === null && isImagePending(page) ? (
         <PaintingPlaceholder iconSize={40}>
           <Text variant="captionLabel" color="link">
             {t('picture.painting')}
@@ -63,7 +63,7 @@ function RedrawButton({ storyId, page }: { storyId: string; page: StoryPage }) {
   const errorToast = useErrorToast();
   const redraw = useRedrawPage(storyId, page.index);
   const remaining = countRemainingRedraws(page);
-  const isBusy = redraw.isPending || isPainting(page);
+  const isBusy = redraw.isPending || isImagePending(page);
 
   function getLabel() {
     if (isBusy) return t('picture.painting');

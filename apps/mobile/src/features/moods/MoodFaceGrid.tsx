@@ -5,7 +5,7 @@ import { MoodFace } from '../../sprites';
 import { spacing } from '../../theme';
 
 /** All six faces, as the picture of an empty report. */
-export function MoodParade() {
+export function MoodFaceGrid() {
   return (
     <View style={styles.faces}>
       {moodValues.map((mood) => (

@@ -1,8 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
-import { type MockApi, mockApi } from '../../../test/api';
-import { buildChild } from '../../../test/records/stories';
+import { type MockApi, mockApi, TEST_USER_ID } from '../../../test/api';
+import { mockGuardian } from '../../../test/guardian';
+import { UNVERIFIED_STATUS } from '../../../test/records/guardian';
+import { buildChild, buildStory } from '../../../test/records/stories';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
+import type { FilePath } from '../../device';
+import type { ScreenProps } from '../../routes';
+import { getAccountStorage } from '../../session/accountStorage';
 import { ChildFormScreen } from './ChildFormScreen';
 
 const mina = buildChild();
@@ -119,4 +126,23 @@ test('says what goes with a deleted profile', async () => {
   await user.press(screen.getByRole('button', { name: 'Delete profile' }));
 
   expect(screen.getByText(/stories, photos and mood entries will be deleted/)).toBeOnTheScreen();
+});
+
+function FormWithCachedStory(props: ScreenProps<'ChildForm'>) {
+  const queryClient = useQueryClient();
+  useEffect(() => void queryClient.setQueryData(['story', 'story-1'], buildStory({ childId: mina.id })), [queryClient]);
+  return <ChildFormScreen {...props} />;
+}
+
+test('deleting a profile removes its illustrations from the phone', async () => {
+  mockGuardian(server, UNVERIFIED_STATUS);
+  server.on('delete', '/children/{id}', undefined);
+  const { device, user } = await renderScreen('ChildForm', FormWithCachedStory, { params: { childId: mina.id } });
+  const imagePath: FilePath = `${getAccountStorage(TEST_USER_ID).directory}/media/picture-0.jpg`;
+  await device.fileSystem.writeText(imagePath, 'image');
+  await user.press(await screen.findByRole('button', { name: 'Delete profile' }));
+
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  await waitFor(() => expect(device.fileSystem.getInfo(imagePath)).toBeNull());
 });

@@ -66,6 +66,20 @@ test('two dictated segments are both in the field', async () => {
   expect(screen.getByDisplayValue('We had a tree. It was tall.')).toBeOnTheScreen();
 });
 
+test('closing the typing sheet during a dictation saves the words heard so far', async () => {
+  const { device, server, pressButton } = await renderRecorder();
+  device.speechRecognizer.isInstalled = true;
+  await pressButton('Type');
+  await pressButton('Dictate');
+  await act(() => device.speechRecognizer.emitSegment('We had a tree', { isFinal: false }));
+
+  await pressButton('Close');
+
+  await waitFor(() =>
+    expect(server.getRequests('post', CLIPS_URL)).toMatchObject([{ body: { transcript: 'We had a tree' } }]),
+  );
+});
+
 test('an edited transcript is saved with its revision', async () => {
   const { server, pressButton } = await renderRecorder(buildUnwrittenEssay([buildClip({ revision: 2 })]));
   server.on('patch', '/clips/{id}', buildUnwrittenEssay([buildClip({ transcript: 'A pear tree.', revision: 3 })]));

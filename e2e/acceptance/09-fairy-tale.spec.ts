@@ -1,3 +1,4 @@
+import { preventKanaWordBreaks } from '../../apps/mobile/src/text/spacedKana.ts';
 import { expect, test } from '../support/narrationFixtures.ts';
 
 test.use({ language: 'ja' });
@@ -18,9 +19,9 @@ test('acceptance 9: a tale is shown and narrated in Japanese, and the highlight 
 
   await openTale();
 
-  await expect(highlight).toHaveText(firstPage);
-  await expect(highlight).toContainText('むかし むかし');
-  await expect(highlight).toHaveText(secondPage);
+  await expect(highlight).toHaveText(preventKanaWordBreaks(firstPage));
+  await expect(highlight).toContainText(preventKanaWordBreaks('むかし むかし'));
+  await expect(highlight).toHaveText(preventKanaWordBreaks(secondPage));
   await pressButton('narration:player.pause');
   await expect(page.getByRole('progressbar', { name: '2 / 7ページ' })).toBeVisible();
   const spokenTexts = inference.requests.filter(({ capability }) => capability === 'speech').map(({ input }) => input);

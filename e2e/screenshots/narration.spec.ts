@@ -1,4 +1,5 @@
 import kasaJizo from '../../apps/mobile/src/features/fairyTales/tales/kasa-jizo.json' with { type: 'json' };
+import { preventKanaWordBreaks } from '../../apps/mobile/src/text/spacedKana.ts';
 import { createEssay } from '../../dev/client/essays.ts';
 import { translateStory } from '../../dev/client/stories.ts';
 import { expect, LONG_SPEECH_SECONDS, test } from '../support/narrationFixtures.ts';
@@ -39,7 +40,7 @@ test('catalog and tale player', async ({
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await pressButton('narration:player.nextPage');
-  await expect(highlight).toHaveText(String(tale.pages[1]));
+  await expect(highlight).toHaveText(preventKanaWordBreaks(String(tale.pages[1])));
   await pressButton('narration:player.pause');
   await capture('tale-player-paused');
 
@@ -128,7 +129,7 @@ test('story player', async ({ account, language, story, highlight, capture, open
   await capture('story-player-bilingual');
 
   await pressButton('narration:player.nextPage');
-  await expect(highlight).toContainText(String(story.pages[1]?.text));
+  await expect(highlight).toContainText(preventKanaWordBreaks(String(story.pages[1]?.text)));
   await capture('story-player-long-page');
 });
 

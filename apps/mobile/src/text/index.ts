@@ -1,1 +1,2 @@
 export { countCharacters, normalizeDigits, normalizeText } from './normalization';
+export { isSpacedKana, preventKanaWordBreaks } from './spacedKana';

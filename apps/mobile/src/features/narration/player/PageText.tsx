@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Text } from '../../../components';
+import { preventKanaWordBreaks } from '../../../text';
 import { colors, layout, spacing } from '../../../theme';
 import type { Narrator } from '../playback/narrator';
 import { selectPage } from '../playback/narratorState';
@@ -38,7 +39,8 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
   const isTablet = useWindowDimensions().width >= layout.maxContentWidth;
   if (page === undefined) return null;
 
-  const segments = source === 'device' ? splitSentences(page.text) : [page.text];
+  const displayText = preventKanaWordBreaks(page.text);
+  const segments = source === 'device' ? splitSentences(displayText) : [displayText];
   const highlightedIndex = source && { server: 0, device: sentenceIndex }[source];
 
   return (
@@ -52,6 +54,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
     >
       <View onLayout={(event) => setTextHeight(event.nativeEvent.layout.height)}>
         <Text
+          aria-label={displayText === page.text ? undefined : page.text}
           variant="book"
           language={page.language}
           color={source === 'device' ? 'nightTextMuted' : 'nightText'}
@@ -70,7 +73,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
       </View>
       {page.parallelPassage && (
         <Text language={page.parallelPassage.language} color="nightTextMuted">
-          {page.parallelPassage.text}
+          {preventKanaWordBreaks(page.parallelPassage.text)}
         </Text>
       )}
     </ScrollView>

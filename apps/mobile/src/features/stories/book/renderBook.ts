@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
 
 import { formatDate, type Language } from '../../../locales';
-import { countCharacters } from '../../../text';
+import { countCharacters, isSpacedKana } from '../../../text';
 import { acornMarkHtml, createPdfDocument, getHtmlLanguage, type Html, html, type PdfDocument } from '../../pdf';
 import type { Story } from '../story';
 import { BOOK_STYLES } from './bookStyles';
@@ -26,10 +26,8 @@ function getTitleRems({ title, translation }: Story): number {
   return characterCount <= 120 ? 2.2 : 1.7;
 }
 
-/** Japanese for young readers has spaces between words, and must break only there. */
 function renderText(text: string, language: Language): Html {
-  const isSpacedKana = language === 'ja' && /[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text);
-  const className = clsx('text', { 'spaced-kana': isSpacedKana });
+  const className = clsx('text', { 'spaced-kana': isSpacedKana(text) });
   return html`<span class="${className}" lang="${getHtmlLanguage(language)}">${text}</span>`;
 }
 

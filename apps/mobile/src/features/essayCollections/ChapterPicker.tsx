@@ -33,16 +33,11 @@ export function ChapterPicker({ essays, chapters, onChange }: ChapterPickerProps
       {chapters.map((chapter, index) => {
         const { id, title, language } = chapter;
         return (
-          <Card key={id} padded={false} style={styles.chapter}>
-            <View style={styles.titles}>
-              <Text variant="captionLabel" color="link">
+          <Card key={id} padded={false}>
+            <View style={styles.header}>
+              <Text variant="captionLabel" color="link" style={styles.number}>
                 {t('chapterNumber', { number: index + 1 })}
               </Text>
-              <Text variant="label" language={language}>
-                {title}
-              </Text>
-            </View>
-            <View style={styles.actions}>
               <IconButton
                 icon={ArrowUp}
                 label={t('chapters.moveUp', { title })}
@@ -62,6 +57,9 @@ export function ChapterPicker({ essays, chapters, onChange }: ChapterPickerProps
                 onPress={() => onChange(chapters.filter((other) => other !== chapter))}
               />
             </View>
+            <Text variant="label" language={language} style={styles.title}>
+              {title}
+            </Text>
           </Card>
         );
       })}
@@ -84,7 +82,7 @@ export function ChapterPicker({ essays, chapters, onChange }: ChapterPickerProps
 }
 
 const styles = StyleSheet.create({
-  chapter: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-  titles: { flexBasis: 164, flexGrow: 1, flexShrink: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm },
-  actions: { flexDirection: 'row' },
+  header: { alignItems: 'center', flexDirection: 'row', paddingLeft: spacing.lg },
+  number: { flex: 1 },
+  title: { marginTop: -spacing.xs, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg, pointerEvents: 'none' },
 });

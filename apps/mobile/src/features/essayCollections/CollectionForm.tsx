@@ -1,8 +1,9 @@
 import { limits } from '@dotori/api-types';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useOfflineReason } from '../../api';
 import {
@@ -46,6 +47,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   const [editedFields, setEditedFields] = useState(initialFields);
   const [hasChanges, setHasChanges] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   // A chosen essay can be deleted on another device while the form is open.
   const chapters = editedFields.essayIds.flatMap((essayId) => essays.find(({ id }) => id === essayId) ?? []);
@@ -67,6 +69,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   function submitForm() {
     setIsSubmitted(true);
     if (isValid) save.mutate(normalizeFields(fields));
+    else if (!errors.essayIds) scrollView.current?.scrollTo({ y: 0 });
   }
 
   function bindTextField(name: TextFieldName) {
@@ -86,6 +89,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   return (
     <Screen
       senior
+      scrollRef={scrollView}
       title={t('title')}
       headerRight={<TextSizeButton />}
       footer={

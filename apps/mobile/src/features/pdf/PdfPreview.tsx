@@ -84,7 +84,8 @@ export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreview
             <ButtonRow>
               <Button
                 variant="secondary"
-                icon={Download}
+                // At Senior size the label needs the button's whole width.
+                icon={senior ? undefined : Download}
                 label={t('save')}
                 disabled={isExportDisabled}
                 onPress={() => save.mutate(file.data)}

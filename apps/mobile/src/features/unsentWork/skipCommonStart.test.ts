@@ -9,3 +9,12 @@ test('a long common start is cut between characters', () => {
 
   expect(skipCommonStart(commonStart, `${commonStart}!`)).toEqual([`…${'🌳'.repeat(30)}`, `…${'🌳'.repeat(30)}!`]);
 });
+
+test('a long common start is cut between words', () => {
+  const commonStart = 'We had a persimmon tree right by the gate, and ';
+
+  expect(skipCommonStart(`${commonStart}a well.`, `${commonStart}two dogs.`)).toEqual([
+    '…tree right by the gate, and a well.',
+    '…tree right by the gate, and two dogs.',
+  ]);
+});

@@ -6,7 +6,10 @@ export function skipCommonStart(firstText: string, secondText: string): [string,
   const first = Array.from(firstText);
   const second = Array.from(secondText);
   const differenceIndex = first.findIndex((character, index) => character !== second[index]);
-  const startIndex = (differenceIndex === -1 ? first.length : differenceIndex) - CONTEXT_LENGTH;
-  if (startIndex <= 0) return [firstText, secondText];
+  const contextIndex = (differenceIndex === -1 ? first.length : differenceIndex) - CONTEXT_LENGTH;
+  if (contextIndex <= 0) return [firstText, secondText];
+  // Starts at a whole word if the context has a space. Otherwise `indexOf` is -1, and the offset is 0.
+  const wordOffset = first.slice(contextIndex, contextIndex + CONTEXT_LENGTH).indexOf(' ') + 1;
+  const startIndex = contextIndex + wordOffset;
   return [`…${first.slice(startIndex).join('')}`, `…${second.slice(startIndex).join('')}`];
 }

@@ -76,5 +76,5 @@ function VersionList({ essay, onRestored }: { essay: Essay; onRestored: () => vo
 }
 
 const styles = StyleSheet.create({
-  version: { gap: spacing.sm },
+  version: { gap: spacing.md },
 });

@@ -19,6 +19,8 @@ if (fontScale !== undefined) applyFontScale(fontScale);
 
 // A multi-line input grows with its text on a phone, and a textarea does not by default.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+// A flex item keeps its size on a phone, and an icon shrinks beside long text in a browser by default.
+document.head.insertAdjacentHTML('beforeend', '<style>svg { flex-shrink: 0; }</style>');
 // Korean wraps between words on iOS (`lineBreakStrategyIOS`), and between syllables in a browser by default.
 document.head.insertAdjacentHTML('beforeend', '<style>[style*="GowunDodum"] { word-break: keep-all; }</style>');
 

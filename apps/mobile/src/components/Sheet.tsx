@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', padding: spacing.sm, paddingLeft: layout.gutter },
   title: { flex: 1 },
   content: { gap: spacing.lg, padding: layout.gutter, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: layout.gutter },
+  footer: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
 });

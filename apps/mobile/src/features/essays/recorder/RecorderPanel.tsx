@@ -95,7 +95,7 @@ function RecordingProgress({ recording }: { recording: Recording }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: spacing.sm },
+  panel: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   elapsed: { fontVariant: ['tabular-nums'] },
   notice: { alignSelf: 'stretch', marginTop: spacing.xs },
 });

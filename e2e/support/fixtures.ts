@@ -6,8 +6,8 @@ import { resources } from '../../apps/mobile/src/locales/resources.ts';
 import { type Account, signIn } from '../../dev/client/account.ts';
 import type { InferenceScript } from '../../dev/inference/script.ts';
 import type { PreviewOptions } from '../../dev/preview/options.ts';
+import { createSessionStorageItems } from '../../dev/stack/previewSession.ts';
 import { expectNoSeriousAccessibilityViolation, saveScreenshot } from './capture.ts';
-import { createSessionStorageItems } from './session.ts';
 import { startWorkerStack, type WorkerStack } from './workerStack.ts';
 
 export { expect } from '@playwright/test';

@@ -54,7 +54,6 @@ export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStac
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends RootStackParamList {}

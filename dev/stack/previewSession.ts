@@ -1,4 +1,4 @@
-import type { Account } from '../../dev/client/account.ts';
+import type { Account } from '../client/account.ts';
 
 /** The browser storage items of a preview that is signed in to `account`. */
 export function createSessionStorageItems({ id, token }: Account): Record<string, string> {

@@ -114,7 +114,7 @@ export const essays = {
     },
     failureHint: '녹음은 그대로 있어요.',
     edit: '읽고 고치기',
-    arrange: '옮기기·삭제',
+    arrange: '순서 바꾸기·삭제',
     typeInstead: '직접 쓰기·삭제',
     transcript: '하신 말씀',
     awaitingTranscript: '글로 옮긴 뒤에 고치실 수 있어요.',

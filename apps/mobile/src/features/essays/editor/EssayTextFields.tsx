@@ -32,7 +32,8 @@ export function EssayTextFields({ title, body, language }: EssayTextFieldsProps)
         placeholder={t('editor.titleField.label')}
         labelHidden
         bare
-        textVariant="heading"
+        textVariant="title"
+        maxFontSizeMultiplier={1.5}
         language={language}
         defaultValue={title.text}
         onChangeText={title.setText}

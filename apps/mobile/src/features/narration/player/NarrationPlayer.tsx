@@ -45,7 +45,9 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
       <StatusBar style="light" />
       <PlayerHeader book={book} pageIndex={pageIndex} />
       <PageSwipe onNext={narrator.goToNextPage} onPrevious={narrator.goToPreviousPage}>
-        <PageArt pageKey={pageKey}>{renderArt(book, pageIndex)}</PageArt>
+        <PageArt pageKey={pageKey} isShort={Boolean(accessory)}>
+          {renderArt(book, pageIndex)}
+        </PageArt>
         <View style={[styles.column, styles.page]}>
           {accessory}
           {isFinished ? (

@@ -12,19 +12,27 @@ const HEADER_SHADE_HEIGHT = 104;
 
 const { night } = colors;
 
-function useArtSize(): { width: number; height: number } {
+function useArtSize(isShort: boolean): { width: number; height: number } {
   const window = useWindowDimensions();
   const isCompact = useIsCompact();
-  const regularShare = window.width >= layout.maxContentWidth ? 0.58 : 0.49;
-  const height = Math.min(window.width * 1.1, window.height * (isCompact ? 0.41 : regularShare));
+  const phoneShare = isCompact || isShort ? 0.41 : 0.49;
+  const share = window.width >= layout.maxContentWidth && !isCompact ? 0.58 : phoneShare;
+  const height = Math.min(window.width * 1.1, window.height * share);
   return { height, width: Math.min(window.width, height * MAX_ASPECT_RATIO) };
 }
 
+interface PageArtProps {
+  pageKey: string;
+  /** Leaves more of the screen to the text. */
+  isShort: boolean;
+  children: ReactNode;
+}
+
 /** The page's picture. It darkens behind the header, so that the title stays legible, and fades into the text below. */
-export function PageArt({ pageKey, children }: { pageKey: string; children: ReactNode }) {
+export function PageArt({ pageKey, isShort, children }: PageArtProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.frame, useArtSize()]}>
+    <View style={[styles.frame, useArtSize(isShort)]}>
       <Animated.View key={pageKey} entering={FadeIn.duration(450)} style={StyleSheet.absoluteFill}>
         {children}
       </Animated.View>

@@ -19,7 +19,7 @@ import {
   TextSizeButton,
 } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing } from '../../theme';
+import { spacing, useIsCompact } from '../../theme';
 import { ChapterPicker } from './ChapterPicker';
 import {
   findFieldErrors,
@@ -43,6 +43,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   const { t } = useTranslation('essayCollections');
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
+  const isCompact = useIsCompact();
   const save = useSaveEssayCollection(collection);
   const [editedFields, setEditedFields] = useState(initialFields);
   const [hasChanges, setHasChanges] = useState(false);
@@ -108,7 +109,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
     >
       <View style={styles.preview}>
         <ClothCover title={fields.title} language={fields.language} seed={collection?.id ?? ''} style={styles.cover} />
-        <View style={styles.summary}>
+        <View style={[styles.summary, isCompact && styles.compactSummary]}>
           <Text variant="heading">{t('chapterCount', { count: chapters.length })}</Text>
           <Text variant="caption" color="textMuted">
             {t('description')}
@@ -140,5 +141,6 @@ const styles = StyleSheet.create({
   preview: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl },
   cover: { width: 132 },
   summary: { flexBasis: 160, flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  compactSummary: { flexBasis: '100%' },
   group: { gap: spacing.sm },
 });

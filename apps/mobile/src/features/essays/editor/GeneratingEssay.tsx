@@ -20,7 +20,7 @@ export function GeneratingEssay({ essay }: { essay: Essay }) {
       senior
       footer={
         <>
-          <Text variant="caption" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
             {t('generating.canLeave')}
           </Text>
           <Button

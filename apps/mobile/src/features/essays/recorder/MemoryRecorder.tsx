@@ -68,14 +68,13 @@ export function MemoryRecorder({ essay }: { essay: Essay }) {
         />
       )}
       {canAddClip && (
-        <>
-          <QuestionCard
-            question={question}
-            language={essay.language}
-            isLocked={isBusy}
-            onSkip={skipQuestion}
-            onChoose={chooseQuestion}
-          />
+        <QuestionCard
+          question={question}
+          language={essay.language}
+          isLocked={isBusy}
+          onSkip={skipQuestion}
+          onChoose={chooseQuestion}
+        >
           {isMicrophoneDenied ? (
             <MicrophoneDenied onType={openTyping} />
           ) : (
@@ -86,7 +85,7 @@ export function MemoryRecorder({ essay }: { essay: Essay }) {
               onStart={() => startRecording(question)}
             />
           )}
-        </>
+        </QuestionCard>
       )}
       {canAddClip && !isBusy && followUpQuestions.length > 0 && (
         <RowGroup title={t('question.followUp')}>

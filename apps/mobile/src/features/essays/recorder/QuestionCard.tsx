@@ -1,5 +1,5 @@
 import { limits } from '@dotori/api-types';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,9 +16,11 @@ interface QuestionCardProps {
   isLocked: boolean;
   onSkip: () => void;
   onChoose: (question: string) => void;
+  /** The controls that answer the question. */
+  children: ReactNode;
 }
 
-export function QuestionCard({ question, language, isLocked, onSkip, onChoose }: QuestionCardProps) {
+export function QuestionCard({ question, language, isLocked, onSkip, onChoose, children }: QuestionCardProps) {
   const { t } = useTranslation('essays');
   const isCompact = useIsCompact();
   const [isWriting, setIsWriting] = useState(false);
@@ -32,6 +34,14 @@ export function QuestionCard({ question, language, isLocked, onSkip, onChoose }:
     setIsWriting(false);
   }
 
+  // On a compact screen these follow the record button, which they would push out of view.
+  const actions = (
+    <View style={styles.actions}>
+      <Button variant="text" label={t('question.skip')} disabled={isLocked} onPress={onSkip} />
+      <Button variant="text" label={t('question.own')} disabled={isLocked} onPress={() => setIsWriting(true)} />
+    </View>
+  );
+
   return (
     <View>
       <Card variant="raised" backgroundColor={colors.successTint} style={styles.card}>
@@ -40,10 +50,9 @@ export function QuestionCard({ question, language, isLocked, onSkip, onChoose }:
           {question}
         </Text>
       </Card>
-      <View style={styles.actions}>
-        <Button variant="text" label={t('question.skip')} disabled={isLocked} onPress={onSkip} />
-        <Button variant="text" label={t('question.own')} disabled={isLocked} onPress={() => setIsWriting(true)} />
-      </View>
+      {!isCompact && actions}
+      <View style={isCompact && styles.compactAnswer}>{children}</View>
+      {isCompact && actions}
       <Sheet
         visible={isWriting}
         title={t('question.ownTitle')}
@@ -74,5 +83,6 @@ export function QuestionCard({ question, language, isLocked, onSkip, onChoose }:
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: 96 },
   question: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', marginBottom: -spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  compactAnswer: { marginTop: spacing.lg },
 });

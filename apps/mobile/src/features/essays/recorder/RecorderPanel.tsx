@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice, Text } from '../../../components';
 import type { Recording } from '../../../device';
 import { formatDuration } from '../../../locales';
-import { spacing } from '../../../theme';
+import { spacing, useIsCompact } from '../../../theme';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';
 import { MAX_RECORDING_SECONDS, type RecordingOutcome } from './useClipRecorder';
@@ -31,9 +31,10 @@ interface RecorderPanelProps {
 
 export function RecorderPanel({ recording, isBusy, outcome, onStart }: RecorderPanelProps) {
   const { t } = useTranslation('essays');
+  const isCompact = useIsCompact();
   return (
     <View style={styles.panel}>
-      <LevelMeter recording={recording} />
+      {!isCompact && <LevelMeter recording={recording} />}
       <RecordButton
         isRecording={recording !== null}
         disabled={isBusy && recording === null}
@@ -46,6 +47,7 @@ export function RecorderPanel({ recording, isBusy, outcome, onStart }: RecorderP
           {t(outcome === 'saved' ? 'recorder.saved' : 'recorder.invitation')}
         </Text>
       )}
+      {isCompact && recording && <LevelMeter recording={recording} />}
       {outcome !== undefined && outcome !== 'cancelled' && outcome !== 'saved' && (
         <Notice
           tone={outcomeTones[outcome]}

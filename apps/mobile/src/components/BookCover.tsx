@@ -5,11 +5,14 @@ import { MediaImage } from '../api';
 import type { Language } from '../locales';
 import { Scene, type SceneName } from '../scenes';
 import { Mascot } from '../sprites';
+import { countCharacters } from '../text';
 import { clothColors, colors, radius, spacing, surfaces, type Tone } from '../theme';
 import { Badge } from './Badge';
 import { Text } from './Text';
 
 export const COVER_ASPECT_RATIO = 0.9;
+/** A longer title is stamped in smaller type. */
+const SHORT_TITLE_MAX_LENGTH = 20;
 
 const fallbackScenes = ['rocket', 'cottage', 'moonRabbit', 'moonDinosaur'] as const satisfies SceneName[];
 
@@ -38,7 +41,8 @@ export function PictureCover({ imageKey, ...coverProps }: CoverProps & { imageKe
 /** An essay or a life book: cloth with a stamped title. */
 export function ClothCover({ title, language, ...coverProps }: CoverProps & { title: string; language: Language }) {
   const [width, setWidth] = useState(0);
-  const fontSize = Math.min(Math.max(Math.round(width * 0.115), 8), 22);
+  const fontRatio = countCharacters(title) > SHORT_TITLE_MAX_LENGTH ? 0.09 : 0.115;
+  const fontSize = Math.min(Math.max(Math.round(width * fontRatio), 8), 22);
   return (
     <BookBinding {...coverProps}>
       <View
@@ -66,7 +70,7 @@ export function ClothCover({ title, language, ...coverProps }: CoverProps & { ti
   );
 }
 
-/** Covers are decorative: the title and status belong in the label of the control that holds one. */
+/** A screen reader reads only the badge, so the control that holds a cover must also hold its title. */
 export function BookBinding({
   badge,
   badgeTone,
@@ -75,8 +79,10 @@ export function BookBinding({
   children,
 }: Omit<CoverProps, 'seed'> & { children: ReactNode }) {
   return (
-    <View aria-hidden style={[styles.binding, { aspectRatio: aspectRatio ?? COVER_ASPECT_RATIO }, style]}>
-      {children}
+    <View style={[styles.binding, { aspectRatio: aspectRatio ?? COVER_ASPECT_RATIO }, style]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
       <View style={styles.spine} />
       {badge ? <Badge label={badge} tone={badgeTone} style={styles.badge} /> : null}
     </View>

@@ -24,16 +24,10 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
   return (
     <View>
       <Touchable
-        aria-label={[title, badge, subtitle].filter(Boolean).join(', ')}
         onPress={() => openItem(navigation, item)}
         onLongPress={onOpenMenu && (() => onOpenMenu(item))}
         style={styles.tile}
       >
-        {item.type === 'story' ? (
-          <PictureCover imageKey={item.coverKey} {...coverProps} />
-        ) : (
-          <ClothCover title={title} language={titleLanguage} {...coverProps} />
-        )}
         <View style={onOpenMenu && styles.captionBesideMenu}>
           <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={titleLanguage} numberOfLines={2}>
             {title}
@@ -44,6 +38,11 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
             </Text>
           )}
         </View>
+        {item.type === 'story' ? (
+          <PictureCover imageKey={item.coverKey} {...coverProps} />
+        ) : (
+          <ClothCover title={title} language={titleLanguage} {...coverProps} />
+        )}
       </Touchable>
       {onOpenMenu && (
         <View style={styles.menuLayer}>
@@ -63,7 +62,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
 
 export function BookTileSkeleton() {
   return (
-    <View style={styles.tile}>
+    <View style={styles.skeleton}>
       <Skeleton aspectRatio={COVER_ASPECT_RATIO} />
       <Skeleton width="80%" />
       <Skeleton width="50%" height={12} />
@@ -72,7 +71,9 @@ export function BookTileSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.sm },
+  // Reversed, so that a screen reader reads the title before the cover's badge.
+  tile: { flexDirection: 'column-reverse', gap: spacing.sm },
+  skeleton: { gap: spacing.sm },
   captionBesideMenu: { paddingRight: spacing.xl },
   // The menu button is the tile's sibling, since a screen reader cannot reach a button inside a button.
   menuLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },

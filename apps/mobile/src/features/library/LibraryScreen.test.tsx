@@ -67,7 +67,7 @@ test('a story without a title is named after the child and shows its status', as
 
   await renderComponent(<LibraryScreen />);
 
-  expect(await screen.findByRole('button', { name: 'A story for Mina, Retry, Mina · Today' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'A story for Mina Mina · Today Retry' })).toBeOnTheScreen();
 });
 
 test('reaching the end of the list loads the next page', async () => {

@@ -11,7 +11,9 @@ export function FieldError({ message }: { message?: string | null }) {
   if (!message) return null;
   return (
     <View accessible role="alert" style={styles.container}>
-      <CircleAlert color={colors.danger} size={16} />
+      <View style={styles.icon}>
+        <CircleAlert color={colors.danger} size={16} />
+      </View>
       <Text variant="caption" color="danger" style={styles.message}>
         {message}
       </Text>
@@ -20,6 +22,7 @@ export function FieldError({ message }: { message?: string | null }) {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  container: { flexDirection: 'row', gap: spacing.sm },
+  icon: { paddingTop: 2 },
   message: { flexShrink: 1 },
 });

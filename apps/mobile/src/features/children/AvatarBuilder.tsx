@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Sheet, Text } from '../../components';
 import { Avatar, DEFAULT_APPEARANCE, HAIR_COLORS, SKIN_TONE_COLORS } from '../../sprites';
-import { colors, layout, moodTints, radius, spacing } from '../../theme';
+import { colors, layout, moodTints, radius, spacing, useIsCompact } from '../../theme';
 import { AppearanceOptions } from './AppearanceOptions';
 
 type Appearance = Schemas['Appearance'];
@@ -18,6 +18,7 @@ interface AvatarBuilderProps {
 
 export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
   const { t } = useTranslation(['children', 'common']);
+  const isCompact = useIsCompact();
   const [isOpen, setIsOpen] = useState(false);
   const shownAppearance = appearance ?? DEFAULT_APPEARANCE;
   const updateAppearance = (change: Partial<Appearance>) => onChange({ ...shownAppearance, ...change });
@@ -30,13 +31,13 @@ export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
   return (
     <>
       <Card variant="raised" backgroundColor={moodTints.happy} style={styles.summary}>
-        <Avatar appearance={appearance} scale={4} />
+        <Avatar appearance={appearance} scale={isCompact ? 3 : 4} />
         <View style={styles.summaryText}>
           <Text variant="caption">{t('appearance.hint')}</Text>
           <Button
             variant="secondary"
             size="small"
-            icon={Shirt}
+            icon={isCompact ? undefined : Shirt}
             label={t('appearance.change')}
             onPress={() => setIsOpen(true)}
           />

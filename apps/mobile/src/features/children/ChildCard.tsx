@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconButton, Text } from '../../components';
 import { Avatar } from '../../sprites';
-import { moodTints, radius, spacing } from '../../theme';
+import { moodTints, radius, spacing, useIsCompact } from '../../theme';
 import { useInterestLabel } from './useInterestLabel';
 
 interface ChildCardProps {
@@ -18,10 +18,11 @@ interface ChildCardProps {
 export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
   const { t } = useTranslation(['children', 'common']);
   const getInterestLabel = useInterestLabel();
+  const isCompact = useIsCompact();
   const { name } = child;
   return (
     <Card variant="raised" style={styles.card}>
-      <View style={styles.profile}>
+      <View style={[styles.profile, !isCompact && styles.row]}>
         <View style={styles.avatar}>
           <Avatar appearance={child.appearance} scale={3} />
         </View>
@@ -34,22 +35,28 @@ export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
             {child.interests.map(getInterestLabel).join(' · ')}
           </Text>
         </View>
-        <IconButton icon={Pencil} label={t('editLabel', { name })} onPress={onEdit} />
       </View>
-      <Button
-        variant="secondary"
-        icon={Sparkles}
-        label={t('newStory')}
-        aria-label={t('newStoryLabel', { name })}
-        onPress={onNewStory}
-      />
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon={Sparkles}
+          label={t('newStory')}
+          aria-label={t('newStoryLabel', { name })}
+          onPress={onNewStory}
+          style={styles.newStory}
+        />
+        <IconButton variant="raised" icon={Pencil} label={t('editLabel', { name })} onPress={onEdit} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  profile: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  avatar: { padding: spacing.sm, borderRadius: radius.md, backgroundColor: moodTints.happy },
-  details: { flex: 1, gap: 2 },
+  profile: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  avatar: { alignSelf: 'flex-start', padding: spacing.sm, borderRadius: radius.md, backgroundColor: moodTints.happy },
+  details: { flexShrink: 1, gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  newStory: { flex: 1 },
 });

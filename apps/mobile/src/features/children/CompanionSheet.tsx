@@ -73,6 +73,9 @@ export function CompanionSheet({ visible, companion, takenNames, onSave, onRemov
         onChangeText={setName}
       />
       <TextField
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         label={t('companions.description')}
         placeholder={t(`companions.example.${kind}`)}
         defaultValue={description}

@@ -47,7 +47,7 @@ export function StyleRow({ artStyle, language, onChangeArtStyle, onChangeLanguag
               <View aria-hidden style={styles.sample}>
                 <ArtStyleSample artStyle={value} />
               </View>
-              <Text variant="label" align="center" style={styles.optionLabel}>
+              <Text variant="captionLabel" align="center" style={styles.optionLabel}>
                 {t(`artStyle.${value}`)}
               </Text>
             </Card>

@@ -16,8 +16,8 @@ beforeEach(() => {
   server.on('get', '/library', { items: [story, essay], nextCursor: null });
 });
 
-const findBook = (title: string) => screen.findByRole('button', { name: new RegExp(`^${title},`) });
-const queryBook = (title: string) => screen.queryByRole('button', { name: new RegExp(`^${title},`) });
+const findBook = (title: string) => screen.findByRole('button', { name: new RegExp(`^${title} `) });
+const queryBook = (title: string) => screen.queryByRole('button', { name: new RegExp(`^${title} `) });
 const getLastQuery = () => server.getRequests('get', '/library').at(-1)?.query;
 
 async function openDeleteDialog() {

@@ -4,7 +4,12 @@ use dotori_api::config::{Config, Variables};
 use dotori_api::dependency_check::check_dependencies;
 use dotori_api::startup::Application;
 use dotori_api::{monitoring, openapi, telemetry};
+use mimalloc::MiMalloc;
 use tokio::signal::unix::{SignalKind, signal};
+
+/// glibc keeps freed Argon2 blocks and image buffers in one arena per thread, which adds up to gigabytes.
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 /// The Dotori API server. It is configured by environment variables.
 #[derive(Parser)]

@@ -16,10 +16,13 @@ use crate::events::UserSignal;
 
 const CHANNEL: &str = "dotori";
 /// Diesel cannot block on a notification. An empty poll is one non-blocking socket read.
-const POLL_INTERVAL: Duration = Duration::from_millis(10);
+/// Jobs that are announced within one interval are claimed by one statement.
+const POLL_INTERVAL: Duration = Duration::from_millis(25);
 /// A half-open connection shows only when it is written to.
 const PING_INTERVAL: Duration = Duration::from_secs(15);
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
+
+define_sql_function!(fn pg_notify(channel: Text, payload: Text));
 
 #[derive(Deserialize, Serialize)]
 #[serde(rename_all = "snake_case")]
@@ -42,10 +45,8 @@ pub enum Notification {
 
 /// Sends `notification` to every replica when the current transaction commits.
 pub fn send(connection: &mut PgConnection, notification: &Notification) -> ApiResult<()> {
-    diesel::sql_query("SELECT pg_notify($1, $2)")
-        .bind::<Text, _>(CHANNEL)
-        .bind::<Text, _>(serde_json::to_string(notification)?)
-        .execute(connection)?;
+    let payload = serde_json::to_string(notification)?;
+    diesel::select(pg_notify(CHANNEL, payload)).execute(connection)?;
     Ok(())
 }
 

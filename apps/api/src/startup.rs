@@ -2,6 +2,7 @@
 
 use std::net::{SocketAddr, TcpListener};
 use std::sync::Arc;
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
@@ -19,6 +20,8 @@ use crate::state::AppState;
 use crate::{auth, database, media, routes, telemetry};
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
+/// Longer than the idle timeouts of clients and proxies, so that none sends on a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(150);
 
 pub struct Application {
     pub address: SocketAddr,
@@ -87,6 +90,7 @@ fn build_server(listener: TcpListener, state: Arc<AppState>) -> anyhow::Result<S
             ))
     })
     .disable_signals()
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .shutdown_timeout(shutdown_timeout.as_secs());
     if let Some(worker_count) = worker_count {
         server = server.workers(worker_count.get());

@@ -23,17 +23,17 @@ DECLARE
     new_key text := to_jsonb(NEW) ->> TG_ARGV[0];
     remaining_count integer;
 BEGIN
-    IF old_key IS NOT DISTINCT FROM new_key THEN
-        RETURN NULL;
+    IF new_key IS NOT NULL THEN
+        UPDATE files SET reference_count = reference_count + 1, delete_after = NULL WHERE key = new_key;
     END IF;
 
-    UPDATE files SET reference_count = reference_count + 1, delete_after = NULL WHERE key = new_key;
-
-    UPDATE files
-    SET reference_count = reference_count - 1,
-        delete_after = CASE WHEN reference_count = 1 THEN now() END
-    WHERE key = old_key
-    RETURNING reference_count INTO remaining_count;
+    IF old_key IS NOT NULL THEN
+        UPDATE files
+        SET reference_count = reference_count - 1,
+            delete_after = CASE WHEN reference_count = 1 THEN now() END
+        WHERE key = old_key
+        RETURNING reference_count INTO remaining_count;
+    END IF;
 
     IF remaining_count = 0 THEN
         -- The payload is the JSON form of `Notification::FileReleased`.
@@ -49,8 +49,13 @@ BEGIN
     EXECUTE format('ALTER TABLE %I ADD FOREIGN KEY (%I) REFERENCES files', table_name, column_name);
     EXECUTE format('CREATE INDEX ON %1$I (%2$I) WHERE %2$I IS NOT NULL', table_name, column_name);
     EXECUTE format(
-        'CREATE TRIGGER %3$I AFTER INSERT OR DELETE OR UPDATE OF %2$I ON %1$I
+        'CREATE TRIGGER %3$I AFTER INSERT OR DELETE ON %1$I
          FOR EACH ROW EXECUTE FUNCTION count_file_references(%2$L)',
         table_name, column_name, 'count_' || column_name || '_references');
+    EXECUTE format(
+        'CREATE TRIGGER %3$I AFTER UPDATE OF %2$I ON %1$I
+         FOR EACH ROW WHEN (OLD.%2$I IS DISTINCT FROM NEW.%2$I)
+         EXECUTE FUNCTION count_file_references(%2$L)',
+        table_name, column_name, 'count_' || column_name || '_references_on_update');
 END;
 $$;

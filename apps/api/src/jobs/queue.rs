@@ -181,8 +181,8 @@ pub(super) fn claim_jobs(
         ), claimed AS (
             UPDATE jobs
             SET lease_id = gen_random_uuid(), available_at = now() + $3, attempt_count = attempt_count + 1
-            WHERE id IN (SELECT id FROM candidates)
-            RETURNING *
+            WHERE id = ANY (ARRAY(SELECT id FROM candidates))
+            RETURNING id, lease_id, payload, attempt_count, priority_at
         )
         SELECT id, lease_id, payload, attempt_count FROM claimed ORDER BY priority_at";
     Ok(diesel::sql_query(statement)

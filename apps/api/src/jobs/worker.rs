@@ -3,6 +3,7 @@ use std::panic::AssertUnwindSafe;
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
+use diesel::Connection;
 use futures_util::FutureExt;
 use tokio::sync::{Notify, Semaphore};
 use tokio::time::{sleep, timeout};
@@ -163,7 +164,7 @@ impl Worker {
         } = job;
         self.state
             .database
-            .transaction(move |connection| match outcome {
+            .run(move |connection| match outcome {
                 None => queue::release_job(connection, lease),
                 Some(Ok(())) => queue::delete_job(connection, lease),
                 Some(Err(error)) if error.code == ErrorCode::JobCancelled => {
@@ -173,13 +174,13 @@ impl Worker {
                     tracing::warn!(attempt_count, %error, "job attempt failed");
                     queue::schedule_retry(connection, lease, calculate_retry_delay(attempt_count))
                 }
-                Some(Err(error)) => {
+                Some(Err(error)) => connection.transaction(|connection| {
                     tracing::error!(attempt_count, %error, "job failed");
                     if lease.verify(connection).is_ok() {
                         (handler.record_failure)(payload, connection)?;
                     }
                     queue::delete_job(connection, lease)
-                }
+                }),
             })
             .await
     }

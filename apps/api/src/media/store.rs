@@ -1,5 +1,3 @@
-use std::time::Duration;
-
 use diesel::{Connection, PgConnection};
 use tempfile::NamedTempFile;
 
@@ -24,7 +22,10 @@ pub async fn store_file(
         size_bytes: content.len() as i64,
     };
     let temporary_file = write_temporary_file(state, content).await?;
-    commit_file(state, owner, file, temporary_file, HOUR, |_| Ok(())).await?;
+    commit_file(state, file, temporary_file, move |connection, file| {
+        repository::insert_file(connection, owner, file, HOUR)
+    })
+    .await?;
     Ok(key)
 }
 
@@ -32,38 +33,40 @@ pub(super) async fn write_temporary_file(
     state: &AppState,
     content: Vec<u8>,
 ) -> ApiResult<NamedTempFile> {
-    let storage = state.storage.clone();
-    Ok(tokio::task::spawn_blocking(move || storage.write_temporary_file(&content)).await??)
+    state
+        .storage
+        .run_write(move |storage| storage.write_temporary_file(&content))
+        .await
 }
 
-/// Registers `file` and moves its content into place. `admit` can refuse it, in the registering transaction.
+/// Calls `register`, which commits the row of `file` or refuses it, and moves the content into place.
 ///
 /// The row commits first and the rename happens under its lock, so a crash at any point leaves at
 /// worst a row that expires, never a file without a row.
 pub(super) async fn commit_file(
     state: &AppState,
-    owner: FileOwner,
     file: StoredFile,
     temporary_file: NamedTempFile,
-    retention: Duration,
-    admit: impl FnOnce(&mut PgConnection) -> ApiResult<()> + Send + 'static,
+    register: impl FnOnce(&mut PgConnection, &StoredFile) -> ApiResult<()> + Send + 'static,
 ) -> ApiResult<()> {
-    let temporary_file = tokio::task::spawn_blocking(move || {
-        temporary_file.as_file().sync_all().map(|()| temporary_file)
-    })
-    .await??;
+    let temporary_file = state
+        .storage
+        .run_write(move |_| temporary_file.as_file().sync_all().map(|()| temporary_file))
+        .await?;
+    let (kind, key) = (file.kind, file.key.clone());
     let storage = state.storage.clone();
     state
         .database
         .run(move |connection| {
-            connection.transaction(|connection| {
-                repository::insert_file(connection, owner, &file, retention)?;
-                admit(connection)
-            })?;
+            register(connection, &file)?;
             connection.transaction(|connection| {
                 repository::lock_live_file(connection, &file.key)?;
                 Ok(storage.persist(temporary_file, file.kind, &file.key)?)
             })
         })
+        .await?;
+    state
+        .storage
+        .run_write(move |storage| storage.sync_directory(kind, &key))
         .await
 }

@@ -6,13 +6,14 @@ use actix_multipart::form::tempfile::{TempFile, TempFileConfig};
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
 use actix_web::error::PayloadError;
 use actix_web::web;
+use diesel::{Connection, PgConnection};
 use tempfile::NamedTempFile;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::image::{decode_image, encode_jpeg, is_supported_image};
 use super::store::{commit_file, write_temporary_file};
-use super::{FileKind, FileOwner, MediaKey, MediaType, Storage, StoredFile};
+use super::{FileKind, FileOwner, MediaKey, MediaType, Storage, StoredFile, repository};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::limits::{CLIP_MAX_BYTES, PDF_MAX_BYTES, PHOTO_MAX_BYTES};
 use crate::rate_limit::DAY;
@@ -68,21 +69,17 @@ pub(super) async fn store_upload(
         size_bytes: size_bytes as i64,
     };
     let quotas = state.config.quotas;
-    commit_file(
-        state,
-        FileOwner::User(user_id),
-        file.clone(),
-        temporary_file,
-        DAY,
-        move |connection| {
+    let register = move |connection: &mut PgConnection, file: &StoredFile| {
+        connection.transaction(|connection| {
+            repository::insert_file(connection, FileOwner::User(user_id), file, DAY)?;
             if kind == FileKind::Photo {
                 consent::require_photo_consent(connection, user_id)?;
             }
             // The sum already includes this file.
             quota::require_free_storage(connection, &quotas, user_id, 0)
-        },
-    )
-    .await?;
+        })
+    };
+    commit_file(state, file.clone(), temporary_file, register).await?;
     Ok(file)
 }
 

@@ -84,7 +84,7 @@ pub fn edit_page(
     require_current_revision(story, page.revision, edit.base_revision)?;
     page.text = text;
     page.revision += 1;
-    repository::save_page(connection, &page)
+    repository::update_page(connection, &page)
 }
 
 /// Saving an outdated translation unchanged, at its current revision, marks it as up to date.

@@ -23,7 +23,7 @@ pub fn finish_story(connection: &mut PgConnection, story: &mut StoryRecord) -> A
     translation::settle_translation(connection, story.id)?;
     for mut page in repository::list_pages(connection, story.id)? {
         page.settle_image_status();
-        repository::save_page(connection, &page)?;
+        repository::update_page(connection, &page)?;
         repository::delete_unselected_illustrations(connection, &page)?;
     }
     story.is_reference_pending = false;
@@ -91,7 +91,7 @@ fn copy_pages(
             ..page
         };
         copy.settle_image_status();
-        repository::save_page(connection, &copy)?;
+        repository::insert_page(connection, &copy)?;
         copy_ids_by_page_id.insert(page_id, copy.id);
     }
     for illustration in repository::list_illustrations(connection, story_id)? {

@@ -9,7 +9,7 @@ use crate::children::{Child, Companion, CompanionKind, Gender};
 const MEMORY_MAX_LENGTH: usize = 8000;
 const OMISSION_MARK: &str = "\n[…]\n";
 
-#[derive(Debug, Clone, Serialize, Deserialize)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct Premise {
     pub child: Hero,
@@ -20,7 +20,7 @@ pub struct Premise {
     pub memory: Option<Memory>,
 }
 
-#[derive(Debug, Clone, Serialize, Deserialize)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 pub struct Hero {
     pub name: String,
     pub age: i32,
@@ -28,7 +28,7 @@ pub struct Hero {
     pub interests: Vec<String>,
 }
 
-#[derive(Debug, Clone, Serialize, Deserialize)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 pub struct Guest {
     pub name: String,
     pub role: String,
@@ -36,7 +36,7 @@ pub struct Guest {
 }
 
 /// The essay that a story retells.
-#[derive(Debug, Clone, Serialize, Deserialize)]
+#[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct Memory {
     pub storyteller_name: String,

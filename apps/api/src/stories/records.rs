@@ -1,4 +1,6 @@
 //! The rows of a story and its pages.
+//!
+//! Diesel caches an `INSERT` as a prepared statement only with `treat_none_as_default_value = false`.
 
 use chrono::{DateTime, NaiveDate, Utc};
 use diesel::prelude::*;
@@ -22,8 +24,9 @@ pub struct StoryKey {
     pub story_id: Uuid,
 }
 
-#[derive(Clone, Queryable, Selectable, Insertable, Identifiable, AsChangeset)]
+#[derive(Clone, PartialEq, Queryable, Selectable, Insertable, Identifiable, AsChangeset)]
 #[diesel(table_name = stories, treat_none_as_null = true)]
+#[diesel(treat_none_as_default_value = false)]
 pub struct StoryRecord {
     pub id: Uuid,
     pub user_id: Uuid,
@@ -52,6 +55,7 @@ pub struct StoryRecord {
 
 #[derive(Clone, Queryable, Selectable, Insertable, Identifiable, AsChangeset)]
 #[diesel(table_name = story_pages, treat_none_as_null = true)]
+#[diesel(treat_none_as_default_value = false)]
 pub struct PageRecord {
     pub id: Uuid,
     pub story_id: Uuid,
@@ -67,7 +71,7 @@ pub struct PageRecord {
 }
 
 #[derive(Clone, Queryable, Selectable, Insertable)]
-#[diesel(table_name = story_illustrations)]
+#[diesel(table_name = story_illustrations, treat_none_as_default_value = false)]
 pub struct IllustrationRecord {
     pub page_id: Uuid,
     pub image_key: MediaKey,

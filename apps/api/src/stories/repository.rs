@@ -52,6 +52,14 @@ pub fn save_story(connection: &mut PgConnection, story: &StoryRecord) -> ApiResu
     Ok(())
 }
 
+/// A cheaper [`save_story`], for a change that affects only the story's pages or other dependent rows.
+pub fn save_update_time(connection: &mut PgConnection, story: &StoryRecord) -> ApiResult<()> {
+    diesel::update(story)
+        .set(stories::updated_at.eq(story.updated_at))
+        .execute(connection)?;
+    Ok(())
+}
+
 pub fn delete_story(connection: &mut PgConnection, story: &StoryRecord) -> ApiResult<()> {
     diesel::delete(story).execute(connection)?;
     Ok(())
@@ -127,6 +135,19 @@ pub fn find_page(
         .ok_or_else(|| ApiError::not_found("page"))
 }
 
+pub fn insert_page(connection: &mut PgConnection, page: &PageRecord) -> ApiResult<()> {
+    diesel::insert_into(story_pages::table)
+        .values(page)
+        .execute(connection)?;
+    Ok(())
+}
+
+pub fn update_page(connection: &mut PgConnection, page: &PageRecord) -> ApiResult<()> {
+    diesel::update(page).set(page).execute(connection)?;
+    Ok(())
+}
+
+/// Inserts `page`, or replaces the page that has its id.
 pub fn save_page(connection: &mut PgConnection, page: &PageRecord) -> ApiResult<()> {
     diesel::insert_into(story_pages::table)
         .values(page)

@@ -21,10 +21,16 @@ pub fn update_story(
 ) -> ApiResult<StoryRecord> {
     let mut story =
         repository::lock_story(connection, key)?.ok_or_else(|| ApiError::not_found("story"))?;
+    let original = story.clone();
     update(connection, &mut story)?;
     story.cover_thumbnail_key = repository::find_cover_thumbnail(connection, story.id)?;
+    let is_row_unchanged = story == original;
     story.updated_at = Utc::now();
-    repository::save_story(connection, &story)?;
+    if is_row_unchanged {
+        repository::save_update_time(connection, &story)?;
+    } else {
+        repository::save_story(connection, &story)?;
+    }
     announce_story(connection, key)?;
     Ok(story)
 }

@@ -74,7 +74,7 @@ pub fn store_outcome(
             }
         }
     }
-    repository::save_page(connection, &page)
+    repository::update_page(connection, &page)
 }
 
 async fn draw_page(

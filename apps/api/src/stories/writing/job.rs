@@ -97,7 +97,7 @@ fn publish_page(
         metrics::histogram!("dotori_story_first_page_seconds").record(elapsed.as_seconds_f64());
     }
     let record = PageRecord::new(story.id, page_index as i32, page.text, page.scene);
-    repository::save_page(connection, &record)?;
+    repository::insert_page(connection, &record)?;
     illustrations::enqueue_first_illustration(connection, story, &record)?;
 
     if page_index + 1 == get_page_count(story.premise.child.age) {

@@ -6,8 +6,6 @@ interface ChatRequest {
   response_format: { json_schema: { name: string } };
 }
 
-const CHARACTERS_PER_CHUNK = 8;
-
 export async function parseChatRequest(request: Request): Promise<Operation> {
   const body = (await request.json()) as ChatRequest;
   const schemaName = body.response_format.json_schema.name;
@@ -33,13 +31,14 @@ async function sendCompletion(exchange: Exchange, characters: string[]): Promise
 
 async function streamCompletion(exchange: Exchange, characters: string[]): Promise<void> {
   const { response, hold } = exchange;
+  const { charactersPerChunk } = exchange.profile.text;
   const sendChunk = (delta: object, finishReason: string | null) =>
     response.write(`data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finishReason }] })}\n\n`);
 
   response.writeHead(200, { 'Content-Type': 'text/event-stream' });
   sendChunk({ role: 'assistant', content: null }, null);
-  for (let startIndex = 0; startIndex < characters.length; startIndex += CHARACTERS_PER_CHUNK) {
-    const endIndex = Math.min(startIndex + CHARACTERS_PER_CHUNK, characters.length);
+  for (let startIndex = 0; startIndex < characters.length; startIndex += charactersPerChunk) {
+    const endIndex = Math.min(startIndex + charactersPerChunk, characters.length);
     if (hold && endIndex > hold.streamedRatio * characters.length) await hold.released;
     await sleepUntilGenerated(exchange, endIndex);
     sendChunk({ content: characters.slice(startIndex, endIndex).join('') }, null);

@@ -57,7 +57,9 @@ export async function startInferenceServer(options: InferenceOptions = {}): Prom
     if (!parseRequest) return sendError(response, 404, `No route for ${incoming.url}.`);
 
     const disconnection = new AbortController();
-    response.on('close', () => disconnection.abort());
+    response.on('close', () => {
+      if (!response.writableFinished) disconnection.abort();
+    });
     try {
       const operation = await parseRequest(await readRequest(incoming));
       const { fault, hold } = script.takeRule(operation.request) ?? {};

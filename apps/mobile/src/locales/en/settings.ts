@@ -81,8 +81,8 @@ export const settings = {
       body: 'The mood your child picks shapes that day’s story and appears in the report, behind your PIN. It is a way to start a conversation, not a diagnosis.',
     },
     crashReports: {
-      title: 'Crash reports',
-      body: 'If the app crashes, Firebase Crashlytics may receive your account’s ID and technical details of the phone and the error. Never a name, story, recording or photo.',
+      title: 'Diagnostics',
+      body: 'If the app crashes, Firebase Crashlytics may receive your account’s ID and technical details of the phone and the error. Never a name, story, recording or photo. Google ML Kit counts faces on your phone. It sends Google usage and performance data, but no photo.',
     },
     deletion: {
       title: 'Taking it with you',

@@ -83,8 +83,8 @@ export const settings = {
       body: '아이가 고른 기분은 그날의 이야기에 담기고, PIN으로 보호되는 리포트에 나타나요. 대화를 돕기 위한 것이지 진단이 아니에요.',
     },
     crashReports: {
-      title: '오류 보고',
-      body: '앱이 멈추면 계정 ID와 기기·오류에 관한 기술 정보가 Firebase Crashlytics로 전송될 수 있어요. 이름, 이야기, 녹음, 사진은 보내지 않아요.',
+      title: '진단 정보',
+      body: '앱이 멈추면 계정 ID와 기기·오류에 관한 기술 정보가 Firebase Crashlytics로 전송될 수 있어요. 이름, 이야기, 녹음, 사진은 보내지 않아요. 얼굴 수는 기기 안에서 Google ML Kit로 확인해요. ML Kit는 사용 현황과 성능 정보를 Google에 보내지만 사진은 보내지 않아요.',
     },
     deletion: {
       title: '내보내기와 삭제',

@@ -80,8 +80,8 @@ export const settings = {
       body: '孩子选择的心情会融入当天的故事，并出现在受密码保护的报告中。它只是聊天的话题，不是诊断。',
     },
     crashReports: {
-      title: '崩溃报告',
-      body: '应用崩溃时，账号 ID 以及设备和错误的技术信息可能会发送至 Firebase Crashlytics，绝不包含姓名、故事、录音或照片。',
+      title: '诊断信息',
+      body: '应用崩溃时，账号 ID 以及设备和错误的技术信息可能会发送至 Firebase Crashlytics，绝不包含姓名、故事、录音或照片。人脸数量由 Google ML Kit 在手机上检测，它会向 Google 发送使用情况和性能数据，但不发送照片。',
     },
     deletion: {
       title: '导出与删除',

@@ -13,10 +13,10 @@ test('welcome and sign-in code', async ({ page, openApp, capture, t }) => {
 
   await emailField.fill(`parent-${crypto.randomUUID().slice(0, 4)}@example.test`);
   await sendButton.click();
-  await page.getByLabel(t('auth:code.label')).fill('481');
+  await page.getByLabel(t('auth:code.label'), { exact: true }).fill('481');
   await capture('sign-in-code-default');
 
-  await page.getByLabel(t('auth:code.label')).fill('481516');
+  await page.getByLabel(t('auth:code.label'), { exact: true }).fill('481516');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-in-code-wrong');
 });

@@ -1,2 +1,3 @@
 export { Scene } from './Scene';
 export type { SceneName } from './sceneSvgs';
+export { scatterPoints } from './scatterPoints';

@@ -1,17 +1,14 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { scatterPoints } from '../../../../scenes';
 import { paints } from '../paints';
 import { Placement, type PlacementProps } from '../Placement';
 import { Stroke } from '../Stroke';
 
-/** A path of `count` dots, spread evenly but irregularly over the canvas down to `height` (the R2 sequence). */
 function scatterDots(count: number, height: number, firstIndex: number): string {
-  return Array.from({ length: count }, (_, offset) => {
-    const index = firstIndex + offset;
-    const x = Math.round(((index * 0.7549 + Math.sin(index) * 0.04 + 1) % 1) * 400);
-    const y = Math.round(((index * 0.5698) % 1) * height);
-    return `M${x} ${y}h.1`;
-  }).join('');
+  return scatterPoints(count, height, firstIndex)
+    .map(({ x, y }) => `M${x} ${y}h.1`)
+    .join('');
 }
 
 export function Sparkle({ color = '#FCE9A8', ...placement }: PlacementProps & { color?: string }) {

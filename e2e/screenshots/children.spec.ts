@@ -1,4 +1,5 @@
 import { createChild } from '../../dev/client/stories.ts';
+import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/storyFixtures.ts';
 
 test('child form', async ({ page, t, capture, openNewStory, pressButton }) => {
@@ -58,3 +59,20 @@ test('empty child list', async ({ page, t, capture, openApp }) => {
   await expect(page.getByText(t('children:empty.message'))).toBeVisible();
   await capture('child-list-empty');
 });
+
+for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+  test(`child profiles: ${state}`, async ({ page, t, capture, openNewStory, pressButton }) => {
+    const marker =
+      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar');
+    await interceptRequests(page, '/children');
+    await openNewStory();
+    await expect(marker).toBeVisible();
+    await capture(`new-story-${state}`);
+
+    await pressButton('common:back');
+    await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
+    await page.getByRole('button', { name: t('settings:family.children') }).click();
+    await expect(marker).toBeVisible();
+    await capture(`child-list-${state}`);
+  });
+}

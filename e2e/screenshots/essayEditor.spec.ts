@@ -1,14 +1,8 @@
 import { readData, uploadMedia } from '../../dev/client/account.ts';
 import { createEssay, getEssay, startEssay, waitForEssay } from '../../dev/client/essays.ts';
 import { createChimeWav } from '../../dev/inference/speech.ts';
-import { expect, finishEssayAs, STORYTELLER_NAMES, test, transcripts } from '../support/essayFixtures.ts';
-
-const CHAPTER_TITLES = {
-  en: ['The Persimmon Tree', 'My First Pay', 'The Night Train to Seoul, and Who Was Waiting There'],
-  ko: ['대문 옆 감나무', '첫 월급날', '서울 가는 밤 기차와 그곳에서 기다리던 사람'],
-  zh: ['门口的柿子树', '第一个月的工资', '开往省城的夜车，和在站台上等我的人'],
-  ja: ['門のそばの柿の木', '初任給', '東京行きの夜汽車と、ホームで待っていた人'],
-};
+import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { expect, STORYTELLER_NAMES, test, transcripts } from '../support/essayFixtures.ts';
 
 test('an essay from writing to its PDF', async ({
   page,
@@ -110,39 +104,13 @@ test('editing an essay', async ({ page, t, account, language, stack, openApp, pr
   await capture('essay-extra-large');
 });
 
-test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture }) => {
-  const titles = CHAPTER_TITLES[language];
-  const lastTitle = String(titles.at(-1));
-  for (const title of titles) {
-    await finishEssayAs(
-      account,
-      await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] }),
-      title,
-    );
-  }
-  await openBook(lastTitle);
-  await pressButton('common:more');
-  await capture('essay-finished-actions');
-  await page.getByRole('button', { name: t('essays:finished.lifeBook.action') }).click();
-  await expect(page.getByText(t('essayCollections:description'))).toBeVisible();
-  await capture('life-book-form');
-
-  await pressButton('essayCollections:chapters.remove', { title: titles[1] });
-  await page
-    .getByText(t('essayCollections:chapters.title'), { exact: true })
-    .evaluate((element) => element.scrollIntoView());
-  await capture('life-book-chapters');
-
-  const titleField = page.getByRole('textbox', { name: t('essayCollections:fields.title') });
-  await titleField.fill('');
-  await pressButton('essayCollections:create');
-  await capture('life-book-invalid');
-  await titleField.fill(t('essayCollections:defaultTitle'));
-  await setOffline(true);
-  await capture('life-book-offline');
-  await setOffline(false);
-
-  await pressButton('essayCollections:create');
-  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
-  await capture('life-book-pdf');
-});
+for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+  test(`essay comparison: ${state}`, async ({ page, t, account, language, openBook, capture }) => {
+    const { id, title } = await createEssay(account, { language });
+    await interceptRequests(page, `/essays/${id}/comparison`);
+    await openBook(title);
+    await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
+    await expect(state === 'error' ? page.getByText(t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await capture(`essay-comparison-${state}`);
+  });
+}

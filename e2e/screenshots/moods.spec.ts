@@ -55,3 +55,10 @@ for (const [state, { prepare, role, key }] of Object.entries(stateSetups)) {
     await capture(`moods-${state}`);
   });
 }
+
+test('mood report with no child', async ({ page, openApp, capture, t }) => {
+  await openApp();
+  await openMoodReport(page, t);
+  await expect(page.getByText(t('moods:notEnough.noChild'))).toBeVisible();
+  await capture('moods-no-child');
+});

@@ -1,0 +1,26 @@
+import { createChild } from '../../dev/client/stories.ts';
+import { expect, test, transcripts } from '../support/essayFixtures.ts';
+
+test('dictating an idea', async ({ page, t, account, openApp, pressButton, capture }) => {
+  await createChild(account);
+  await openApp({ dictationSegments: [t('stories:change.rewrite.placeholder')] });
+  await page.getByRole('button', { name: t('home:kids.description') }).click();
+  await pressButton('dictation:start');
+  await expect(page.getByText(t('dictation:listening'))).toBeVisible();
+  await capture('dictation-listening');
+
+  await pressButton('dictation:stop');
+  await page.evaluate(() => Object.assign(window.dotoriPreview ?? {}, { microphonePermission: 'denied' }));
+  await pressButton('dictation:start');
+  await page.getByRole('button', { name: t('common:openSettings') }).scrollIntoViewIfNeeded();
+  await capture('dictation-denied');
+});
+
+test('dictating a memory', async ({ page, t, language, openApp, startNewEssay, pressButton, capture }) => {
+  await openApp({ dictationSegments: [transcripts[language].slice(0, 90)] });
+  await startNewEssay();
+  await pressButton('essays:typing.action');
+  await pressButton('dictation:start');
+  await expect(page.getByText(t('dictation:listening'))).toBeVisible();
+  await capture('dictation-memory');
+});

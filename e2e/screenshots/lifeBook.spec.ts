@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import { readData } from '../../dev/client/account.ts';
+import { createEssay, finishEssay } from '../../dev/client/essays.ts';
+import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { expect, finishEssayAs, STORYTELLER_NAMES, test } from '../support/essayFixtures.ts';
+
+const CHAPTER_TITLES = {
+  en: ['The Persimmon Tree', 'My First Pay', 'The Night Train to Seoul, and Who Was Waiting There'],
+  ko: ['대문 옆 감나무', '첫 월급날', '서울 가는 밤 기차와 그곳에서 기다리던 사람'],
+  zh: ['门口的柿子树', '第一个月的工资', '开往省城的夜车，和在站台上等我的人'],
+  ja: ['門のそばの柿の木', '初任給', '東京行きの夜汽車と、ホームで待っていた人'],
+};
+
+test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture }) => {
+  const titles = CHAPTER_TITLES[language];
+  const lastTitle = String(titles.at(-1));
+  for (const title of titles) {
+    await finishEssayAs(
+      account,
+      await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] }),
+      title,
+    );
+  }
+  await openBook(lastTitle);
+  await pressButton('common:more');
+  await capture('essay-finished-actions');
+  await page.getByRole('button', { name: t('essays:finished.lifeBook.action') }).click();
+  await expect(page.getByText(t('essayCollections:description'))).toBeVisible();
+  await capture('life-book-form');
+
+  await pressButton('essayCollections:chapters.remove', { title: titles[1] });
+  await page
+    .getByText(t('essayCollections:chapters.title'), { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+  await capture('life-book-chapters');
+
+  const titleField = page.getByRole('textbox', { name: t('essayCollections:fields.title') });
+  await titleField.fill('');
+  await pressButton('essayCollections:create');
+  await capture('life-book-invalid');
+  await titleField.fill(t('essayCollections:defaultTitle'));
+  await setOffline(true);
+  await capture('life-book-offline');
+  await setOffline(false);
+
+  await pressButton('essayCollections:create');
+  await expect(page.getByTestId('pdf-page').first()).toBeVisible();
+  await capture('life-book-pdf');
+});
+
+async function answerWithNoItems(page: Page, pathname: string): Promise<void> {
+  await page.route(`**${pathname}?*`, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+}
+
+const stateSetups = {
+  empty: { prepare: answerWithNoItems, role: 'button', key: 'essayCollections:empty.action' },
+  loading: { prepare: stallRequests, role: 'progressbar', key: 'common:loading' },
+  error: { prepare: failRequests, role: 'button', key: 'common:retry' },
+} as const;
+
+for (const [state, { prepare, role, key }] of Object.entries(stateSetups)) {
+  test(`life book form: ${state}`, async ({ page, t, account, language, openBook, pressButton, capture }) => {
+    const { title } = await finishEssay(account, await createEssay(account, { language }));
+    await openBook(title);
+    await pressButton('common:more');
+    await prepare(page, '/library');
+    await page.getByRole('button', { name: t('essays:finished.lifeBook.action') }).click();
+    await expect(page.getByRole(role, { name: t(key) })).toBeVisible();
+    await capture(`life-book-${state}`);
+  });
+}
+
+test('life book PDF: loading', async ({ page, t, account, language, openBook, capture }) => {
+  const essay = await finishEssay(account, await createEssay(account, { language }));
+  const title = t('essayCollections:defaultTitle');
+  const body = { title, dedication: '', storytellerName: essay.storytellerName, language, essayIds: [essay.id] };
+  const { id } = await readData(account.client.POST('/essay-collections', { body }));
+  await stallRequests(page, `/essay-collections/${id}`);
+  await openBook(title);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('life-book-pdf-loading');
+});

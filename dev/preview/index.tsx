@@ -2,6 +2,7 @@ import { App } from '@dotori/mobile/src/App';
 import type { Device } from '@dotori/mobile/src/device';
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { applyFontScale } from './fontScale';
@@ -16,6 +17,8 @@ if (!apiBaseUrl || !printServerUrl) {
   throw new Error('EXPO_PUBLIC_API_URL and EXPO_PUBLIC_PRINT_SERVER_URL must be set. Use "npm run dev".');
 }
 if (fontScale !== undefined) applyFontScale(fontScale);
+// react-native-web has only the variant without options.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 // A multi-line input grows with its text on a phone, and a textarea does not by default.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Language } from '../locales';
+import { languageTags, type Language } from '../locales';
 import { colors, radius, spacing, useSizeMode } from '../theme';
 import type { Icon } from './Icon';
 import { Text } from './Text';
@@ -41,6 +41,7 @@ export function Chip({
       role={role}
       aria-label={ariaLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
+      accessibilityLanguage={language && languageTags[language]}
       disabled={disabled}
       hitSlop={spacing.xs}
       onPress={() => onPress()}

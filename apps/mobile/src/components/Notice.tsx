@@ -18,14 +18,24 @@ interface NoticeProps {
   message: string;
   icon?: Icon;
   action?: { label: string; onPress: () => void };
+  /** Screen readers speak the title, or else the message, when it appears. Defaults to true for a problem. */
+  announced?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ tone, title, message, icon, action, style }: NoticeProps) {
+export function Notice({
+  tone,
+  title,
+  message,
+  icon,
+  action,
+  announced = tone === 'danger' || tone === 'warning',
+  style,
+}: NoticeProps) {
   const { isSenior } = useSizeMode();
   const { text: color, background } = tones[tone];
   const ToneIcon = icon ?? toneIcons[tone];
-  useAnnouncement(tone === 'danger' ? (title ?? message) : null);
+  useAnnouncement(announced ? (title ?? message) : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>

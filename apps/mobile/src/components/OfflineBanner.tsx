@@ -7,6 +7,7 @@ import { useIsOnline, useIsServerUnreachable } from '../api';
 import { colors, radius, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 const MAX_FONT_SCALE = 1.4;
 
@@ -16,15 +17,18 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isServerUnreachable = useIsServerUnreachable();
-  if (isOnline && !isServerUnreachable) return null;
+  const isVisible = !isOnline || isServerUnreachable;
+  const title = isOnline ? t('offline.unreachableTitle') : t('offline.title');
+  useChangeAnnouncement(isVisible ? title : null);
+  if (!isVisible) return null;
 
   return (
     <View style={[styles.banner, style]}>
-      <View accessible role="status" aria-live="polite" style={styles.status}>
+      <View accessible role="status" style={styles.status}>
         <CloudOff color={colors.warning} size={18} />
         <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
           <Text variant="captionLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {isOnline ? t('offline.unreachableTitle') : t('offline.title')}
+            {title}
           </Text>{' '}
           {t('offline.message')}
         </Text>

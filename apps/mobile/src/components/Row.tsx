@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Language } from '../locales';
+import { languageTags, type Language } from '../locales';
 import { colors, spacing, surfaces, useIsCompact, useSizeMode } from '../theme';
 import type { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ interface RowProps {
   value?: string;
   icon?: Icon;
   leading?: ReactNode;
-  /** Replaces the chevron. */
+  /** Replaces the chevron. A row is one element to a screen reader, so this must not be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
   destructive?: boolean;
@@ -78,11 +78,17 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={rowStyle}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
       aria-checked={checked}
+      accessibilityLanguage={language && languageTags[language]}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={rowStyle}

@@ -29,6 +29,6 @@ export { TextField, type TextFieldProps } from './TextField';
 export { TextSizeButton, textSizePreference } from './TextSizeButton';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
-export { useAnnouncement } from './useAnnouncement';
+export { useAnnouncement, useChangeAnnouncement } from './useAnnouncement';
 export { useConfirmation } from './useConfirmation';
 export { useCountdown } from './useCountdown';

@@ -16,6 +16,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = tabNames[route.name as keyof TabParamList];
+          const label = t(`tabs.${name}`);
           const isActive = index === state.index;
           const handlePress = () => {
             // The event scrolls the active tab's list to its top.
@@ -23,7 +24,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             navigation.navigate(route.name);
           };
           return (
-            <Touchable key={route.key} role="tab" aria-selected={isActive} onPress={handlePress} style={styles.tab}>
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              // The label barely scales, so iOS enlarges it on a long press instead.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={handlePress}
+              style={styles.tab}
+            >
               <TabIcon name={name} isActive={isActive} />
               <Text
                 variant="captionLabel"
@@ -32,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
-                {t(`tabs.${name}`)}
+                {label}
               </Text>
             </Touchable>
           );

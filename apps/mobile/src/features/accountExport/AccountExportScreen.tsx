@@ -27,12 +27,13 @@ function ExportControls() {
   const offlineReason = useOfflineReason();
   const runGuardianAction = useGuardianAction();
   const { archive, error, isDownloading, receivedBytes, startDownload, cancelDownload } = useAccountExport();
-  useAnnouncement(archive && t('ready.title', { size: formatMegabytes(archive.sizeBytes) }));
+  useAnnouncement(isDownloading ? t('progress.title') : null);
 
   if (archive) {
     return (
       <>
         <Notice
+          announced
           tone="success"
           title={t('ready.title', { size: formatMegabytes(archive.sizeBytes) })}
           message={t('ready.message')}
@@ -46,7 +47,7 @@ function ExportControls() {
       <>
         <RowGroup>
           <Row
-            leading={<ActivityIndicator aria-label={t('progress.title')} color={colors.primary} />}
+            leading={<ActivityIndicator aria-hidden color={colors.primary} />}
             label={t('progress.title')}
             description={t('progress.message')}
             value={receivedBytes > 0 ? formatMegabytes(receivedBytes) : undefined}

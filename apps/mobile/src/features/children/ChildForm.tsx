@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOfflineReason } from '../../api';
-import { Button, Chip, ChipGroup, DiscardChangesDialog, ErrorNotice, Screen, Text, TextField } from '../../components';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  DiscardChangesDialog,
+  ErrorNotice,
+  FieldError,
+  Screen,
+  TextField,
+} from '../../components';
 import { useDevice } from '../../device';
 import { spacing, useIsCompact } from '../../theme';
 import { AvatarBuilder } from './AvatarBuilder';
@@ -62,11 +71,7 @@ export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps)
       footer={
         <>
           <ErrorNotice error={saveChild.error} />
-          {isSubmitted && !isValid && (
-            <Text variant="caption" color="danger" align="center">
-              {t('errors.summary')}
-            </Text>
-          )}
+          <FieldError message={isSubmitted && !isValid ? t('errors.summary') : null} />
           <Button
             label={submitLabel}
             loading={saveChild.isPending}

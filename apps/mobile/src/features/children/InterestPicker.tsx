@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, IconButton, Section, Text, TextField } from '../../components';
+import { Chip, ChipGroup, IconButton, Section, Text, TextField, useAnnouncement } from '../../components';
 import { checkLength, type FieldError } from './childDraft';
 import { addTypedInterests, isPresetInterest, PRESET_INTERESTS } from './interests';
 import { useDescribeFieldError } from './useDescribeFieldError';
@@ -43,6 +43,7 @@ export function InterestPicker({ interests, typedText, error, onChange, onChange
   }
 
   const chipError = error?.key === 'tooLong' ? undefined : describeError(error);
+  useAnnouncement(chipError);
   return (
     <Section title={t('form.interests')}>
       <Text variant="caption" color={chipError ? 'danger' : 'textMuted'} role={chipError ? 'alert' : undefined}>

@@ -45,7 +45,7 @@ async function renderEssay(fields: Partial<Schemas['Essay']> = {}, device = crea
     stored,
     updateEssay,
     pressButton: async (name: string | RegExp) => user.press(await screen.findByRole('button', { name })),
-    openComparison: async () => user.press(await screen.findByRole('tab', { name: 'Compare' })),
+    openComparison: async () => user.press(await screen.findByRole('button', { name: 'Compare' })),
     typeText: async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text),
   };
 }
@@ -61,6 +61,14 @@ test('Finish saves both edited fields first and opens the PDF', async () => {
   await waitFor(() => expect(getCurrentRoute().name).toBe('EssayPdf'));
   expect(stored.essay).toMatchObject({ title: 'The Gate', body: 'A new text.' });
   expect(server.getRequests('post', '/essays/{id}/finish')).toMatchObject([{ body: { baseRevision: 3 } }]);
+});
+
+test('the comparison names each change for screen readers', async () => {
+  const { openComparison } = await renderEssay();
+
+  await openComparison();
+
+  expect(await screen.findByLabelText('We had a tree(left out: , you know)')).toBeOnTheScreen();
 });
 
 test("the server's echo of an edit does not replace the input", async () => {

@@ -43,6 +43,8 @@ export function DownloadButton({ book }: { book: NarratedBook }) {
         accessible
         role="progressbar"
         aria-label={t('download.running', { title })}
+        aria-valuemin={0}
+        aria-valuemax={100}
         aria-valuenow={percent}
         style={styles.target}
       >

@@ -2,7 +2,7 @@ import { limits } from '@dotori/api-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodeField } from '../../components';
+import { CodeField, useAnnouncement } from '../../components';
 import { useDevice } from '../../device';
 import { FormIntro } from './FormIntro';
 
@@ -19,6 +19,8 @@ export function NewPinForm({ title, message, onChosen }: NewPinFormProps) {
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
   const isRepeating = firstPin !== null;
+  const stepTitle = isRepeating ? t('newPin.repeatTitle') : title;
+  useAnnouncement(stepTitle);
 
   const handleChangePin = (pin: string) => {
     setHasMismatch(false);
@@ -34,10 +36,7 @@ export function NewPinForm({ title, message, onChosen }: NewPinFormProps) {
 
   return (
     <>
-      <FormIntro
-        title={isRepeating ? t('newPin.repeatTitle') : title}
-        message={isRepeating ? t('newPin.repeatMessage') : message}
-      />
+      <FormIntro title={stepTitle} message={isRepeating ? t('newPin.repeatMessage') : message} />
       <CodeField
         key={String(isRepeating)}
         label={t(isRepeating ? 'newPin.repeatLabel' : 'newPin.label')}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, IconButton, Screen } from '../../components';
+import { EmptyState, IconButton, Screen, useAnnouncement } from '../../components';
 import { spacing } from '../../theme';
 import { LocalEssayList } from '../essays';
 import { UnsentWorkBanner } from '../unsentWork';
@@ -26,6 +26,8 @@ export function LibraryScreen() {
   const { query, items, isLibraryEmpty } = useFilteredLibrary(filter);
   const deleteItem = useDeleteItem();
   const hasFinishedEssay = items?.some((item) => item.type === 'essay' && item.status === 'finished');
+
+  useAnnouncement(items?.length === 0 && !isLibraryEmpty ? t('noMatches.title') : null);
 
   const changeFilter = (change: Partial<LibraryFilter>) => setFilter((current) => ({ ...current, ...change }));
 

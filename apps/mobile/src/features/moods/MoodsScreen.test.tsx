@@ -69,7 +69,7 @@ test('the previous month is requested by its first and last day', async () => {
   const { from, to } = getPeriod('month', new Date(), -1);
   const user = await openReport();
 
-  await user.press(await screen.findByRole('tab', { name: 'Month' }));
+  await user.press(await screen.findByRole('button', { name: 'Month' }));
   await user.press(screen.getByRole('button', { name: 'Previous month' }));
 
   expect(getLastQuery()).toEqual({ childId: mina.id, from, to });

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Text } from '../../components';
+import { IconButton, Text, useChangeAnnouncement } from '../../components';
 import { formatDate, useLanguage, type Language } from '../../locales';
 import { spacing } from '../../theme';
 import type { Period } from './period';
@@ -23,12 +23,13 @@ function formatPeriod({ unit, from, to }: Period, language: Language): string {
 
 export function PeriodStepper({ period, isCurrent, onStep }: PeriodStepperProps) {
   const { t } = useTranslation('moods');
-  const language = useLanguage();
+  const label = formatPeriod(period, useLanguage());
+  useChangeAnnouncement(label);
   return (
     <View style={styles.stepper}>
       <IconButton icon={ChevronLeft} label={t(`period.${period.unit}.previous`)} onPress={() => onStep(-1)} />
-      <Text variant="label" align="center" aria-live="polite" style={styles.label}>
-        {formatPeriod(period, language)}
+      <Text variant="label" align="center" style={styles.label}>
+        {label}
       </Text>
       <IconButton
         icon={ChevronRight}

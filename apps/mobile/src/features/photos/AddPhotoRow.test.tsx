@@ -58,7 +58,7 @@ test('a photo with one face is uploaded and chosen', async () => {
 test('a parent’s photo belongs to no child', async () => {
   await openPicker();
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Parent' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Parent' }));
   await pressButton('Take a photo');
 
   await waitFor(() =>

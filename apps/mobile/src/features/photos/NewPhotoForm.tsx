@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { ErrorNotice, Notice, Row, RowGroup, SegmentedControl, Text } from '../../components';
+import { ErrorNotice, Notice, Row, RowGroup, SegmentedControl, Text, useAnnouncement } from '../../components';
 import { useDevice, type PhotoSource } from '../../device';
 import { colors } from '../../theme';
 import { useAddPhoto, type Photo } from './queries';
@@ -23,6 +23,7 @@ export function NewPhotoForm({ childId, onAdded }: { childId: string; onAdded: (
   const addPhoto = useAddPhoto();
   const [subject, setSubject] = useState<Photo['subject']>('child');
   const status = addPhoto.data?.status;
+  useAnnouncement(addPhoto.isPending ? t('picker.checking') : null);
 
   const handlePick = (source: PhotoSource) =>
     addPhoto.mutate(
@@ -61,7 +62,7 @@ export function NewPhotoForm({ childId, onAdded }: { childId: string; onAdded: (
           <Row
             icon={ScanFace}
             label={t('picker.checking')}
-            trailing={<ActivityIndicator aria-label={t('picker.checking')} color={colors.primary} />}
+            trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
           />
         ) : (
           SOURCES.map(({ source, icon }) => (

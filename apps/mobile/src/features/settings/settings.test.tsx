@@ -21,7 +21,7 @@ beforeEach(() => {
 
 async function openSettings() {
   const { user, device } = await renderApp();
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByRole('button', { name: 'Settings' }));
   await screen.findByText('parent@example.com');
   const pressButton = async (name: string | RegExp) => user.press(await screen.findByRole('button', { name }));
   return { user, device, pressButton };
@@ -56,7 +56,7 @@ test('picking a language translates the app at once', async () => {
   await pressButton(/^Language/);
   await user.press(screen.getByRole('radio', { name: '日本語' }));
 
-  expect(screen.getByRole('tab', { name: '設定' })).toBeSelected();
+  expect(screen.getByRole('button', { name: '設定' })).toBeSelected();
 });
 
 test('a language picked offline reaches the account when the connection returns', async () => {

@@ -1,3 +1,4 @@
+import type { Schemas } from '@dotori/api-types';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMediaPlayback } from '../../../api';
 import { Button, Card, ErrorNotice, Notice, QueryState, Skeleton, Text } from '../../../components';
+import type { Language } from '../../../locales';
 import { colors, spacing } from '../../../theme';
 import type { Essay } from '../essay';
 import { useEssayComparison } from '../queries';
@@ -38,13 +40,7 @@ export function EssayComparison({ essay }: { essay: Essay }) {
               <Legend />
               {paragraphs.map(({ sentences }, paragraphIndex) => (
                 <View key={paragraphIndex}>
-                  <Text variant="book" language={essay.language}>
-                    {sentences
-                      .flatMap(({ segments }) => segments)
-                      .map(({ kind, text }, index) =>
-                        kind === 'unchanged' ? text : <Change key={index} kind={kind} text={text} />,
-                      )}
-                  </Text>
+                  <MarkedParagraph segments={sentences.flatMap(({ segments }) => segments)} language={essay.language} />
                   {essay.clips.map(
                     ({ id, audioKey }, index) =>
                       audioKey !== null &&
@@ -59,6 +55,21 @@ export function EssayComparison({ essay }: { essay: Essay }) {
         );
       }}
     </QueryState>
+  );
+}
+
+/** Screen readers skip text decoration, so the label names each change. */
+function MarkedParagraph({ segments, language }: { segments: Schemas['ComparisonSegment'][]; language: Language }) {
+  const { t } = useTranslation('essays');
+  const label = segments
+    .map(({ kind, text }) => (kind === 'unchanged' ? text : `(${t(`comparison.${kind}`)}: ${text.trim()}) `))
+    .join('');
+  return (
+    <Text variant="book" language={language} aria-label={label}>
+      {segments.map(({ kind, text }, index) =>
+        kind === 'unchanged' ? text : <Change key={index} kind={kind} text={text} />,
+      )}
+    </Text>
   );
 }
 

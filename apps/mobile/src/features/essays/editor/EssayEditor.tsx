@@ -4,7 +4,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../../api';
-import { Button, ButtonRow, ErrorNotice, Notice, Screen, Text, TextSizeButton } from '../../../components';
+import {
+  Button,
+  ButtonRow,
+  ErrorNotice,
+  Notice,
+  Screen,
+  Text,
+  TextSizeButton,
+  useAnnouncement,
+} from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { useSyncedText } from '../../../sync';
 import { SyncIssue } from '../../unsentWork';
@@ -36,6 +45,9 @@ export function EssayEditor({ essay }: { essay: Essay }) {
   const body = useEssayField(essay, 'body');
   const writing = useEssayWriting(essay, t('editor.refine'));
   const finishing = useEssayFinishing(essay);
+  // The editor replaces the progress ring without a navigation, which a screen reader would not notice.
+  const [initialTitle] = useState(essay.title);
+  useAnnouncement(initialTitle);
 
   const textError = findTextError('title', title.text) ?? findTextError('body', body.text);
   // The notice is above the text, which can be many screens long, so the footer points to it.

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api';
-import { Card, Text, TextField } from '../../../components';
+import { Card, Text, TextField, useAnnouncement } from '../../../components';
 import type { Language } from '../../../locales';
 import type { SyncedText } from '../../../sync';
 import { spacing } from '../../../theme';
@@ -20,10 +20,11 @@ export function EssayTextFields({ title, body, language }: EssayTextFieldsProps)
   const titleError = findTextError('title', title.text);
   const bodyError = findTextError('body', body.text);
   const isWaiting = !isOnline && (title.status === 'pending' || body.status === 'pending');
+  useAnnouncement(isWaiting ? t('editor.savedOffline') : null);
 
   return (
     <Card variant="raised" style={styles.page}>
-      <Text variant="caption" color={isWaiting ? 'warning' : 'textMuted'} aria-live="polite">
+      <Text variant="caption" color={isWaiting ? 'warning' : 'textMuted'}>
         {t(isWaiting ? 'editor.savedOffline' : 'editor.hint')}
       </Text>
       <TextField

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../../api';
-import { Button, EmptyState, ErrorNotice, Screen } from '../../../components';
+import { Button, EmptyState, ErrorNotice, Screen, useAnnouncement } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import type { Essay } from '../essay';
 import { useEssayWriting } from '../useEssayWriting';
@@ -13,6 +13,7 @@ export function FailedEssay({ essay }: { essay: Essay }) {
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
   const writing = useEssayWriting(essay, t('common:retry'));
+  useAnnouncement(t('failure.title'));
 
   return (
     <Screen

@@ -41,7 +41,7 @@ export function GeneratingEssay({ essay }: { essay: Essay }) {
         <Text variant="title" align="center">
           {t('generating.title')}
         </Text>
-        <Text variant="label" color="link" align="center">
+        <Text aria-hidden variant="label" color="link" align="center">
           {label}
         </Text>
         <Text color="textMuted" align="center">

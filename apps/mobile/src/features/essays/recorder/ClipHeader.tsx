@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMediaPlayback } from '../../../api';
-import { ErrorNotice, IconButton, Text } from '../../../components';
+import { ErrorNotice, IconButton, Text, useChangeAnnouncement } from '../../../components';
 import { formatDuration } from '../../../locales';
 import { colors, radius, spacing, useSizeMode } from '../../../theme';
 import type { Clip } from '../clips';
@@ -68,13 +68,15 @@ function ClipTitle({ clip, number }: ClipHeaderProps) {
   const { t } = useTranslation('essays');
   const { icon: StateIcon, color } = stateMarks[clip.state];
   const title = t('clip.title', { number });
+  const stateLabel = t(`clip.state.${clip.state}`);
+  useChangeAnnouncement(`${title}, ${stateLabel}`);
   return (
-    <View style={styles.titles}>
+    <View accessible style={styles.titles}>
       <Text variant="label">{clip.durationSec > 0 ? `${title} · ${formatDuration(clip.durationSec)}` : title}</Text>
-      <View aria-live="polite" style={styles.state}>
+      <View style={styles.state}>
         <StateIcon color={colors[color]} size={16} />
         <Text variant="caption" color={color} style={styles.stateText}>
-          {t(`clip.state.${clip.state}`)}
+          {stateLabel}
         </Text>
       </View>
     </View>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Text } from '../../../components';
+import { Notice, Text, useAnnouncement } from '../../../components';
 import type { Recording } from '../../../device';
 import { formatDuration } from '../../../locales';
 import { spacing, useIsCompact } from '../../../theme';
@@ -32,6 +32,7 @@ interface RecorderPanelProps {
 export function RecorderPanel({ recording, isBusy, outcome, onStart }: RecorderPanelProps) {
   const { t } = useTranslation('essays');
   const isCompact = useIsCompact();
+  useAnnouncement(outcome === 'saved' ? t('recorder.saved') : null);
   return (
     <View style={styles.panel}>
       {!isCompact && <LevelMeter recording={recording} />}
@@ -43,13 +44,14 @@ export function RecorderPanel({ recording, isBusy, outcome, onStart }: RecorderP
       {recording ? (
         <RecordingProgress recording={recording} />
       ) : (
-        <Text variant="label" color={outcome === 'saved' ? 'success' : 'text'} align="center" aria-live="polite">
+        <Text variant="label" color={outcome === 'saved' ? 'success' : 'text'} align="center">
           {t(outcome === 'saved' ? 'recorder.saved' : 'recorder.invitation')}
         </Text>
       )}
       {isCompact && recording && <LevelMeter recording={recording} />}
       {outcome !== undefined && outcome !== 'cancelled' && outcome !== 'saved' && (
         <Notice
+          announced
           tone={outcomeTones[outcome]}
           title={t(`recorder.outcome.${outcome}.title`)}
           message={t(`recorder.outcome.${outcome}.message`)}
@@ -91,7 +93,7 @@ function RecordingProgress({ recording }: { recording: Recording }) {
         })}
       </Text>
       {isSilent && <Notice tone="warning" message={t('recorder.silence')} style={styles.notice} />}
-      {isNearLimit && <Notice tone="info" message={t('recorder.nearLimit')} style={styles.notice} />}
+      {isNearLimit && <Notice announced tone="info" message={t('recorder.nearLimit')} style={styles.notice} />}
     </>
   );
 }

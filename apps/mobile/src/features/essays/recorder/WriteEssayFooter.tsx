@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api';
-import { Button, ButtonRow, ErrorNotice, Text } from '../../../components';
+import { Button, ButtonRow, ErrorNotice, Text, useChangeAnnouncement } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { colors, radius, spacing } from '../../../theme';
 import { isClipInProgress, type Clip } from '../clips';
@@ -53,10 +53,12 @@ export function WriteEssayFooter({ essay, clips, canType, onType }: WriteEssayFo
 function WordProgress({ wordCount, hasClips }: { wordCount: number; hasClips: boolean }) {
   const { t } = useTranslation('essays');
   const minimum = limits.essayMinWords;
+  const message = hasClips ? t('write.tooShort', { wordCount, minimum }) : t('write.empty');
+  useChangeAnnouncement(message);
   return (
     <View style={styles.progress}>
-      <Text variant="caption" color="textMuted" align="center" aria-live="polite" maxFontSizeMultiplier={1.4}>
-        {hasClips ? t('write.tooShort', { wordCount, minimum }) : t('write.empty')}
+      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+        {message}
       </Text>
       {hasClips && (
         <View aria-hidden style={styles.track}>

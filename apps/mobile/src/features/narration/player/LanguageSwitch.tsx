@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '../../../components';
-import { languageNames, type Language } from '../../../locales';
+import { languageNames, languageTags, type Language } from '../../../locales';
 import { colors, radius, spacing } from '../../../theme';
 
 interface LanguageSwitchProps {
@@ -21,6 +21,7 @@ export function LanguageSwitch({ languages, value, onChange }: LanguageSwitchPro
           key={language}
           role="radio"
           aria-checked={language === value}
+          accessibilityLanguage={languageTags[language]}
           hitSlop={{ bottom: spacing.sm, top: spacing.sm }}
           onPress={() => onChange(language)}
           style={[styles.option, language === value && styles.selected]}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Touchable } from '../../../components';
+import { Touchable, useChangeAnnouncement } from '../../../components';
 import { colors, layout, radius, spacing, useIsCompact } from '../../../theme';
 import { selectBook } from '../playback/narratorState';
 import { controlStyles } from './controlStyles';
@@ -23,6 +23,8 @@ export function PlayerControls(props: ModeProps) {
   const pageIndex = useStore(narrator.store, (state) => state.pageIndex);
   const pageCount = useStore(narrator.store, (state) => selectBook(state).pages.length);
   const isFinished = useStore(narrator.store, (state) => state.phase === 'finished');
+  // While narration plays, an announcement would speak over it.
+  useChangeAnnouncement(isSilent ? t('player.pageOf', { page: pageIndex + 1, pageCount }) : null);
 
   return (
     <View style={[styles.controls, isCompact && styles.compact]}>

@@ -15,7 +15,7 @@ describe('text', () => {
   test('a thumbnail opens its page', async () => {
     const { user } = await renderStory(story);
 
-    await user.press(screen.getByRole('tab', { name: 'Page 3' }));
+    await user.press(screen.getByRole('button', { name: 'Page 3' }));
 
     expect(screen.getByLabelText('Text of page 3')).toHaveDisplayValue('Words of page 3.');
   });
@@ -106,7 +106,7 @@ describe('AI changes', () => {
   test('undoing added pages turns to the last remaining page', async () => {
     const { user, server } = await renderStory(continuedStory);
     server.on('delete', '/stories/{id}/changes/{changeId}', story);
-    await user.press(screen.getByRole('tab', { name: 'Page 8' }));
+    await user.press(screen.getByRole('button', { name: 'Page 8' }));
 
     await user.press(screen.getByRole('button', { name: 'Undo' }));
 

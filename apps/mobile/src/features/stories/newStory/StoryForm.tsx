@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, toApiError, useOfflineReason } from '../../../api';
-import { Button, ErrorNotice, RowGroup, Screen, Section } from '../../../components';
+import { Button, ErrorNotice, RowGroup, Screen, Section, useAnnouncement } from '../../../components';
 import { useDevice } from '../../../device';
 import { useAppNavigation } from '../../../routes';
 import { ChildPicker } from '../../children';
@@ -37,6 +37,7 @@ export function StoryForm({ title, profiles, initialChildId, essay }: StoryFormP
   const [isSubmitted, setIsSubmitted] = useState(false);
   const ideaError = useLengthError(essay ? '' : draft.idea, limits.ideaMaxLength);
   const moodError = isSubmitted && !draft.mood ? t('form.moodRequired') : undefined;
+  useAnnouncement(moodError);
 
   function openStory(retryAfterSeconds?: number) {
     if (!essay) draft.markSent();

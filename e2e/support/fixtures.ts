@@ -1,8 +1,7 @@
 import { test as base } from '@playwright/test';
-import { createInstance } from 'i18next';
 
+import { createI18n } from '../../apps/mobile/src/locales/createI18n.ts';
 import type { Language } from '../../apps/mobile/src/locales/languages.ts';
-import { resources } from '../../apps/mobile/src/locales/resources.ts';
 import { type Account, signIn } from '../../dev/client/account.ts';
 import type { InferenceScript } from '../../dev/inference/script.ts';
 import type { PreviewOptions } from '../../dev/preview/options.ts';
@@ -72,11 +71,7 @@ export const test = base.extend<AppOptions & AppFixtures, { stack: WorkerStack }
   account: async ({ stack, language }, provide) => provide(await signIn(stack, { language })),
 
   t: async ({ language }, provide) => {
-    const i18n = createInstance();
-    await i18n.init({
-      lng: language,
-      resources,
-      interpolation: { escapeValue: false },
+    const i18n = createI18n(language).cloneInstance({
       parseMissingKeyHandler: (key) => {
         throw new Error(`Translation key "${key}" does not exist.`);
       },

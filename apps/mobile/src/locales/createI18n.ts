@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 
+import { koreanNameFormats } from './koreanNames';
 import { DEFAULT_LANGUAGE, type Language } from './languages';
 import { resources } from './resources';
 
@@ -21,5 +22,6 @@ export function createI18n(language: Language): i18n {
     // Translations are rendered as text, never as markup.
     interpolation: { escapeValue: false },
   });
+  for (const [name, format] of Object.entries(koreanNameFormats)) instance.services.formatter?.add(name, format);
   return instance;
 }

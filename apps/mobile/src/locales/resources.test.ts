@@ -10,7 +10,7 @@ function listMessages(node: unknown, key = ''): [string, string][] {
 
 function getPlaceholdersByKey(node: unknown): Record<string, string[]> {
   return Object.fromEntries(
-    listMessages(node).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]),
+    listMessages(node).map(([key, text]) => [key, [...new Set(text.match(/(?<={{)\w+/g))].sort()]),
   );
 }
 

@@ -66,7 +66,7 @@ function Day({ date, moods }: { date: string; moods: Mood[] }) {
       </View>
     );
   }
-  const moodNames = moods.map((mood) => t(`mood.${mood}`)).join(', ');
+  const moodNames = moods.map((mood) => t(`mood.${mood}`)).join(t('listSeparator'));
   return (
     <View accessible role="img" aria-label={`${formatDate(date, language, 'short')}: ${moodNames}`}>
       <MoodFace mood={lastMood} scale={2} />

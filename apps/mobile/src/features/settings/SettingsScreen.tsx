@@ -21,7 +21,7 @@ import { LanguageRow } from './LanguageRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const { navigate } = useAppNavigation();
   const { appVersion } = useDevice();
   const { isVerified, hasPhotoConsent } = useGuardian().data ?? {};
@@ -34,7 +34,7 @@ export function SettingsScreen() {
         <Row
           icon={Users}
           label={t('family.children')}
-          value={profiles?.map((profile) => profile.name).join(', ')}
+          value={profiles?.map((profile) => profile.name).join(t('common:listSeparator'))}
           onPress={() => navigate('ChildList')}
         />
         <LanguageRow />

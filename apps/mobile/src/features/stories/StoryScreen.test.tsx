@@ -72,7 +72,7 @@ describe('busy server', () => {
   test('offers a tale', async () => {
     const { user } = await renderStory(waitingDraft);
 
-    await user.press(screen.getByRole('button', { name: 'Listen to a tale meanwhile' }));
+    await user.press(screen.getByRole('button', { name: 'Listen to a tale while you wait' }));
 
     expect(getCurrentRoute().name).toBe('FairyTales');
   });

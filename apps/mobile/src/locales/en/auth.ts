@@ -11,7 +11,7 @@ export const auth = {
     sentTo: 'We sent a 6-digit code to',
     label: 'Sign-in code',
     incomplete: 'Enter all 6 digits.',
-    help: 'The code works for 10 minutes.\nNot there? Look in your spam folder.',
+    help: 'The code expires in 10 minutes.\nCan’t find it? Check your spam folder.',
     submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{time}}',

@@ -7,7 +7,7 @@ export const children = {
   pickerLabel: 'Who is the story for?',
   empty: {
     title: 'Who is the hero?',
-    message: 'Add your child, and every book will star them.',
+    message: 'Add your child to make them the star of every book.',
   },
   form: {
     editTitle: 'Edit profile',
@@ -45,7 +45,7 @@ export const children = {
     clear: 'Leave it to the illustrator',
     skinTone: 'Skin',
     hairColor: 'Hair color',
-    hairStyle: 'Hair style',
+    hairStyle: 'Hairstyle',
     glasses: 'Glasses',
     withGlasses: 'With glasses',
     withoutGlasses: 'No glasses',

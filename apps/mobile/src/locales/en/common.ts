@@ -24,6 +24,7 @@ export const common = {
   language: 'Language',
   age: 'Age {{count}}',
   characterCount: '{{used}} of {{limit}} characters',
+  listSeparator: ', ',
   tabs: { home: 'Home', library: 'Library', moods: 'Moods', settings: 'Settings' },
   discard: {
     title: 'Leave without saving?',

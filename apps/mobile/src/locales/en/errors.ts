@@ -42,7 +42,7 @@ export const errors = {
     message: 'Something you entered can’t be used.',
     hint: 'Check that nothing is empty or too long.',
   },
-  payload_too_large: { message: 'That is too large to send.', hint: 'Try a shorter text or a smaller file.' },
+  payload_too_large: { message: 'That is too large to send.', hint: 'Try less text or a smaller file.' },
   unauthorized: { message: 'You have been signed out.', hint: 'Sign in again. Unsent work is still on this phone.' },
   not_found: { message: 'This is no longer here.', hint: 'It may have been deleted on another device.' },
   media_not_found: { message: 'The file didn’t arrive.', hint: 'Please send it again.' },
@@ -55,7 +55,7 @@ export const errors = {
   rate_limited: { message: 'Too many tries.', hint: 'Please wait a little and try again.' },
   daily_limit_reached: {
     message: 'You have reached today’s limit.',
-    hint: 'Your work is safe. You can go on tomorrow.',
+    hint: 'Your work is safe. You can continue tomorrow.',
   },
   too_many_generations: {
     message: 'Several books are being written already.',
@@ -76,7 +76,7 @@ export const errors = {
   verification_required: { message: 'A guardian needs to be verified first.', hint: 'You can do that in Settings.' },
   consent_required: {
     message: 'Photos need a guardian’s consent.',
-    hint: 'Give consent in Settings, or go on without a photo.',
+    hint: 'Give consent in Settings, or continue without a photo.',
   },
   unlock_required: { message: 'This needs the guardian PIN.', hint: 'Try again and enter the PIN.' },
   wrong_pin: { message: 'That PIN isn’t right.', hint: 'Please enter it again.' },
@@ -96,7 +96,7 @@ export const errors = {
     message: 'This recording is longer than 10 minutes.',
     hint: 'You can still play and share it. Please tell it again in shorter parts.',
   },
-  too_many_clips: { message: 'This essay has no room for more clips.', hint: 'You can go on in a new essay.' },
+  too_many_clips: { message: 'This essay has no room for more clips.', hint: 'You can continue in a new essay.' },
   transcript_too_short: { message: 'Record a bit more first.', hint: 'A minute or two of talking is enough.' },
   transcript_too_long: {
     message: 'That is too much for one essay.',

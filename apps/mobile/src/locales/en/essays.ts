@@ -48,16 +48,16 @@ export const essays = {
     running: 'of {{limit}} · Tap to stop',
     paused: 'of {{limit}} · Paused',
     silence: 'We can’t hear anything. Try moving closer to the phone.',
-    nearLimit: 'Less than a minute is left. You can go on in a new clip.',
+    nearLimit: 'Less than a minute left. You can continue in a new clip.',
     recovered: 'Your last recording was interrupted, and we kept it.',
     outcome: {
       limitReached: {
         title: 'Ten minutes are saved.',
-        message: 'Tap the button to go on.',
+        message: 'Tap the button to keep going.',
       },
       interrupted: {
         title: 'The recording was cut short.',
-        message: 'What you said so far is saved. Tap the button to go on.',
+        message: 'What you said so far is saved. Tap the button to keep going.',
       },
       empty: {
         title: 'Nothing was recorded.',
@@ -184,7 +184,7 @@ export const essays = {
     },
     bodyField: {
       label: 'Essay text',
-      required: 'The essay is empty. “Refine again” writes it anew.',
+      required: 'The essay is empty. Tap “Refine again” to rewrite it.',
       tooLong: 'The essay is too long. Please shorten it.',
     },
     refine: 'Refine again',
@@ -226,7 +226,7 @@ export const essays = {
       confirm: 'Finish and make the PDF',
     },
     incomplete: {
-      message: 'Some of what you told isn’t in this text yet. To bring it in, go back and choose “Refine again”.',
+      message: 'Some of what you told us isn’t in this text yet. To bring it in, go back and choose “Refine again”.',
       confirm: 'Finish without it',
     },
     cancel: 'Not yet',

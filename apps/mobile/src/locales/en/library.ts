@@ -54,7 +54,7 @@ export const library = {
     title: 'Delete “{{title}}”?',
     message: {
       story: 'Its pages, pictures and PDF will be gone for good. The day’s mood stays in the report.',
-      essay: 'Its recordings, text and PDF will be gone for good, and it will leave any life book that has it.',
+      essay: 'Its recordings, text and PDF will be gone for good, and it will be removed from any life book.',
       essay_collection: 'The life book and its PDF will be gone for good. The essays in it stay in your Library.',
     },
     done: 'Deleted.',

@@ -11,14 +11,14 @@ export const moods = {
       previous: 'Previous week',
       next: 'Next week',
       currentStories: 'Stories this week',
-      pastStories: 'Stories that week',
+      pastStories: 'Stories from that week',
     },
     month: {
       name: 'Month',
       previous: 'Previous month',
       next: 'Next month',
       currentStories: 'Stories this month',
-      pastStories: 'Stories that month',
+      pastStories: 'Stories from that month',
     },
   },
   summary: {
@@ -66,7 +66,7 @@ export const moods = {
   },
   notEnough: {
     title: 'Not enough moods yet',
-    current: 'Each story notes that day’s mood. The report begins with the second one.',
+    current: 'Each story notes that day’s mood. The report appears after two stories.',
     past: 'A report needs two stories, and this period has fewer.',
     noChild: 'Make stories with your child, and their moods will gather here.',
     action: 'Make a story',

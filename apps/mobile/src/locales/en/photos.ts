@@ -19,7 +19,7 @@ export const photos = {
   },
   denied: {
     title: 'Dotori can’t use the camera.',
-    hint: 'Allow it in phone settings, choose a photo, or go on without one.',
+    hint: 'Allow it in phone settings, choose a photo, or continue without one.',
   },
   unreadable: { title: 'That photo can’t be opened.', hint: 'Please choose another one.' },
   allowed: { title: 'You have allowed photos', message: 'They are used only to draw your books.' },
@@ -30,7 +30,7 @@ export const photos = {
   },
   empty: {
     title: 'No photos yet',
-    message: 'Add one when you make a story, and it will be kept here for the next.',
+    message: 'Add one when you make a story, and it will be kept here for next time.',
     action: 'Make a story',
   },
   retention: 'Deleted photos disappear at once, and their files are erased within 24 hours.',
@@ -50,7 +50,8 @@ export const photos = {
   revoke: {
     label: 'Withdraw consent',
     title: 'Withdraw your consent?',
-    message: 'All photos are deleted, and no new ones can be added. Your books, their illustrations and your PIN stay.',
+    message:
+      'All photos are deleted, and no new ones can be added. Your books, their illustrations and your PIN are kept.',
     confirm: 'Withdraw and delete',
     done: 'Consent withdrawn. Your photos have been deleted.',
     failed: 'Your consent was not withdrawn.',

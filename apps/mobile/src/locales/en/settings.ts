@@ -82,7 +82,7 @@ export const settings = {
     },
     crashReports: {
       title: 'Diagnostics',
-      body: 'If the app crashes, Firebase Crashlytics may receive your account’s ID and technical details of the phone and the error. Never a name, story, recording or photo. Google ML Kit counts faces on your phone. It sends Google usage and performance data, but no photo.',
+      body: 'If the app crashes, Firebase Crashlytics may receive your account’s ID and technical details of the phone and the error. It never receives a name, story, recording or photo. Google ML Kit counts faces on your phone. It sends Google usage and performance data, but no photo.',
     },
     deletion: {
       title: 'Taking it with you',

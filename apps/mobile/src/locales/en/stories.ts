@@ -17,7 +17,7 @@ export const stories = {
     gouache: 'Gouache',
     watercolor: 'Watercolor',
     crayon: 'Crayon',
-    paper_cut: 'Paper cut',
+    paper_cut: 'Cut paper',
   },
   fromEssay: {
     title: 'Make a picture book',
@@ -35,7 +35,7 @@ export const stories = {
     title: 'Many stories are being written',
     countdown: 'Your idea is saved. We’ll start again in {{time}}.',
     draft: 'Your idea is saved. Start whenever you like.',
-    tale: 'Listen to a tale meanwhile',
+    tale: 'Listen to a tale while you wait',
     tryNow: 'Try now',
   },
   failure: {
@@ -50,7 +50,7 @@ export const stories = {
       invalid_output: 'The words didn’t come out right.',
       unsafe_content: 'What was written wasn’t right for a child, so we left it out.',
       safety_unavailable: 'We couldn’t check that the words suit a child.',
-      edit_conflict: 'The page was edited meanwhile, so your words were kept.',
+      edit_conflict: 'The page was edited in the meantime, so your words were kept.',
       internal: 'Something went wrong on our side.',
     },
   },

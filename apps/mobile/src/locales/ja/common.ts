@@ -26,6 +26,7 @@ export const common = {
   language: '言語',
   age: '{{count}}さい',
   characterCount: '{{limit}}文字中{{used}}文字',
+  listSeparator: '、',
   tabs: { home: 'ホーム', library: '本だな', moods: 'きもち', settings: '設定' },
   discard: {
     title: '保存せずに戻りますか？',

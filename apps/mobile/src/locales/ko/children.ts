@@ -5,7 +5,7 @@ export const children = {
   add: '아이 추가',
   editLabel: '{{name}} 프로필 수정',
   newStory: '새 이야기',
-  newStoryLabel: '{{name}}의 새 이야기',
+  newStoryLabel: '{{name, koreanFamiliar}}의 새 이야기',
   pickerLabel: '누구의 이야기인가요?',
   empty: {
     title: '주인공은 누구인가요?',
@@ -86,7 +86,7 @@ export const children = {
     },
     example: {
       friend: '물웅덩이를 좋아하는 곱슬머리 친구',
-      pet: '한쪽 귀가 까만 하얀 강아지',
+      pet: '한쪽 귀만 까만 흰 강아지',
       toy: '낡은 파란 토끼 인형',
     },
   },
@@ -94,7 +94,7 @@ export const children = {
     nameRequired: '이름을 입력해 주세요.',
     nameTaken: '같은 이름의 단짝이 있어요.',
     tooLong: '{{limit}}자 이내로 입력해 주세요.',
-    ageRange: '{{min}}~{{max}}살 사이로 입력해 주세요.',
+    ageRange: '{{min}}살부터 {{max}}살까지 입력할 수 있어요.',
     interestRequired: '하나 이상 골라 주세요.',
     tooManyInterests: '{{limit}}개까지 고를 수 있어요. 하나를 먼저 빼 주세요.',
     summary: '위에 표시된 항목을 확인해 주세요.',

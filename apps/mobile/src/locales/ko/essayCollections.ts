@@ -4,8 +4,8 @@ export const essayCollections = {
   title: '인생책',
   defaultTitle: '내가 살아온 이야기',
   description: '표지와 차례를 갖춘 한 권의 책으로 엮어 드려요.',
-  chapterCount_one: '모두 {{count}}장',
-  chapterCount_other: '모두 {{count}}장',
+  chapterCount_one: '에세이 {{count}}편',
+  chapterCount_other: '에세이 {{count}}편',
   chapterNumber: '제{{number}}장',
   fields: {
     title: '책 제목',
@@ -35,7 +35,7 @@ export const essayCollections = {
   update: '저장하기',
   empty: {
     title: '인생책은 에세이 한 편에서 시작해요',
-    message: '완성한 에세이가 책의 한 장이 돼요.',
+    message: '완성한 에세이를 모아 한 권으로 엮어 드려요.',
     action: '추억 들려주기',
   },
   pdf: {

@@ -5,7 +5,7 @@ export const essays = {
   start: {
     title: '새 에세이',
     heading: '추억을 들려주세요',
-    description: '편하게 말씀하시면, 하신 말씀 그대로 글로 옮겨 드려요.',
+    description: '편하게 들려주시면 말씀하신 그대로 글로 옮겨 드려요.',
     action: '이야기 시작하기',
     resume: '하던 이야기 이어 가기',
     recovered: '보내지 못한 내용이 이 에세이에 담겨요.',
@@ -49,7 +49,7 @@ export const essays = {
     saved: '저장했어요. 더 들려주셔도 좋아요.',
     running: '/ {{limit}} · 누르면 끝나요',
     paused: '/ {{limit}} · 쉬는 중',
-    silence: '소리가 들리지 않아요. 휴대폰에 조금 더 가까이 말씀해 주세요.',
+    silence: '소리가 들리지 않아요. 휴대폰에 조금 더 가까이 대고 말씀해 주세요.',
     nearLimit: '1분도 남지 않았어요. 새 녹음으로 이어서 하실 수 있어요.',
     recovered: '중간에 끊긴 녹음을 저장해 두었어요.',
     outcome: {
@@ -76,7 +76,7 @@ export const essays = {
     },
     leave: {
       title: '아직 녹음 중이에요',
-      message: '나가시면 지금까지 하신 말씀을 저장해요.',
+      message: '지금 나가셔도 여기까지 하신 말씀은 저장돼요.',
       confirmLabel: '저장하고 나가기',
       cancelLabel: '계속 녹음하기',
     },
@@ -136,7 +136,7 @@ export const essays = {
   write: {
     action: '에세이 쓰기',
     empty: '먼저 녹음하거나 글로 써 주세요.',
-    tooShort: '조금만 더 들려주세요 · {{wordCount}} / {{minimum}} 단어',
+    tooShort: '조금만 더 들려주세요 · {{wordCount}}/{{minimum}}단어',
     offline: '에세이는 인터넷에 연결되면 쓸 수 있어요.',
   },
   unreadyClips: {
@@ -156,7 +156,7 @@ export const essays = {
   },
   generating: {
     title: '에세이를 쓰고 있어요',
-    reading: '말씀을 읽는 중',
+    reading: '들려주신 이야기를 읽는 중',
     section: '다듬는 중 {{number}} / {{total}}',
     promise: '말투는 그대로 두고, 살짝 다듬기만 해요.',
     canLeave: '나가셔도 괜찮아요. 다 되면 책장에 담겨요.',
@@ -175,9 +175,9 @@ export const essays = {
     tabs: {
       label: '보기',
       essay: '에세이',
-      comparison: '원래 말과 비교',
+      comparison: '원문과 비교',
     },
-    hint: '글을 누르면 고칠 수 있고, 저절로 저장돼요.',
+    hint: '글을 누르면 고칠 수 있고, 자동으로 저장돼요.',
     savedOffline: '고친 내용은 휴대폰에 보관 중이에요.',
     titleField: {
       label: '제목',
@@ -223,7 +223,7 @@ export const essays = {
     action: '완성하기',
     title: '에세이를 완성할까요?',
     complete: {
-      message: '인쇄하고 나눌 수 있는 PDF로 만들어 드려요. 나중에 고치려면 사본을 만들면 돼요.',
+      message: '인쇄하거나 공유할 수 있는 PDF로 만들어 드려요. 나중에 고치려면 사본을 만들면 돼요.',
       confirm: '완성하고 PDF 만들기',
     },
     incomplete: {
@@ -251,6 +251,6 @@ export const essays = {
   },
   pdf: {
     eyebrow: '나의 이야기',
-    closing: '{{date}}, {{name}}',
+    closing: '{{date}} {{name}} 구술',
   },
 } satisfies typeof source;

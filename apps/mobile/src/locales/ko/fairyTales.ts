@@ -14,7 +14,7 @@ export const fairyTales = {
   download: {
     start: '{{title}} 내려받기',
     running: '{{title}} 내려받는 중',
-    finished: '‘{{title}}’, 이제 오프라인에서도 들을 수 있어요.',
+    finished: '이제 ‘{{title}}’ 이야기를 오프라인에서도 들을 수 있어요.',
     failed: '내려받기가 멈췄어요.',
     offline: '내려받으려면 인터넷에 연결해 주세요. 지금은 휴대폰 목소리로 들을 수 있어요.',
     remove: '{{title}} 내려받은 음성 지우기',

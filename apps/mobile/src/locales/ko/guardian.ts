@@ -3,7 +3,7 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: '보호자만 볼 수 있어요',
-    message: '보호자 PIN으로 기분 리포트와 사진 사용 동의를 보호해요.',
+    message: '기분 리포트와 사진 사용 동의는 보호자 PIN으로 잠가 둬요.',
     action: '보호자 확인하기',
   },
   verification: { title: '보호자 확인', step: '{{total}}단계 중 {{step}}단계' },
@@ -54,7 +54,7 @@ export const guardian = {
     label: '보호자 PIN',
     checking: '확인 중…',
     forgotten: 'PIN을 잊으셨나요?',
-    lockedFor: '{{time}} 뒤에 다시 입력할 수 있어요.',
+    lockedFor: '{{time}} 후에 다시 입력할 수 있어요.',
   },
   reset: { action: '새 PIN 정하기', message: '이메일로 받은 인증번호로 확인해요.', codeTitle: '본인 확인' },
   code: {
@@ -63,14 +63,14 @@ export const guardian = {
     sent: '방금 보내 드린 이메일의 6자리 인증번호를 입력해 주세요.',
     label: '6자리 인증번호',
     resend: '인증번호 다시 받기',
-    resendIn: '{{time}} 후에 다시 받기',
+    resendIn: '인증번호 다시 받기 ({{time}})',
   },
   change: {
     title: 'PIN 변경',
     currentTitle: '지금 쓰는 PIN을 입력해 주세요',
     currentMessage: '확인한 뒤 새 PIN을 정할 수 있어요.',
     newTitle: '새 PIN을 정해 주세요',
-    offline: '그동안 지금 쓰는 PIN은 그대로 쓸 수 있어요.',
+    offline: '그때까지는 지금 PIN을 그대로 쓰면 돼요.',
     done: 'PIN을 바꿨어요.',
   },
 } satisfies typeof source;

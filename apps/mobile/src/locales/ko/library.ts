@@ -19,14 +19,14 @@ export const library = {
   badge: {
     draft: '초안',
     ready: '초안',
-    recording: '녹음 중',
+    recording: '이야기하는 중',
     generating: '쓰는 중…',
     failed: '다시 시도',
     lifeBook: '인생책',
   },
   untitled: {
-    story: '{{name}}의 이야기',
-    essay: '{{name}}의 추억',
+    story: '{{name, koreanFamiliar}}의 이야기',
+    essay: '{{name, koreanHonorific}}의 추억',
   },
   search: {
     open: '검색',
@@ -40,7 +40,7 @@ export const library = {
   },
   noMatches: {
     title: '찾는 책이 없어요',
-    message: '다른 낱말이나 조건으로 찾아보세요.',
+    message: '다른 검색어나 조건으로 찾아보세요.',
     action: '모든 책 보기',
   },
   lifeBook: {

@@ -13,14 +13,14 @@ export const moods = {
       previous: '이전 주',
       next: '다음 주',
       currentStories: '이번 주 이야기',
-      pastStories: '그 주의 이야기',
+      pastStories: '이 기간의 이야기',
     },
     month: {
       name: '월간',
       previous: '이전 달',
       next: '다음 달',
       currentStories: '이번 달 이야기',
-      pastStories: '그 달의 이야기',
+      pastStories: '이 기간의 이야기',
     },
   },
   summary: {
@@ -29,11 +29,12 @@ export const moods = {
       calm: '편안한 날이 많았어요',
       sad: '슬픈 날이 많았어요',
       angry: '화난 날이 많았어요',
-      excited: '신나는 날이 많았어요',
+      excited: '신난 날이 많았어요',
       scared: '무서운 날이 많았어요',
     },
-    tie: '{{moods}} 모두 골고루',
-    separator: ', ',
+    // Every name below ends in ㅁ, so the particles 과 and 이 fit all of them.
+    tie: '{{moods}}이 똑같이 많았어요',
+    separator: '과 ',
     name: {
       happy: '기쁨',
       calm: '편안함',
@@ -69,7 +70,7 @@ export const moods = {
   notEnough: {
     title: '아직 기분 기록이 부족해요',
     current: '이야기를 만들면 그날의 기분이 기록돼요. 두 편부터 리포트를 볼 수 있어요.',
-    past: '이 기간에는 이야기가 두 편이 안 돼요.',
+    past: '이야기가 두 편 이상 있어야 리포트를 볼 수 있어요.',
     noChild: '아이와 이야기를 만들면 기분 기록이 이곳에 모여요.',
     action: '이야기 만들기',
   },

@@ -24,8 +24,8 @@ export const narration = {
     fast: '빠르게',
   },
   sleepTimer: {
-    title: '잠자기 타이머',
-    running: '잠자기 타이머, {{minutes}}분 남음',
+    title: '취침 타이머',
+    running: '취침 타이머, {{minutes}}분 남음',
     remaining: '{{minutes}}분',
     duration: '{{minutes}}분',
     off: '끄기',
@@ -44,7 +44,7 @@ export const narration = {
     action: '돌아가기',
   },
   engineFailed: {
-    title: '목소리가 멈췄어요',
+    title: '읽어 주기가 멈췄어요',
     message: '휴대폰이 이 페이지를 읽지 못했어요. 읽던 곳은 그대로 있어요.',
   },
   installHint: {
@@ -61,14 +61,14 @@ export const narration = {
   voices: {
     title: '읽어 주는 목소리',
     heading: '누가 읽어 줄까요?',
-    introduction: '언어마다 목소리를 고를 수 있어요. 누르면 미리 들려줘요.',
+    introduction: '언어마다 목소리를 고를 수 있어요. 누르면 미리 들어 볼 수 있어요.',
     bookLanguage: '책의 언어',
     storyteller: '이야기꾼 {{number}}',
     serverTitle: 'Dotori 이야기꾼',
     serverFooter: '화면을 꺼도 이어지는 자연스러운 목소리예요. 처음 들을 때만 인터넷이 필요해요.',
     serverOffline: '인터넷에 연결되면 Dotori 이야기꾼이 나타나요.',
     deviceTitle: '휴대폰 목소리',
-    deviceFooter: '이야기꾼과 연결되지 않을 때도 휴대폰 목소리로 이어서 읽어 줘요.',
+    deviceFooter: '이야기꾼 목소리를 불러오지 못하면 휴대폰 목소리로 이어서 읽어 줘요.',
     playingSample: '미리 듣는 중…',
     sampleFailed: '지금은 미리 들을 수 없어요. 고른 목소리는 저장했어요.',
     sample: '이불 잘 덮었나요? 그럼 이야기를 시작할게요.',

@@ -1,7 +1,7 @@
 import type { photos as source } from '../en/photos';
 
 export const photos = {
-  title: '사진과 동의',
+  title: '사진·동의 관리',
   subject: { child: '아이', parent: '보호자' },
   photoOf: '{{name}} 사진',
   row: { add: '사진 추가', chosen: '사진' },

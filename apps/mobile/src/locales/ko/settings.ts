@@ -12,7 +12,7 @@ export const settings = {
     verify: '보호자 확인',
     verifyDescription: '기분 리포트와 사진에 쓸 PIN을 정해요',
     changePin: 'PIN 변경',
-    photos: '사진과 동의',
+    photos: '사진·동의 관리',
     consentGiven: '동의함',
     consentNotGiven: '동의 안 함',
   },
@@ -30,11 +30,11 @@ export const settings = {
     action: '로그아웃',
     title: '로그아웃할까요?',
     message: '책은 계정에 그대로 남고, 이 휴대폰에 저장된 사본만 지워져요.',
-    unsentTitle: '아직 보내지 못한 작업이 있어요',
+    unsentTitle: '아직 보내지 못한 내용이 있어요',
     unsentMessage_one:
-      '녹음이나 수정 {{count}}건이 이 휴대폰에만 있어서 로그아웃하면 사라져요. 먼저 인터넷에 연결해 보내 주세요.',
+      '녹음이나 고친 글 {{count}}개가 이 휴대폰에만 있어서 로그아웃하면 사라져요. 먼저 인터넷에 연결해 보내 주세요.',
     unsentMessage_other:
-      '녹음이나 수정 {{count}}건이 이 휴대폰에만 있어서 로그아웃하면 사라져요. 먼저 인터넷에 연결해 보내 주세요.',
+      '녹음이나 고친 글 {{count}}개가 이 휴대폰에만 있어서 로그아웃하면 사라져요. 먼저 인터넷에 연결해 보내 주세요.',
     unsentAction: '지우고 로그아웃',
   },
   deleteAccount: {

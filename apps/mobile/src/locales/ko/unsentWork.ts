@@ -11,7 +11,7 @@ export const unsentWork = {
   },
   empty: {
     title: '확인할 내용이 없어요',
-    message: '오프라인에서 만든 내용은 인터넷에 연결되면 보내요.',
+    message: '오프라인에서 만든 내용은 인터넷에 연결되면 자동으로 보내요.',
   },
   storyText: '그림책에 쓴 글',
   essayText: '에세이에 쓴 글',
@@ -34,7 +34,7 @@ export const unsentWork = {
     },
   },
   orphaned: {
-    title: '원본이 다른 기기에서 삭제되었어요.',
+    title: '원본이 다른 기기에서 삭제됐어요.',
     message: '여기서 더한 내용은 휴대폰에 남아 있어요.',
   },
   keepInNewEssay: '새 에세이에 담기',

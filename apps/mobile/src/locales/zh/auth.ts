@@ -5,7 +5,7 @@ export const auth = {
   sessionExpired: '请重新登录。书和尚未上传的内容都还在。',
   email: {
     label: '电子邮箱',
-    invalid: '请输入形如 name@example.com 的邮箱地址。',
+    invalid: '请输入正确的邮箱，如 name@example.com。',
     submit: '获取验证码',
   },
   code: {
@@ -13,10 +13,10 @@ export const auth = {
     sentTo: '6位验证码已发送至',
     label: '验证码',
     incomplete: '请输入完整的6位验证码。',
-    help: '验证码10分钟内有效。\n没收到？请看看垃圾邮件。',
+    help: '验证码10分钟内有效。\n没收到？请查看垃圾邮件箱。',
     submit: '登录',
     resend: '重新发送验证码',
-    resendIn: '{{time}}后可重新发送',
+    resendIn: '重新发送（{{time}}）',
     resent: '新的验证码已发送。',
   },
 } satisfies typeof source;

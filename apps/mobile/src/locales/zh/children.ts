@@ -9,12 +9,12 @@ export const children = {
   pickerLabel: '故事写给谁？',
   empty: {
     title: '谁是小主角？',
-    message: '添加孩子，每本绘本都由孩子当主角。',
+    message: '建一份档案，让孩子成为每本绘本的主角。',
   },
   form: {
     editTitle: '编辑档案',
     name: '名字',
-    namePlaceholder: '在家里的叫法',
+    namePlaceholder: '小名也可以',
     age: '年龄',
     gender: '性别',
     interests: '喜欢什么',
@@ -25,7 +25,7 @@ export const children = {
   gender: {
     girl: '女孩',
     boy: '男孩',
-    unspecified: '不填写',
+    unspecified: '保密',
   },
   interest: {
     dinosaurs: '恐龙',
@@ -38,7 +38,7 @@ export const children = {
     music: '音乐',
     drawing: '画画',
     sports: '运动',
-    cooking: '做美食',
+    cooking: '做饭',
     insects: '昆虫',
   },
   appearance: {
@@ -69,7 +69,7 @@ export const children = {
     short: '短发',
     bob: '齐耳短发',
     long: '长发',
-    pigtails: '双辫',
+    pigtails: '双马尾',
     curly: '卷发',
   },
   companions: {
@@ -86,7 +86,7 @@ export const children = {
     },
     example: {
       friend: '卷头发，爱踩水坑',
-      pet: '一只耳朵黑黑的小白狗',
+      pet: '有一只黑耳朵的小白狗',
       toy: '旧旧的蓝色兔子玩偶',
     },
   },
@@ -94,7 +94,7 @@ export const children = {
     nameRequired: '请输入名字。',
     nameTaken: '已经有同名的小伙伴了。',
     tooLong: '请不要超过{{limit}}个字。',
-    ageRange: '请输入{{min}}到{{max}}岁。',
+    ageRange: '年龄需在{{min}}到{{max}}岁之间。',
     interestRequired: '请至少选一个。',
     tooManyInterests: '最多选{{limit}}个，请先去掉一个。',
     summary: '请检查上面标出的内容。',

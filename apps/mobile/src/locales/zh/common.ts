@@ -26,6 +26,7 @@ export const common = {
   language: '语言',
   age: '{{count}}岁',
   characterCount: '已输入{{used}}字，最多{{limit}}字',
+  listSeparator: '、',
   tabs: { home: '首页', library: '书架', moods: '心情', settings: '设置' },
   discard: {
     title: '不保存就离开吗？',
@@ -35,7 +36,7 @@ export const common = {
   },
   offline: {
     title: '当前离线。',
-    message: '书都还在。',
+    message: '您的书都还在。',
     reason: '联网后即可使用。',
     unreachableTitle: '暂时连不上 Dotori。',
     reconnect: '重新连接',

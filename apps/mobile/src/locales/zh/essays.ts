@@ -8,7 +8,7 @@ export const essays = {
     description: '您只管讲，Dotori 会照着您的原话写下来。',
     action: '开始讲述',
     resume: '接着上次讲',
-    recovered: '未能发送的内容会存入这篇文章。',
+    recovered: '未能上传的内容会存入这篇文章。',
   },
   local: {
     title: '仅保存在这部手机上',
@@ -66,7 +66,7 @@ export const essays = {
         message: '请点一下再讲，讲完后再点一下。',
       },
       diskFull: {
-        title: '手机没有空间录音了。',
+        title: '手机存储空间不足，无法录音。',
         message: '请先删除一些照片或视频，也可以改用打字。',
       },
       failed: {
@@ -100,7 +100,7 @@ export const essays = {
     pause: '暂停第{{number}}段',
     state: {
       unsent: '已存在手机里',
-      refused: '未能发送',
+      refused: '未能上传',
       transcribing: '正在转成文字…',
       failed: '未能转成文字',
       ready: '已保存',
@@ -136,7 +136,7 @@ export const essays = {
   write: {
     action: '写成文章',
     empty: '请先录一段，或者写一段。',
-    tooShort: '请再多讲一点 · {{wordCount}}/{{minimum}}词',
+    tooShort: '请再多讲一点 · {{wordCount}}/{{minimum}}个词',
     offline: '联网后就能写成文章。',
   },
   unreadyClips: {
@@ -200,10 +200,10 @@ export const essays = {
     },
   },
   comparison: {
-    ownWords: '{{percentage}}% 是您的原话。',
+    ownWords: '{{percentage}}%是您的原话。',
     explanation: '改动的字词标在下面。',
-    added: '添加的',
-    removed: '删去的',
+    added: '新增',
+    removed: '删去',
     hearIt: '听原声 · 第{{number}}段',
   },
   versions: {

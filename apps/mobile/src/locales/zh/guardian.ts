@@ -3,7 +3,7 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: '仅限家长使用',
-    message: '监护人密码可以保护心情报告和照片授权。',
+    message: '心情报告和照片授权由监护人密码保护。',
     action: '验证监护人身份',
   },
   verification: { title: '监护人验证', step: '第{{step}}步，共{{total}}步' },
@@ -25,7 +25,7 @@ export const guardian = {
     message: '请设置孩子不容易猜到的4位数字。',
     label: '新密码',
     repeatTitle: '请再输入一次',
-    repeatMessage: '请输入相同的4位数字进行确认。',
+    repeatMessage: '请确认刚才设置的4位数字。',
     repeatLabel: '确认新密码',
     mismatch: '两次输入不一致，请重新设置。',
   },
@@ -38,13 +38,13 @@ export const guardian = {
     deletion: { title: '可以随时撤回', detail: '在“设置”中撤回后，所有照片会在24小时内删除，已画好的插画会保留。' },
     checkbox: '我是孩子的家长或监护人，同意按上述方式使用照片。',
     agree: '同意并继续',
-    skip: '不使用照片，继续',
+    skip: '暂不使用照片',
     unchecked: '请先勾选同意。',
   },
   unlock: {
     title: '请家长来操作',
     gateMessage: '输入监护人密码后即可查看。',
-    actionMessage: '请输入监护人密码以继续。',
+    actionMessage: '请先输入监护人密码。',
     label: '监护人密码',
     checking: '正在验证…',
     forgotten: '忘记密码？',
@@ -57,7 +57,7 @@ export const guardian = {
     sent: '请输入邮件中的6位验证码。',
     label: '6位验证码',
     resend: '重新发送验证码',
-    resendIn: '{{time}}后可重新发送',
+    resendIn: '重新发送（{{time}}）',
   },
   change: {
     title: '修改密码',

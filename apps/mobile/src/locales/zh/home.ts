@@ -6,7 +6,7 @@ export const home = {
     afternoon: '下午好',
     evening: '晚上好',
   },
-  title: '今天做本什么书？',
+  title: '今天想做本什么书？',
   kids: {
     title: '儿童绘本',
     description: '让孩子成为\n故事的主角',

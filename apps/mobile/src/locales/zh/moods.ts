@@ -9,18 +9,18 @@ export const moods = {
   period: {
     label: '时间范围',
     week: {
-      name: '每周',
+      name: '按周',
       previous: '上一周',
       next: '下一周',
       currentStories: '本周的故事',
-      pastStories: '那一周的故事',
+      pastStories: '当周的故事',
     },
     month: {
-      name: '每月',
+      name: '按月',
       previous: '上个月',
       next: '下个月',
       currentStories: '本月的故事',
-      pastStories: '那个月的故事',
+      pastStories: '当月的故事',
     },
   },
   summary: {
@@ -69,7 +69,7 @@ export const moods = {
   notEnough: {
     title: '心情记录还不够',
     current: '每个故事都会记下当天的心情，有两个故事就能看到报告。',
-    past: '这段时间的故事不到两个。',
+    past: '至少要有两个故事，才能看到报告。',
     noChild: '和孩子一起创作故事，心情就会记录在这里。',
     action: '创作故事',
   },

@@ -53,7 +53,7 @@ export const settings = {
   },
   licenses: {
     title: '开源许可',
-    introduction: 'Dotori 使用了以下程序库和字体，感谢每一位作者。',
+    introduction: 'Dotori 使用了以下开源库和字体，感谢每一位作者。',
   },
   privacy: {
     title: '隐私',
@@ -77,7 +77,7 @@ export const settings = {
     },
     moods: {
       title: '心情记录',
-      body: '孩子选择的心情会融入当天的故事，并出现在受密码保护的报告中。它只是聊天的话题，不是诊断。',
+      body: '孩子选择的心情会融入当天的故事，并出现在受密码保护的报告中。它只是亲子聊天的话题，不能作为诊断依据。',
     },
     crashReports: {
       title: '诊断信息',

@@ -12,7 +12,7 @@ import { listFinishWarnings, type Story } from '../story';
 import { BookDetailFields } from './BookDetailFields';
 
 export function FinishSheet({ story, visible, onClose }: { story: Story; visible: boolean; onClose: () => void }) {
-  const { t } = useTranslation('stories');
+  const { t } = useTranslation(['stories', 'common']);
   const { haptics } = useDevice();
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
@@ -60,7 +60,11 @@ export function FinishSheet({ story, visible, onClose }: { story: Story; visible
         </Text>
       </View>
       {warnings.map(({ kind, pageNumbers }) => (
-        <Notice key={kind} tone="warning" message={t(`finish.warning.${kind}`, { pages: pageNumbers.join(', ') })} />
+        <Notice
+          key={kind}
+          tone="warning"
+          message={t(`finish.warning.${kind}`, { pages: pageNumbers.join(t('common:listSeparator')) })}
+        />
       ))}
       <BookDetailFields story={story} />
     </Sheet>

@@ -20,6 +20,16 @@ test('a Japanese record keeps Japanese glyph forms under a Chinese UI', async ()
   expect(screen.getByText('直 骨 今')).toHaveStyle({ fontFamily: 'NotoSansJP_400Regular' });
 });
 
+test.each([
+  ['ko', 'NotoSansKR_600SemiBold'],
+  ['zh', 'NotoSansSC_600SemiBold'],
+  ['ja', 'NotoSansJP_600SemiBold'],
+] as const)('a heading in %s is semibold', async (language, fontFamily) => {
+  await renderComponent(<Text variant="heading">Dotori</Text>, { language });
+
+  expect(screen.getByRole('heading')).toHaveStyle({ fontFamily });
+});
+
 test('nested text does not reset the size of its parent', async () => {
   await renderComponent(
     <Text variant="book" color="nightText">

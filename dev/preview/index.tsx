@@ -25,7 +25,12 @@ document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: c
 // A flex item keeps its size on a phone, and an icon shrinks beside long text in a browser by default.
 document.head.insertAdjacentHTML('beforeend', '<style>svg { flex-shrink: 0; }</style>');
 // Korean wraps between words on iOS (`lineBreakStrategyIOS`), and between syllables in a browser by default.
-document.head.insertAdjacentHTML('beforeend', '<style>[style*="GowunDodum"] { word-break: keep-all; }</style>');
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[style*="GowunDodum"], [style*="NotoSansKR"] { word-break: keep-all; }</style>',
+);
+// iOS avoids a last line of one word (`lineBreakStrategyIOS`), and a browser does not by default.
+document.head.insertAdjacentHTML('beforeend', '<style>[dir="auto"] { text-wrap-style: pretty; }</style>');
 
 function Preview(props: { device: Promise<Device>; apiBaseUrl: string }) {
   return <App device={use(props.device)} apiBaseUrl={props.apiBaseUrl} />;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Account, readData } from '../../dev/client/account.ts';
 import { createEssay, getEssay, startEssay } from '../../dev/client/essays.ts';
-import { expect, listEssays, MICROPHONE, STORYTELLER_NAMES, test } from '../support/essayFixtures.ts';
+import { expect, listEssays, MICROPHONE, test } from '../support/essayFixtures.ts';
 
 const UNTITLED_ESSAY = 'Grandma’s memories';
 
@@ -27,6 +27,7 @@ test('an essay started offline survives a restart and is sent once, in order', a
   recordClip,
   typeMemory,
   setOffline,
+  family,
 }) => {
   await openApp({ ...MICROPHONE, isOffline: true });
   await startNewEssay();
@@ -36,7 +37,7 @@ test('an essay started offline survives a restart and is sent once, in order', a
 
   await openApp({ isOffline: true });
   await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('button', { name: STORYTELLER_NAMES.en }).click();
+  await page.getByRole('button', { name: family.storytellerName }).click();
   await expect(page.getByText('Safe on this phone')).toHaveCount(2);
   await setOffline(false);
 
@@ -142,6 +143,7 @@ test('a 401 returns to Welcome, and unsent work is sent after the next sign-in',
   typeMemory,
   setOffline,
   pressButton,
+  family,
 }) => {
   await openApp({ isOffline: true });
   await startNewEssay();
@@ -153,7 +155,7 @@ test('a 401 returns to Welcome, and unsent work is sent after the next sign-in',
   await pressButton('auth:email.submit');
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await stack.inbox.takeCode(account.email));
 
-  await page.getByRole('button', { name: `${STORYTELLER_NAMES.en}’s memories` }).click();
+  await page.getByRole('button', { name: `${family.storytellerName}’s memories` }).click();
   await expect(page.getByRole('group', { name: 'Clip 1' })).toContainText('SavedTyped before the session ended.');
 });
 

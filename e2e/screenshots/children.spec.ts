@@ -26,14 +26,13 @@ test('child form', async ({ page, t, capture, openNewStory, pressButton }) => {
   await capture('child-form-discard');
 });
 
-test('child list', async ({ page, t, account, child, capture, openApp, pressButton }) => {
-  const longName = 'Maximiliana Wolfeschlegelstein';
+test('child list', async ({ page, t, account, child, capture, openApp, pressButton, family }) => {
   await createChild(account, {
-    name: longName,
+    name: family.longChildName,
     age: 11,
-    interests: ['robots', 'ocean', 'music', 'paper airplanes', '折り紙'],
+    interests: ['robots', 'ocean', 'music', family.customInterest, '折り紙'],
     appearance: { skinTone: 'tan', hairColor: 'brown', hairStyle: 'curly', hasGlasses: true },
-    companions: [{ kind: 'pet', name: 'Bori', description: 'A small white dog with one black ear' }],
+    companions: [{ kind: 'pet', ...family.pet }],
   });
   await openApp();
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
@@ -41,7 +40,7 @@ test('child list', async ({ page, t, account, child, capture, openApp, pressButt
   await expect(page.getByRole('heading', { name: child.name })).toBeVisible();
   await capture('child-list-default');
 
-  await pressButton('children:editLabel', { name: longName });
+  await pressButton('children:editLabel', { name: family.longChildName });
   await expect(page.getByText(t('children:appearance.hint'))).toBeVisible();
   await capture('child-form-long');
   await page.getByRole('button', { name: t('children:deletion.action') }).scrollIntoViewIfNeeded();

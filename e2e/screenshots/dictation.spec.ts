@@ -1,10 +1,9 @@
-import { createChild } from '../../dev/client/stories.ts';
 import { expect, test, transcripts } from '../support/essayFixtures.ts';
 
-test('dictating an idea', async ({ page, t, account, openApp, pressButton, capture }) => {
-  await createChild(account);
-  await openApp({ dictationSegments: [t('stories:change.rewrite.placeholder')] });
+test('dictating an idea', async ({ page, t, child, family, openApp, pressButton, capture }) => {
+  await openApp({ dictationSegments: [family.storyIdea] });
   await page.getByRole('button', { name: t('home:kids.description') }).click();
+  await expect(page.getByRole('radio', { name: child.name })).toBeChecked();
   await pressButton('dictation:start');
   await expect(page.getByText(t('dictation:listening'))).toBeVisible();
   await capture('dictation-listening');

@@ -2,7 +2,7 @@ import { readData, uploadMedia } from '../../dev/client/account.ts';
 import { createEssay, getEssay, startEssay, waitForEssay } from '../../dev/client/essays.ts';
 import { createChimeWav } from '../../dev/inference/speech.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
-import { expect, STORYTELLER_NAMES, test, transcripts } from '../support/essayFixtures.ts';
+import { expect, test, transcripts } from '../support/essayFixtures.ts';
 
 test('an essay from writing to its PDF', async ({
   page,
@@ -13,8 +13,9 @@ test('an essay from writing to its PDF', async ({
   openBook,
   pressButton,
   capture,
+  family,
 }) => {
-  const storytellerName = STORYTELLER_NAMES[language];
+  const storytellerName = family.storytellerName;
   const { id } = await startEssay(account, { language, storytellerName, clipTexts: [] });
   const audioKey = await uploadMedia(account, createChimeWav(8), 'wav');
   await readData(account.client.POST('/essays/{id}/clips', { params: { path: { id } }, body: { audioKey } }));
@@ -55,8 +56,19 @@ test('an essay from writing to its PDF', async ({
   await capture('essay-finished');
 });
 
-test('editing an essay', async ({ page, t, account, language, stack, openApp, pressButton, setOffline, capture }) => {
-  const { id, title } = await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] });
+test('editing an essay', async ({
+  page,
+  t,
+  account,
+  language,
+  stack,
+  openApp,
+  pressButton,
+  setOffline,
+  capture,
+  family,
+}) => {
+  const { id, title } = await createEssay(account, { language, storytellerName: family.storytellerName });
   const body = page.getByRole('textbox', { name: t('essays:editor.bodyField.label') });
   const essayUrl = `${stack.api.url}/essays/${id}`;
   const response = Promise.withResolvers<void>();

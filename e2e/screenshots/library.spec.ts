@@ -3,19 +3,12 @@ import { createChild, createStory, finishStory, startStory, waitForStory } from 
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-const names = {
-  en: { child: 'Mina', sibling: 'Leo', storyteller: 'Grandma' },
-  ko: { child: '미나', sibling: '민준', storyteller: '할머니' },
-  zh: { child: '朵朵', sibling: '乐乐', storyteller: '奶奶' },
-  ja: { child: 'ひな', sibling: 'はると', storyteller: 'おばあちゃん' },
-};
-
-test('home and library with books', async ({ page, openApp, account, capture, language, t }) => {
-  const child = await createChild(account, { name: names[language].child });
-  const sibling = await createChild(account, { name: names[language].sibling, age: 8 });
+test('home and library with books', async ({ page, openApp, account, capture, language, t, family }) => {
+  const child = await createChild(account, { name: family.childName });
+  const sibling = await createChild(account, { name: family.siblingName, age: 8 });
   await startEssay(account, { language: 'ko', storytellerName: '할아버지' });
   await createStory(account, { childId: sibling.id, language, mood: 'calm' });
-  await finishEssay(account, await createEssay(account, { language, storytellerName: names[language].storyteller }));
+  await finishEssay(account, await createEssay(account, { language, storytellerName: family.grandmotherName }));
   const story = await finishStory(account, (await createStory(account, { childId: child.id, language })).id);
   const libraryTab = page.getByRole('tab', { name: t('common:tabs.library') });
   const cover = page.getByRole('button', { name: story.title }).locator('img').first();
@@ -44,7 +37,7 @@ test('home and library with books', async ({ page, openApp, account, capture, la
   await page.getByRole('button', { name: t('common:close') }).click();
 
   await page.getByRole('button', { name: t('library:search.open') }).click();
-  await page.getByLabel(t('library:search.label')).fill('zebra');
+  await page.getByLabel(t('library:search.label')).fill(family.unmatchedSearchTerm);
   await expect(page.getByText(t('library:noMatches.title'))).toBeVisible();
   await capture('library-no-matches');
 
@@ -64,10 +57,11 @@ test('library with long names and unfinished books', async ({
   capture,
   language,
   t,
+  family,
 }) => {
-  const child = await createChild(account, { name: 'Alexandria-Josephine O’Connell' });
+  const child = await createChild(account, { name: family.longChildName });
   await createStory(account, { childId: child.id, language });
-  await startEssay(account, { language, storytellerName: 'Great-grandmother Wilhelmina' });
+  await startEssay(account, { language, storytellerName: family.longStorytellerName });
   const clearFault = inference.injectFault('story_pages', 'refusal');
   const { id } = await startStory(account, { childId: child.id, language });
   await waitForStory(account, id, (story) => story.status === 'failed');

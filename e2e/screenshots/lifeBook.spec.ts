@@ -3,22 +3,15 @@ import type { Page } from '@playwright/test';
 import { readData } from '../../dev/client/account.ts';
 import { createEssay, finishEssay } from '../../dev/client/essays.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
-import { expect, finishEssayAs, STORYTELLER_NAMES, test } from '../support/essayFixtures.ts';
+import { expect, finishEssayAs, test } from '../support/essayFixtures.ts';
 
-const CHAPTER_TITLES = {
-  en: ['The Persimmon Tree', 'My First Pay', 'The Night Train to Seoul, and Who Was Waiting There'],
-  ko: ['대문 옆 감나무', '첫 월급날', '서울 가는 밤 기차와 그곳에서 기다리던 사람'],
-  zh: ['门口的柿子树', '第一个月的工资', '开往省城的夜车，和在站台上等我的人'],
-  ja: ['門のそばの柿の木', '初任給', '東京行きの夜汽車と、ホームで待っていた人'],
-};
-
-test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture }) => {
-  const titles = CHAPTER_TITLES[language];
+test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture, family }) => {
+  const titles = family.essayTitles;
   const lastTitle = String(titles.at(-1));
   for (const title of titles) {
     await finishEssayAs(
       account,
-      await createEssay(account, { language, storytellerName: STORYTELLER_NAMES[language] }),
+      await createEssay(account, { language, storytellerName: family.storytellerName }),
       title,
     );
   }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { readData } from '../../dev/client/account.ts';
 import { startEssay } from '../../dev/client/essays.ts';
-import { expect, MICROPHONE, STORYTELLER_NAMES, test, transcripts } from '../support/essayFixtures.ts';
+import { expect, MICROPHONE, test, transcripts } from '../support/essayFixtures.ts';
 
 function scrollToLastClip(page: Page): Promise<void> {
   return page
@@ -11,14 +11,23 @@ function scrollToLastClip(page: Page): Promise<void> {
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
-test('a new essay and its first recording', async ({ page, t, language, inference, openApp, pressButton, capture }) => {
+test('a new essay and its first recording', async ({
+  page,
+  t,
+  language,
+  inference,
+  openApp,
+  pressButton,
+  capture,
+  family,
+}) => {
   await openApp({ ...MICROPHONE, dictationSegments: [transcripts[language]] });
   await page.getByRole('button', { name: t('home:senior.description') }).click();
   await expect(page.getByText(t('essays:start.heading'))).toBeVisible();
   await capture('new-essay-empty');
   await pressButton('essays:start.action');
   await capture('new-essay-invalid');
-  await page.getByRole('textbox').fill(STORYTELLER_NAMES[language]);
+  await page.getByRole('textbox').fill(family.storytellerName);
   await page.getByRole('radio', { name: t('common:topic.childhood') }).click();
   await capture('new-essay-filled');
 
@@ -58,7 +67,16 @@ test('a new essay and its first recording', async ({ page, t, language, inferenc
   await capture('recorder-deleting-clip');
 });
 
-test('a denied microphone and typing', async ({ page, t, language, openApp, startNewEssay, pressButton, capture }) => {
+test('a denied microphone and typing', async ({
+  page,
+  t,
+  language,
+  openApp,
+  startNewEssay,
+  pressButton,
+  capture,
+  family,
+}) => {
   await openApp({ microphonePermission: 'denied', dictationSegments: [] });
   await startNewEssay();
   await expect(page.getByText(t('essays:microphoneDenied.title'))).toBeVisible();
@@ -72,7 +90,7 @@ test('a denied microphone and typing', async ({ page, t, language, openApp, star
   await scrollToLastClip(page);
   await capture('recorder-too-short');
 
-  await page.getByRole('button', { name: STORYTELLER_NAMES[language] }).click();
+  await page.getByRole('button', { name: family.storytellerName }).click();
   await capture('recorder-details');
   await pressButton('common:close');
   await pressButton('common:back');
@@ -136,8 +154,9 @@ test('a full essay that is deleted elsewhere', async ({
   typeMemory,
   setOffline,
   capture,
+  family,
 }) => {
-  const storytellerName = STORYTELLER_NAMES[language];
+  const storytellerName = family.storytellerName;
   const clipTexts = Array.from({ length: 29 }, () => transcripts[language]);
   const { id } = await startEssay(account, { language, storytellerName, clipTexts });
   await openBook(storytellerName);

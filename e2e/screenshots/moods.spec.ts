@@ -6,9 +6,9 @@ import { createWeekOfMoods, openMoodReport } from '../support/moods.ts';
 
 test.beforeEach(({ account }) => verifyGuardian(account));
 
-test('mood report', async ({ page, openApp, account, capture, language, t }) => {
-  const child = await createChild(account);
-  const sibling = await createChild(account, { name: 'Alexandria-Josephine O’Connell', appearance: null });
+test('mood report', async ({ page, openApp, account, capture, language, t, family }) => {
+  const child = await createChild(account, { name: family.childName });
+  const sibling = await createChild(account, { name: family.longChildName, appearance: null });
   await createWeekOfMoods(account, { childId: child.id, language }, ['sad', 'calm', 'calm', 'sad', 'calm']);
   await createWeekOfMoods(account, { childId: sibling.id, language }, ['happy', 'scared']);
   const summary = page.getByRole('heading', { name: t('moods:summary.top.calm') });
@@ -45,8 +45,8 @@ const stateSetups = {
 } as const;
 
 for (const [state, { prepare, role, key }] of Object.entries(stateSetups)) {
-  test(`mood report: ${state}`, async ({ page, openApp, account, capture, t }) => {
-    await createChild(account);
+  test(`mood report: ${state}`, async ({ page, openApp, account, capture, t, family }) => {
+    await createChild(account, { name: family.childName });
     await prepare(page, '/moods');
     await openApp();
     await openMoodReport(page, t);

@@ -133,8 +133,8 @@ test('story player', async ({ account, language, story, highlight, capture, open
   await capture('story-player-long-page');
 });
 
-test('essay player', async ({ account, language, highlight, capture, openBook, pressButton }) => {
-  const essay = await createEssay(account, { language });
+test('essay player', async ({ account, language, highlight, capture, openBook, pressButton, family }) => {
+  const essay = await createEssay(account, { language, storytellerName: family.storytellerName });
   await openBook(essay.title);
   await pressButton('essays:editor.readAloud');
   await expect(highlight).toBeVisible();

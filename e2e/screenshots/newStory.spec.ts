@@ -2,26 +2,19 @@ import { createEssay } from '../../dev/client/essays.ts';
 import { createChild, startStory } from '../../dev/client/stories.ts';
 import { expect, test } from '../support/storyFixtures.ts';
 
-const IDEAS = {
-  en: 'A dinosaur who wants to visit the moon',
-  ko: '달에 가고 싶은 공룡',
-  zh: '想去月亮的恐龙',
-  ja: 'つきへ いきたい きょうりゅう',
-};
-
 test.use({
   previewOptions: ({ previewOptions }, provide) => provide({ ...previewOptions, dictationSegments: ['moon'] }),
 });
 
-test('new story', async ({ page, t, language, account, child, capture, openNewStory, pressButton }) => {
+test('new story', async ({ page, t, account, child, capture, openNewStory, pressButton, family }) => {
   const appearance = { skinTone: 'medium', hairColor: 'brown', hairStyle: 'short', hasGlasses: false } as const;
-  await createChild(account, { name: 'Leo', age: 8, gender: 'boy', appearance });
+  await createChild(account, { name: family.siblingName, age: 8, gender: 'boy', appearance });
   await openNewStory();
   await expect(page.getByRole('radio', { name: child.name })).toBeChecked();
   await capture('new-story-empty');
 
   const idea = page.getByRole('textbox', { name: t('stories:form.idea') });
-  await idea.fill(IDEAS[language]);
+  await idea.fill(family.storyIdea);
   await page.getByRole('radio', { name: t('common:mood.happy') }).click();
   await capture('new-story-filled');
 
@@ -31,11 +24,11 @@ test('new story', async ({ page, t, language, account, child, capture, openNewSt
   await pressButton('common:done');
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await idea.fill(`${IDEAS[language]} `.repeat(40).slice(0, 310));
-  await page.getByRole('checkbox', { name: 'Leo' }).click();
+  await idea.fill(`${family.storyIdea} `.repeat(40).slice(0, 310));
+  await page.getByRole('checkbox', { name: family.siblingName }).click();
   await capture('new-story-long');
 
-  await idea.fill(IDEAS[language]);
+  await idea.fill(family.storyIdea);
   await page.evaluate(() => window.dotoriControls.setOffline(true));
   await expect(page.getByText(t('common:offline.reason')).last()).toBeVisible();
   await capture('new-story-offline');
@@ -68,17 +61,17 @@ test('progress', async ({ page, t, language, account, child, inference, capture,
   await capture('story-finish-warning');
 });
 
-test('failure', async ({ page, t, language, account, child, inference, capture, openBook }) => {
+test('failure', async ({ page, t, language, account, child, inference, capture, openBook, family }) => {
   inference.injectFault('story_pages', 'refusal');
-  await startStory(account, { childId: child.id, language, idea: IDEAS[language] });
+  await startStory(account, { childId: child.id, language, idea: family.storyIdea });
   await openBook(child.name);
   await expect(page.getByText(t('stories:failure.title'))).toBeVisible();
   await capture('story-failed');
 });
 
-test('busy server', async ({ page, t, language, account, child, inference, capture, openBook }) => {
+test('busy server', async ({ page, t, language, account, child, inference, capture, openBook, family }) => {
   inference.holdReplies('story_pages');
-  const story = await startStory(account, { childId: child.id, language, idea: IDEAS[language] });
+  const story = await startStory(account, { childId: child.id, language, idea: family.storyIdea });
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route(`**/stories/${story.id}`, (route) =>
     route.fulfill({ headers, json: { ...story, status: 'draft' } }),
@@ -88,8 +81,8 @@ test('busy server', async ({ page, t, language, account, child, inference, captu
   await capture('story-waiting');
 });
 
-test('from an essay', async ({ page, t, language, account, child, capture, openBook, pressButton }) => {
-  const essay = await createEssay(account, { language });
+test('from an essay', async ({ page, t, language, account, child, capture, openBook, pressButton, family }) => {
+  const essay = await createEssay(account, { language, storytellerName: family.storytellerName });
   await openBook(essay.title);
   await pressButton('common:more');
   await page.getByRole('button', { name: t('essays:pictureBook.action') }).click();

@@ -29,8 +29,8 @@ test('photo picker', async ({ page, t, child, createPhoto, openNewStory, pressBu
   await capture('new-story-photo');
 });
 
-test('photos', async ({ page, t, account, child, createPhoto, openApp, openSetting, pressButton, capture }) => {
-  const longNamedChild = await createChild(account, { name: 'Maximiliana Wolfeschlegelstein' });
+test('photos', async ({ page, t, account, child, createPhoto, openApp, openSetting, pressButton, capture, family }) => {
+  const longNamedChild = await createChild(account, { name: family.longChildName });
   for (const childId of [longNamedChild.id, undefined, child.id]) await createPhoto(childId);
   await openApp();
   await openSetting('settings:guardian.photos');

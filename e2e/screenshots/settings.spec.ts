@@ -2,8 +2,8 @@ import { verifyGuardian } from '../../dev/client/guardian.ts';
 import { createChild } from '../../dev/client/stories.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-test('settings', async ({ page, openApp, account, capture, t }) => {
-  await createChild(account);
+test('settings', async ({ page, openApp, account, capture, t, family }) => {
+  await createChild(account, { name: family.childName });
   await verifyGuardian(account);
   const pressButton = (key: string) => page.getByRole('button', { name: t(key) }).click();
   await openApp();

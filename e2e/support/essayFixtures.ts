@@ -11,8 +11,6 @@ import { test as base } from './storyFixtures.ts';
 
 export { expect, transcripts };
 
-export const STORYTELLER_NAMES = { en: 'Soonja Kim', ko: '김순자', zh: '王秀兰', ja: '山田 和子' };
-
 /** Makes the preview's microphone deliver eight seconds of sound. */
 export const MICROPHONE: PreviewOptions = { recordingSample: Buffer.from(createChimeWav(8)).toString('base64') };
 
@@ -39,10 +37,10 @@ export async function finishEssayAs({ client }: Account, essay: Schemas['Essay']
 }
 
 export const test = base.extend<EssayFixtures>({
-  startNewEssay: async ({ page, t, language, pressButton }, provide) => {
+  startNewEssay: async ({ page, t, family, pressButton }, provide) => {
     await provide(async () => {
       await page.getByRole('button', { name: t('home:senior.description') }).click();
-      await page.getByRole('textbox', { name: t('essays:details.name.label') }).fill(STORYTELLER_NAMES[language]);
+      await page.getByRole('textbox', { name: t('essays:details.name.label') }).fill(family.storytellerName);
       await page.getByRole('radio', { name: t('common:topic.childhood') }).click();
       await pressButton('essays:start.action');
     });

@@ -7,6 +7,7 @@ import type { InferenceScript } from '../../dev/inference/script.ts';
 import type { PreviewOptions } from '../../dev/preview/options.ts';
 import { createSessionStorageItems } from '../../dev/stack/previewSession.ts';
 import { expectNoSeriousAccessibilityViolation, saveScreenshot } from './capture.ts';
+import { FAMILIES, type Family } from './families.ts';
 import { startWorkerStack, type WorkerStack } from './workerStack.ts';
 
 export { expect } from '@playwright/test';
@@ -31,6 +32,8 @@ export type Translate = (key: string, values?: Record<string, unknown>) => strin
 interface AppFixtures {
   /** A new account. `account.client` calls the real API as that user. */
   account: Account;
+  /** Names and typed text in `language`. */
+  family: Family;
   /** Controls the fake inference server; reset after each test. */
   inference: InferenceScript;
   /** The app's text in `language`, by `namespace:key`. */
@@ -69,6 +72,8 @@ export const test = base.extend<AppOptions & AppFixtures, { stack: WorkerStack }
   ],
 
   account: async ({ stack, language }, provide) => provide(await signIn(stack, { language })),
+
+  family: ({ language }, provide) => provide(FAMILIES[language]),
 
   t: async ({ language }, provide) => {
     const i18n = createI18n(language).cloneInstance({

@@ -10,8 +10,6 @@ export { expect } from './fixtures.ts';
 
 type Story = Schemas['Story'];
 
-export const CHILD_NAMES = { en: 'Mina', ko: '미나', zh: '米娜', ja: 'みな' };
-
 interface StoryFixtures {
   /** A five-year-old, named in `language`. */
   child: Schemas['Child'];
@@ -30,7 +28,7 @@ interface StoryFixtures {
 }
 
 export const test = base.extend<StoryFixtures>({
-  child: async ({ account, language }, provide) => provide(await createChild(account, { name: CHILD_NAMES[language] })),
+  child: async ({ account, family }, provide) => provide(await createChild(account, { name: family.childName })),
 
   story: async ({ account, child, language }, provide) =>
     provide(await createStory(account, { childId: child.id, language })),

@@ -73,14 +73,13 @@ interface ChipGroupProps {
   /** Read by screen readers. */
   label: string;
   role?: 'radiogroup' | 'group';
-  centered?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ChipGroup({ label, role = 'group', centered, style, children }: ChipGroupProps) {
+export function ChipGroup({ label, role = 'group', style, children }: ChipGroupProps) {
   return (
-    <View role={role} aria-label={label} style={[styles.group, centered && styles.centered, style]}>
+    <View role={role} aria-label={label} style={[styles.group, style]}>
       {children}
     </View>
   );
@@ -103,5 +102,4 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  centered: { justifyContent: 'center' },
 });

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Mascot } from '../sprites';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useIsCompact, useSizeClassValue, useSizeMode } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
+
+const MAX_TEXT_WIDTH = 320;
+/** In sprite pixels. */
+const FRAME_SIZE = 36;
 
 interface EmptyStateProps {
   title: string;
@@ -15,14 +19,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, art, action, style }: EmptyStateProps) {
+  const { textScale } = useSizeMode();
+  const isCompact = useIsCompact();
   return (
-    <View style={[styles.container, style]}>
-      {art ?? (
-        <View style={styles.artFrame}>
-          <Mascot scale={4} />
-        </View>
-      )}
-      <View style={styles.texts}>
+    <View style={[styles.container, isCompact && styles.compactContainer, style]}>
+      {art ?? <FramedMascot />}
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * textScale }]}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -37,6 +39,15 @@ export function EmptyState({ title, message, art, action, style }: EmptyStatePro
   );
 }
 
+function FramedMascot() {
+  const scale = useSizeClassValue({ compact: 3, regular: 4, wide: 6 });
+  return (
+    <View style={[styles.artFrame, { height: FRAME_SIZE * scale, width: FRAME_SIZE * scale }]}>
+      <Mascot scale={scale} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
@@ -45,14 +56,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.xxl,
   },
+  compactContainer: { gap: spacing.lg, paddingVertical: spacing.sm },
   artFrame: {
     alignItems: 'center',
     backgroundColor: colors.primaryTint,
     borderRadius: radius.pill,
-    height: 144,
     justifyContent: 'center',
-    width: 144,
   },
-  texts: { gap: spacing.sm, maxWidth: 320 },
+  texts: { gap: spacing.sm },
   action: { maxWidth: '100%', minWidth: 248 },
 });

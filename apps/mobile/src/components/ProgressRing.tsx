@@ -4,7 +4,7 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Mascot } from '../sprites';
-import { colors } from '../theme';
+import { colors, useSizeClassValue } from '../theme';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ProgressRingProps {
@@ -12,12 +12,12 @@ interface ProgressRingProps {
   progress: number;
   /** Read by screen readers, and announced when it changes. */
   label: string;
-  size?: number;
   children?: ReactNode;
 }
 
-export function ProgressRing({ progress, label, size = 164, children }: ProgressRingProps) {
+export function ProgressRing({ progress, label, children }: ProgressRingProps) {
   const isMotionReduced = useReducedMotion();
+  const size = useSizeClassValue({ compact: 120, regular: 164, wide: 240 });
   const percentage = Math.round(progress * 100);
   useAnnouncement(label);
   return (

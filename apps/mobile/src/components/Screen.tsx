@@ -9,7 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout, SeniorMode, spacing } from '../theme';
+import { colors, layout, SeniorMode, spacing, useIsWide } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -21,6 +21,8 @@ interface ScreenProps extends ScreenHeaderProps {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   scroll?: boolean;
   padded?: boolean;
+  /** For a short form: on a tablet it gets the footer's width and starts lower. */
+  narrow?: boolean;
   senior?: boolean;
   offlineBanner?: boolean;
   children: ReactNode;
@@ -31,6 +33,7 @@ export function Screen({
   footer,
   scroll = true,
   padded = true,
+  narrow = false,
   senior = false,
   offlineBanner = true,
   scrollRef,
@@ -38,15 +41,16 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const [footerHeight, setFooterHeight] = useState(0);
   // On a tab's root screen, the tab bar covers the home indicator.
   const bottomInset = headerProps.largeTitle ? 0 : insets.bottom;
-  const contentStyle = [styles.column, styles.content, padded && styles.padded];
+  const contentStyle = [styles.column, styles.content, padded && styles.padded, narrow && isWide && styles.narrow];
   const backgroundColor = headerProps.night ? colors.night : colors.background;
 
   const footerView = footer ? (
     <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={{ backgroundColor }}>
-      <View style={[styles.column, styles.footer]}>{footer}</View>
+      <View style={[styles.column, styles.footer, isWide && styles.wideFooter]}>{footer}</View>
     </View>
   ) : null;
 
@@ -94,6 +98,8 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: layout.gutter, marginTop: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg },
   padded: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
+  narrow: { maxWidth: layout.maxFormWidth, paddingTop: 96 },
   scrollEnd: { paddingBottom: spacing.xl },
   footer: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
+  wideFooter: { maxWidth: layout.maxFormWidth, paddingBottom: spacing.xxl, paddingTop: spacing.md },
 });

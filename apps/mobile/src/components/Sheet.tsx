@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout, radius, spacing } from '../theme';
+import { colors, layout, radius, spacing, useIsWide } from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
@@ -18,9 +18,11 @@ interface SheetProps extends OverlayProps {
   children: ReactNode;
 }
 
+/** Attached to the bottom edge on a phone, and a centered card on a tablet. */
 export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const { visible, title, onClose } = overlayProps;
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -31,8 +33,8 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
 
   return (
     <Overlay {...overlayProps}>
-      <View style={[styles.frame, { paddingTop: insets.top + spacing.xxl }]}>
-        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
+      <View style={[styles.frame, { paddingTop: insets.top + spacing.xxl }, isWide && styles.wideFrame]}>
+        <Animated.View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }, slideStyle]}>
           <View style={styles.header}>
             <Text variant="heading" style={styles.title}>
               {title}
@@ -51,6 +53,7 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  wideFrame: { justifyContent: 'center', paddingBottom: spacing.xxxl },
   sheet: {
     backgroundColor: colors.background,
     borderTopLeftRadius: radius.lg,
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     maxWidth: layout.maxContentWidth,
     width: '100%',
   },
+  wideSheet: { borderRadius: radius.lg, maxWidth: layout.maxFormWidth },
   header: { alignItems: 'center', flexDirection: 'row', padding: spacing.sm, paddingLeft: layout.gutter },
   title: { flex: 1 },
   content: { gap: spacing.lg, padding: layout.gutter, paddingTop: spacing.xs },

@@ -6,7 +6,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32
 
 export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
 
-export const layout = { gutter: 20, maxContentWidth: 720, outlineWidth: 2 } as const;
+export const layout = { gutter: 20, maxContentWidth: 720, maxFormWidth: 520, outlineWidth: 2 } as const;
 
 export const surfaces = StyleSheet.create({
   raised: {
@@ -27,9 +27,24 @@ export const surfaces = StyleSheet.create({
 });
 
 const COMPACT_WIDTH = 340;
+const WIDE_WIDTH = 600;
 
 /** True on a narrow phone or with large system text, where items that share a row should stack. */
 export function useIsCompact(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WIDTH;
+}
+
+/** True on a tablet, where text and art are larger, unless large system text already uses the room. */
+export function useIsWide(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= WIDE_WIDTH;
+}
+
+/** Picks the value for the window: see `useIsCompact` and `useIsWide`. */
+export function useSizeClassValue<Value>(values: { compact: Value; regular: Value; wide: Value }): Value {
+  const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  if (isCompact) return values.compact;
+  return isWide ? values.wide : values.regular;
 }

@@ -49,6 +49,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
 
   return (
     <Screen
+      narrow
       offlineBanner={false}
       footer={
         <Button

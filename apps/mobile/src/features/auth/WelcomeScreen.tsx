@@ -45,7 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Text color="textMuted" align="center">
           {t('tagline')}
         </Text>
-        <LanguagePicker centered value={language} onChange={(choice) => void setLanguage(choice)} />
+        <LanguagePicker value={language} onChange={(choice) => void setLanguage(choice)} />
         {hasExpired && <Notice tone="warning" message={t('sessionExpired')} />}
         <EmailForm onCodeSent={(request) => navigation.navigate('SignInCode', request)} />
         <SocialSignInButtons />
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: layout.outlineWidth,
     flexGrow: 1,
   },
-  panel: { alignSelf: 'center', gap: spacing.md, maxWidth: 440, padding: layout.gutter, width: '100%' },
+  panel: { alignSelf: 'center', gap: spacing.md, maxWidth: layout.maxFormWidth, padding: layout.gutter, width: '100%' },
   brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'center' },
   appName: { fontSize: 36, lineHeight: 44 },
 });

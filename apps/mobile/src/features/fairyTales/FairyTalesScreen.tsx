@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton, Screen, Section } from '../../components';
 import { useLanguage } from '../../locales';
 import type { ScreenProps } from '../../routes';
-import { layout, spacing } from '../../theme';
+import { spacing, useIsWide } from '../../theme';
 import { listTales, traditionOrders } from './catalog';
 import { FeaturedTale } from './FeaturedTale';
 import { TaleCard } from './TaleCard';
@@ -16,9 +16,9 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 export function FairyTalesScreen({ navigation }: ScreenProps<'FairyTales'>) {
   const { t } = useTranslation(['fairyTales', 'narration']);
   const language = useLanguage();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const isStacked = fontScale > MAX_TWO_COLUMN_FONT_SCALE;
-  const hasPairedSections = width >= layout.maxContentWidth && !isStacked;
+  const hasPairedSections = useIsWide() && !isStacked;
   const openTale = (taleId: string) => navigation.navigate('FairyTalePlayer', { taleId });
 
   return (

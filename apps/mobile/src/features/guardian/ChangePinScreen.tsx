@@ -55,7 +55,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   };
 
   return (
-    <Screen title={t('change.title')}>
+    <Screen narrow title={t('change.title')}>
       <QueryState query={guardian} skeleton={<FormSkeleton />}>
         {({ isVerified }) => {
           if (!isVerified)

@@ -23,7 +23,7 @@ export function GuardianVerificationScreen({ navigation }: ScreenProps<'Guardian
   const status = guardian.isFetchedAfterMount ? guardian.data : undefined;
   if (status) return <VerificationOrConsent isVerified={status.isVerified} onDone={() => navigation.goBack()} />;
   return (
-    <Screen title={t('verification.title')}>
+    <Screen narrow title={t('verification.title')}>
       <QueryState query={{ ...guardian, data: undefined }} skeleton={<FormSkeleton />}>
         {() => null}
       </QueryState>

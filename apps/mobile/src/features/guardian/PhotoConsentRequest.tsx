@@ -18,6 +18,7 @@ export function PhotoConsentRequest({ onConsented }: { onConsented: () => void }
 
   return (
     <Screen
+      narrow
       title={t('consent.screenTitle')}
       footer={
         <>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing } from '../../theme';
+import { spacing, useIsWide } from '../../theme';
 import { FormSkeleton } from './FormSkeleton';
 import { useGuardianLock } from './GuardianContext';
 import { GuardianEmblem } from './GuardianEmblem';
@@ -19,6 +19,7 @@ export function PinGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation('guardian');
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
+  const isWide = useIsWide();
   const guardian = useGuardian();
   const { unlockState } = useGuardianLock();
 
@@ -28,7 +29,7 @@ export function PinGate({ children }: { children: ReactNode }) {
         if (!isVerified) return <VerificationInvitation onAccept={() => navigation.navigate('GuardianVerification')} />;
         if (unlockState !== 'locked') return children;
         return (
-          <View style={styles.gate}>
+          <View style={[styles.gate, isWide && styles.wideGate]}>
             <GuardianEmblem icon={Lock} />
             <UnlockForm title={t('unlock.title')} message={t('unlock.gateMessage')} autoFocus={isFocused} />
           </View>
@@ -40,4 +41,5 @@ export function PinGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   gate: { alignSelf: 'center', gap: spacing.lg, maxWidth: 400, paddingTop: spacing.xxl, width: '100%' },
+  wideGate: { paddingTop: 160 },
 });

@@ -48,7 +48,7 @@ export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
   };
 
   return (
-    <Screen title={t('verification.title')} footer={footers[step]}>
+    <Screen narrow title={t('verification.title')} footer={footers[step]}>
       <StepIndicator stepIndex={VERIFICATION_STEPS.indexOf(step)} stepCount={VERIFICATION_STEPS.length} />
       {step === 'gate' && (
         <QueryState query={form.challenge} skeleton={<FormSkeleton />}>

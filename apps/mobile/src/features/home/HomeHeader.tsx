@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { Mascot } from '../../sprites';
-import { spacing } from '../../theme';
+import { spacing, useIsWide } from '../../theme';
 import { getPartOfDay } from './partOfDay';
 
 export function HomeHeader() {
   const { t } = useTranslation('home');
+  const isWide = useIsWide();
   const [partOfDay, setPartOfDay] = useState(() => getPartOfDay(new Date()));
   useFocusEffect(useCallback(() => setPartOfDay(getPartOfDay(new Date())), []));
 
@@ -21,7 +22,7 @@ export function HomeHeader() {
         </Text>
         <Text variant="title">{t('title')}</Text>
       </View>
-      <Mascot scale={2} />
+      <Mascot scale={isWide ? 3 : 2} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card, Text } from '../../components';
 import { Scene, type SceneName } from '../../scenes';
-import { colors, layout, spacing } from '../../theme';
+import { colors, layout, spacing, useIsWide } from '../../theme';
 
 interface ModeTileProps {
   title: string;
@@ -16,16 +16,19 @@ interface ModeTileProps {
 }
 
 export function ModeTile({ title, description, scene, isTextOverlaid, aspectRatio, onPress, style }: ModeTileProps) {
+  const isWide = useIsWide();
+  const overlayStyle = [styles.overlay, isWide && styles.wideOverlay];
+  const overlayTitleStyle = isWide ? styles.wideOverlayTitle : styles.overlayTitle;
   return (
     <Card variant="raised" padded={false} aria-label={`${title}. ${description}`} onPress={onPress} style={style}>
       <View style={{ aspectRatio }}>
         <Scene name={scene} />
       </View>
-      <View style={isTextOverlaid ? styles.overlay : styles.caption}>
-        <Text role="none" variant="heading" style={isTextOverlaid && styles.overlayTitle}>
+      <View style={isTextOverlaid ? overlayStyle : styles.caption}>
+        <Text role="none" variant="heading" style={isTextOverlaid && overlayTitleStyle}>
           {title}
         </Text>
-        <Text variant="caption" color={isTextOverlaid ? 'text' : 'textMuted'}>
+        <Text variant={isTextOverlaid && isWide ? 'body' : 'caption'} color={isTextOverlaid ? 'text' : 'textMuted'}>
           {description}
         </Text>
       </View>
@@ -42,4 +45,6 @@ const styles = StyleSheet.create({
   },
   overlay: { left: spacing.lg, position: 'absolute', top: spacing.md, width: '44%' },
   overlayTitle: { fontSize: 24, lineHeight: 32 },
+  wideOverlay: { left: spacing.xxxl, top: spacing.xxl, width: '36%' },
+  wideOverlayTitle: { fontSize: 40, lineHeight: 52 },
 });

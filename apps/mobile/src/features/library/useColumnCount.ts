@@ -1,10 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
-import { layout } from '../../theme';
+import { layout, useIsWide } from '../../theme';
 
-/** Returns how many tiles fit the content column. Larger system text asks for wider tiles. */
+const WIDE_COLUMN_COUNT = 4;
+
+/** Returns how many tiles fit the content column. Larger system text and a tablet ask for wider tiles. */
 export function useColumnCount(minTileWidth: number): number {
   const { width, fontScale } = useWindowDimensions();
+  const isWide = useIsWide();
+  if (isWide) return WIDE_COLUMN_COUNT;
   const contentWidth = Math.min(width, layout.maxContentWidth) - 2 * layout.gutter;
   return Math.max(Math.floor(contentWidth / (minTileWidth * Math.sqrt(fontScale))), 1);
 }

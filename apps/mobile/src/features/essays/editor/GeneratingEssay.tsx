@@ -33,11 +33,7 @@ export function GeneratingEssay({ essay }: { essay: Essay }) {
     >
       <View style={styles.content}>
         {/* Starting and storing count as one step each, so the ring is never empty or full while work remains. */}
-        <ProgressRing
-          progress={(completedSectionCount + 1) / (Math.max(sectionCount, 1) + 2)}
-          label={label}
-          size={184}
-        />
+        <ProgressRing progress={(completedSectionCount + 1) / (Math.max(sectionCount, 1) + 2)} label={label} />
         <Text variant="title" align="center">
           {t('generating.title')}
         </Text>

@@ -2,9 +2,8 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, spacing } from '../../../theme';
+import { colors, layout, radius, spacing, useSizeClassValue } from '../../../theme';
 
-const BUTTON_SIZE = 124;
 const SHADOW_DEPTH = 5;
 
 interface RecordButtonProps {
@@ -15,6 +14,7 @@ interface RecordButtonProps {
 
 export function RecordButton({ isRecording, disabled, onPress }: RecordButtonProps) {
   const { t } = useTranslation('essays');
+  const size = useSizeClassValue({ compact: 104, regular: 124, wide: 176 });
   return (
     <View style={styles.halo}>
       <Pressable
@@ -23,9 +23,18 @@ export function RecordButton({ isRecording, disabled, onPress }: RecordButtonPro
         disabled={disabled}
         hitSlop={spacing.lg}
         onPress={onPress}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed, disabled && styles.disabled]}
+        style={({ pressed }) => [
+          styles.button,
+          { height: size, width: size },
+          pressed && styles.pressed,
+          disabled && styles.disabled,
+        ]}
       >
-        {isRecording ? <View style={styles.stopMark} /> : <Mic color={colors.onPrimary} size={48} />}
+        {isRecording ? (
+          <View style={styles.stopMark} />
+        ) : (
+          <Mic color={colors.onPrimary} size={Math.round(size * 0.39)} />
+        )}
       </Pressable>
     </View>
   );
@@ -40,9 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: layout.outlineWidth,
     boxShadow: `0 ${SHADOW_DEPTH}px 0 ${colors.outline}`,
-    height: BUTTON_SIZE,
     justifyContent: 'center',
-    width: BUTTON_SIZE,
   },
   pressed: { boxShadow: 'none', transform: [{ translateY: SHADOW_DEPTH }] },
   disabled: { opacity: 0.6 },

@@ -1,14 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputInstance } from 'react-native';
+import { StyleSheet, View, type TextInputInstance, type ViewStyle } from 'react-native';
 
 import { Button, Card, ErrorNotice, Notice, Screen, Text, TextSizeButton } from '../../../components';
 import { useLanguage } from '../../../locales';
 import type { ScreenProps } from '../../../routes';
 import { Scene } from '../../../scenes';
 import { recordLanguagePreference, usePreference } from '../../../session';
-import { spacing, useIsCompact } from '../../../theme';
+import { spacing, useIsCompact, useSizeClassValue } from '../../../theme';
 import { EssayDetailsFields } from './EssayDetailsFields';
 import { ResumableEssayList } from './ResumableEssayList';
 import { useEssayDetailsForm } from './useEssayDetailsForm';
@@ -62,9 +62,14 @@ export function NewEssayScreen({ route, navigation }: ScreenProps<'NewEssay'>) {
 function Introduction() {
   const { t } = useTranslation('essays');
   const isCompact = useIsCompact();
+  const artStyle = useSizeClassValue<ViewStyle>({
+    compact: styles.compactArt,
+    regular: styles.art,
+    wide: styles.wideArt,
+  });
   return (
     <Card variant="raised" padded={false} style={!isCompact && styles.row}>
-      <View style={isCompact ? styles.wideArt : styles.narrowArt}>
+      <View style={artStyle}>
         <Scene name="grandmother" />
       </View>
       <View style={[styles.texts, !isCompact && styles.fill]}>
@@ -79,8 +84,9 @@ function Introduction() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  narrowArt: { minHeight: 128, width: 120 },
-  wideArt: { aspectRatio: 2 },
+  art: { minHeight: 128, width: 120 },
+  compactArt: { aspectRatio: 2 },
+  wideArt: { minHeight: 220, width: 280 },
   texts: { gap: spacing.xs, justifyContent: 'center', padding: spacing.md },
   fill: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout, useIsCompact } from '../../../theme';
+import { colors, useIsCompact, useIsWide } from '../../../theme';
 
 /** The pictures are square; a wider frame would crop their subjects. */
 const MAX_ASPECT_RATIO = 1.45;
@@ -15,8 +15,9 @@ const { night } = colors;
 function useArtSize(isShort: boolean): { width: number; height: number } {
   const window = useWindowDimensions();
   const isCompact = useIsCompact();
+  const isWide = useIsWide();
   const phoneShare = isCompact || isShort ? 0.41 : 0.49;
-  const share = window.width >= layout.maxContentWidth && !isCompact ? 0.58 : phoneShare;
+  const share = isWide ? 0.58 : phoneShare;
   const height = Math.min(window.width * 1.1, window.height * share);
   return { height, width: Math.min(window.width, height * MAX_ASPECT_RATIO) };
 }

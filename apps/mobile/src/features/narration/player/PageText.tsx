@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Text } from '../../../components';
 import { preventKanaWordBreaks } from '../../../text';
-import { colors, layout, spacing } from '../../../theme';
+import { colors, layout, spacing, useIsWide } from '../../../theme';
 import type { Narrator } from '../playback/narrator';
 import { selectPage } from '../playback/narratorState';
 import { splitSentences } from '../text/splitSentences';
@@ -36,7 +36,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
   const source = useStore(narrator.store, (state) => (isSilent ? null : state.source));
   const sentenceIndex = useStore(narrator.store, (state) => state.sentenceIndex);
   const { scrollRef, setViewportHeight, setTextHeight, stopFollowing } = useFollowingScroll(narrator);
-  const isTablet = useWindowDimensions().width >= layout.maxContentWidth;
+  const isWide = useIsWide();
   if (page === undefined) return null;
 
   const displayText = preventKanaWordBreaks(page.text);
@@ -58,7 +58,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
           variant="book"
           language={page.language}
           color={source === 'device' ? 'nightTextMuted' : 'nightText'}
-          style={isTablet && styles.tabletText}
+          style={isWide && styles.wideText}
         >
           {segments.map((segment, index) =>
             index === highlightedIndex ? (
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.gutter + spacing.xs,
     paddingTop: spacing.sm,
   },
-  tabletText: { fontSize: 28, lineHeight: 44 },
+  wideText: { fontSize: 28, lineHeight: 44 },
   highlight: { backgroundColor: `${colors.highlight}2E` },
 });

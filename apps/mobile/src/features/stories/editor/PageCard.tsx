@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api';
 import { Button, Notice, Text } from '../../../components';
 import type { Language } from '../../../locales';
-import { spacing, surfaces } from '../../../theme';
+import { spacing, surfaces, useIsWide } from '../../../theme';
 import type { Story, StoryPage } from '../story';
 import { pageTextEdit } from '../textEdits';
 import { PagePicture } from './PagePicture';
@@ -15,6 +15,7 @@ import { PageTranslation } from './PageTranslation';
 
 /** The picture is square where this share of the card's height allows, so that the first lines always show. */
 const PICTURE_MAX_HEIGHT_RATIO = 0.62;
+const WIDE_PICTURE_MAX_HEIGHT_RATIO = 0.74;
 
 interface PageCardProps {
   storyId: string;
@@ -46,14 +47,14 @@ export const PageCard = memo(function PageCard({
 }: PageCardProps) {
   const { t } = useTranslation('stories');
   const isOnline = useIsOnline();
+  const isWide = useIsWide();
+  const heightRatio = isWide ? WIDE_PICTURE_MAX_HEIGHT_RATIO : PICTURE_MAX_HEIGHT_RATIO;
   const [squareHeight, setSquareHeight] = useState(0);
 
   return (
     <View
       style={styles.card}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSquareHeight(Math.min(layout.width, layout.height * PICTURE_MAX_HEIGHT_RATIO))
-      }
+      onLayout={({ nativeEvent: { layout } }) => setSquareHeight(Math.min(layout.width, layout.height * heightRatio))}
     >
       <ScrollView
         scrollEnabled={isCurrent}

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, Section, Text } from '../../../components';
 import { useDevice } from '../../../device';
 import { MoodFace } from '../../../sprites';
-import { colors, moodTints, radius, spacing } from '../../../theme';
+import { colors, moodTints, radius, spacing, useIsWide } from '../../../theme';
 
 type Mood = Schemas['Mood'];
 
@@ -20,6 +20,7 @@ export function MoodPicker({ childName, selectedMood, onSelect }: MoodPickerProp
   const { t } = useTranslation(['stories', 'common']);
   const { haptics } = useDevice();
   const { fontScale } = useWindowDimensions();
+  const isWide = useIsWide();
   const question = t('form.moodQuestion', { name: childName });
 
   function selectMood(mood: Mood) {
@@ -39,9 +40,9 @@ export function MoodPicker({ childName, selectedMood, onSelect }: MoodPickerProp
               padded={false}
               backgroundColor={isSelected ? moodTints[mood] : undefined}
               onPress={() => selectMood(mood)}
-              style={[styles.tile, { flexBasis: fontScale > 1.4 ? '45%' : '30%' }]}
+              style={[styles.tile, isWide && styles.wideTile, { flexBasis: fontScale > 1.4 ? '45%' : '30%' }]}
             >
-              <MoodFace mood={mood} />
+              <MoodFace mood={mood} scale={isWide ? 5 : 3} />
               <Text variant="captionLabel" align="center">
                 {t(`common:mood.${mood}`)}
               </Text>
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     minHeight: 100,
     paddingVertical: spacing.xs,
   },
+  wideTile: { gap: spacing.sm, paddingVertical: spacing.lg },
   check: {
     position: 'absolute',
     top: spacing.xs,

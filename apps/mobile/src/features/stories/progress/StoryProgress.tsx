@@ -18,6 +18,7 @@ export function StoryProgress({ story, onOpenPage }: { story: Story; onOpenPage:
 
   return (
     <Screen
+      narrow
       footer={
         <>
           <Text variant="caption" color="textMuted" align="center">
@@ -32,7 +33,7 @@ export function StoryProgress({ story, onOpenPage }: { story: Story; onOpenPage:
         </>
       }
     >
-      <ProgressRing progress={Math.max(ratio, MIN_SHOWN_RATIO)} label={stepLabel} size={isCompact ? 120 : undefined} />
+      <ProgressRing progress={Math.max(ratio, MIN_SHOWN_RATIO)} label={stepLabel} />
       <View style={styles.texts}>
         <Text variant={isCompact ? 'heading' : 'title'} align="center" language={story.language} numberOfLines={3}>
           {story.title || t('book.starring', { name: story.childName, lng: story.language })}

@@ -1,26 +1,25 @@
-import {
-  SPEECH_LOCALES,
-  type AudioRecorder,
-  type DeviceVoice,
-  type SpeechLanguage,
-  type SpeechRecognizer,
-  type SpeechSynthesizer,
-  type Utterance,
+import type {
+  AudioRecorder,
+  DeviceVoice,
+  SpeechRecognizer,
+  SpeechSynthesizer,
+  Utterance,
 } from '@dotori/mobile/src/device';
 import { startAudioActivity, type AudioActivity } from '@dotori/mobile/src/device/audioActivity';
 import type { AudioFocus } from '@dotori/mobile/src/device/audioFocus';
+import { languageTags, type Language } from '@dotori/mobile/src/locales';
 
 import { getOptions, type PreviewLog } from '../options';
 
 const SILENT_VOICE: DeviceVoice = { id: 'silent', name: 'Silent preview voice' };
 const SILENT_MILLISECONDS_PER_CHARACTER = 70;
 
-function listBrowserVoices(language: SpeechLanguage): SpeechSynthesisVoice[] {
+function listBrowserVoices(language: Language): SpeechSynthesisVoice[] {
   if (getOptions().utteranceMilliseconds !== undefined) return [];
   return speechSynthesis.getVoices().filter((voice) => voice.localService && voice.lang.startsWith(language));
 }
 
-function listVoices(language: SpeechLanguage): DeviceVoice[] {
+function listVoices(language: Language): DeviceVoice[] {
   if (getOptions().missingVoiceLanguages?.includes(language)) return [];
   const voices = listBrowserVoices(language).map(({ voiceURI, name }) => ({ id: voiceURI, name }));
   return voices.length > 0 ? voices : [SILENT_VOICE];
@@ -35,7 +34,7 @@ function startUtterance({ text, language, voiceId, rate }: Utterance, onDone: ()
     const timer = setTimeout(onDone, milliseconds);
     return () => clearTimeout(timer);
   }
-  const settings = { voice, rate, lang: SPEECH_LOCALES[language], onend: onDone };
+  const settings = { voice, rate, lang: languageTags[language], onend: onDone };
   speechSynthesis.speak(Object.assign(new SpeechSynthesisUtterance(text), settings));
   return () => speechSynthesis.cancel();
 }

@@ -1,9 +1,6 @@
+import type { Language } from '../locales';
 import type { OutputResult } from './audio';
 import type { FilePath } from './filePath';
-
-export const SPEECH_LOCALES = { ko: 'ko-KR', en: 'en-US', zh: 'zh-CN', ja: 'ja-JP' } as const;
-
-export type SpeechLanguage = keyof typeof SPEECH_LOCALES;
 
 export interface DeviceVoice {
   id: string;
@@ -13,7 +10,7 @@ export interface DeviceVoice {
 export interface Utterance {
   /** One sentence: Android cannot pause, so a pause is `stop` followed by the same sentence again. */
   text: string;
-  language: SpeechLanguage;
+  language: Language;
   /** An id that is not installed falls back to the language's first voice. */
   voiceId?: string;
   rate: number;
@@ -21,7 +18,7 @@ export interface Utterance {
 
 export interface SpeechSynthesizer {
   /** Resolves to the installed voices for `language`, best first. */
-  getVoices: (language: SpeechLanguage) => Promise<DeviceVoice[]>;
+  getVoices: (language: Language) => Promise<DeviceVoice[]>;
   /** Replaces the current utterance. Rejects when `language` has no voice or the engine does not start. */
   speak: (utterance: Utterance) => Promise<OutputResult>;
   stop: () => void;
@@ -33,7 +30,7 @@ export interface RecognizedSegment {
 }
 
 export interface RecognitionRequest {
-  language: SpeechLanguage;
+  language: Language;
   /** Each final segment arrives once; an interim segment replaces the previous interim one. */
   onSegment: (segment: RecognizedSegment) => void;
 }
@@ -41,13 +38,13 @@ export interface RecognitionRequest {
 export interface FileTranscriptionRequest {
   /** A recording made by this app. */
   path: FilePath;
-  language: SpeechLanguage;
+  language: Language;
   signal: AbortSignal;
 }
 
 /** Recognition on the device only: audio never leaves the phone. */
 export interface SpeechRecognizer {
-  isAvailable: (language: SpeechLanguage) => Promise<boolean>;
+  isAvailable: (language: Language) => Promise<boolean>;
   /** Asks for the microphone permission and resolves when listening ends. Rejects while a recording is open. */
   listen: (request: RecognitionRequest) => Promise<'finished' | 'denied'>;
   stop: () => void;
@@ -56,7 +53,7 @@ export interface SpeechRecognizer {
 }
 
 /** Joins recognized `segment` to `text`, with a space in the languages that separate words. */
-export function appendSegment(text: string, segment: string, language: SpeechLanguage): string {
+export function appendSegment(text: string, segment: string, language: Language): string {
   const needsSpace = (language === 'en' || language === 'ko') && /\S$/.test(text);
   return `${text}${needsSpace ? ' ' : ''}${segment.trim()}`;
 }

@@ -1,17 +1,17 @@
 import type {
   AudioRecorder,
   RecognitionRequest,
-  SpeechLanguage,
   SpeechRecognizer,
   SpeechSynthesizer,
   Utterance,
 } from '../../src/device';
 import { startAudioActivity, type AudioActivity } from '../../src/device/audioActivity';
 import type { AudioFocus } from '../../src/device/audioFocus';
+import type { Language } from '../../src/locales';
 
 export interface FakeSpeechSynthesizer extends SpeechSynthesizer {
   utterances: Utterance[];
-  missingLanguages: SpeechLanguage[];
+  missingLanguages: Language[];
   isSpeaking: boolean;
   /** Speaks the current utterance to its end. */
   finish: () => void;

@@ -2,13 +2,14 @@ import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognition, type ExpoSpeechRecognitionOptions } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import type { Language } from '../../locales';
 import { startAudioActivity, type AudioActivity } from '../audioActivity';
 import type { AudioFocus } from '../audioFocus';
-import { appendSegment, type RecognitionRequest, type SpeechLanguage, type SpeechRecognizer } from '../speech';
+import { appendSegment, type RecognitionRequest, type SpeechRecognizer } from '../speech';
 import { ANDROID_SAMPLE_RATE } from './audioModes';
 import { getExistingFile } from './files';
 
-const LOCALE_PATTERNS: Record<SpeechLanguage, RegExp> = {
+const LOCALE_PATTERNS: Record<Language, RegExp> = {
   ko: /^ko\b/,
   en: /^en\b/,
   zh: /^(zh|cmn)(-Hans)?-CN$/,
@@ -21,7 +22,7 @@ const BENIGN_ERRORS = ['aborted', 'interrupted', 'no-speech', 'speech-timeout'];
  * Returns a locale of `language` that has a model on the phone, or null. `requiresOnDeviceRecognition` is not enough:
  * without a model, iOS drops the flag and sends the audio to Apple.
  */
-async function findOnDeviceLocale(language: SpeechLanguage): Promise<string | null> {
+async function findOnDeviceLocale(language: Language): Promise<string | null> {
   if (!recognition.supportsOnDeviceRecognition()) return null;
   // Android lists none before version 13. iOS lists every locale, but has confirmed a model only for the phone's own.
   const { installedLocales } = await recognition.getSupportedLocales({}).catch(() => ({ installedLocales: [] }));
@@ -30,7 +31,7 @@ async function findOnDeviceLocale(language: SpeechLanguage): Promise<string | nu
   return installedLocales.find((locale) => LOCALE_PATTERNS[language].test(locale) && isConfirmed(locale)) ?? null;
 }
 
-async function requireOnDeviceLocale(language: SpeechLanguage): Promise<string> {
+async function requireOnDeviceLocale(language: Language): Promise<string> {
   const locale = await findOnDeviceLocale(language);
   if (locale === null) throw new Error(`No on-device recognition model is installed for language "${language}".`);
   return locale;

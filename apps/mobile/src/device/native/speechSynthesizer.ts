@@ -2,9 +2,10 @@ import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
+import { languageTags, type Language } from '../../locales';
 import { startAudioActivity, type AudioActivity } from '../audioActivity';
 import type { AudioFocus } from '../audioFocus';
-import { SPEECH_LOCALES, type SpeechLanguage, type SpeechSynthesizer, type Utterance } from '../speech';
+import type { SpeechSynthesizer, Utterance } from '../speech';
 import { PLAYBACK_MODE } from './audioModes';
 import { selectVoices } from './voices';
 
@@ -14,12 +15,12 @@ export const START_TIMEOUT_MILLISECONDS = 10_000;
 const IOS_RATE_SLOPE = 0.35;
 
 function getPlatformOptions({ language, rate }: Utterance): Speech.SpeechOptions {
-  if (Platform.OS === 'ios') return { language: SPEECH_LOCALES[language], rate: 1 + (rate - 1) * IOS_RATE_SLOPE };
+  if (Platform.OS === 'ios') return { language: languageTags[language], rate: 1 + (rate - 1) * IOS_RATE_SLOPE };
   // Android falls back to the phone's language when the tag has a region.
   return { language, rate };
 }
 
-async function listVoices(language: SpeechLanguage): Promise<Speech.Voice[]> {
+async function listVoices(language: Language): Promise<Speech.Voice[]> {
   return selectVoices(await Speech.getAvailableVoicesAsync(), language);
 }
 

@@ -1,9 +1,9 @@
 import type { Voice } from 'expo-speech';
 
-import type { SpeechLanguage } from '../speech';
+import type { Language } from '../../locales';
 import { selectVoices } from './voices';
 
-function selectIdentifiers(language: SpeechLanguage, voices: [identifier: string, locale: string, quality?: string][]) {
+function selectIdentifiers(language: Language, voices: [identifier: string, locale: string, quality?: string][]) {
   const installedVoices = voices.map(
     ([identifier, locale, quality = 'Default']) =>
       ({ identifier, name: identifier, language: locale, quality }) as Voice,

@@ -4,8 +4,11 @@ import { getFileExtension } from './filePath';
 const FALLBACK_BASE_NAME = 'Dotori';
 /** 50 code points of at most 4 bytes leave room for a suffix within the common limit of 255 bytes. */
 const MAX_BASE_NAME_CODE_POINTS = 50;
-/** Control and bidirectional characters, those that Windows forbids, and `%` and `#`, which are special in a URI. */
-const UNSAFE_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069<>:"/\\|?*%#]/gu;
+/**
+ * Control and bidirectional characters, those that Windows forbids, and those that are special in a URI. Expo leaves
+ * square brackets unescaped, and Android then fails to parse the file's URI.
+ */
+const UNSAFE_CHARACTERS = /[\p{Cc}\u202a-\u202e\u2066-\u2069<>:"/\\|?*%#[\]]/gu;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /** Returns a file name for `request` that is valid on iOS, Android, macOS and Windows. */

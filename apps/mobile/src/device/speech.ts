@@ -45,7 +45,10 @@ export interface FileTranscriptionRequest {
 /** Recognition on the device only: audio never leaves the phone. */
 export interface SpeechRecognizer {
   isAvailable: (language: Language) => Promise<boolean>;
-  /** Asks for the microphone permission and resolves when listening ends. Rejects while a recording is open. */
+  /**
+   * Asks for the microphone permission and resolves when listening ends, at the latest when the app leaves the
+   * foreground. Rejects while a recording is open.
+   */
   listen: (request: RecognitionRequest) => Promise<'finished' | 'denied'>;
   stop: () => void;
   /** Resolves to the text so far when `signal` or another audio activity ends it early. */

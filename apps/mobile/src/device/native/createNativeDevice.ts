@@ -60,7 +60,7 @@ export function createNativeDevice(): Device {
     secureStore,
     settingsLauncher: { openAppSettings: openSettings },
     shareSheet: createShareSheet(),
-    speechRecognizer: createSpeechRecognizer(audioFocus),
+    speechRecognizer: createSpeechRecognizer(audioFocus, appLifecycle),
     speechSynthesizer: createSpeechSynthesizer(audioFocus),
     splashScreen: { hide: SplashScreen.hide },
     wakeLock,

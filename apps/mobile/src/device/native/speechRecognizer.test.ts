@@ -1,6 +1,7 @@
 import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { createFakeAppLifecycle } from '../../../test/device/fakeSystem';
 import { createAudioFocus } from '../audioFocus';
 import { createSpeechRecognizer } from './speechRecognizer';
 
@@ -17,11 +18,13 @@ jest.mock('expo-speech-recognition', () => ({
       return { remove: () => mockListeners.delete(name) };
     },
     start: jest.fn(),
+    stop: jest.fn(),
     abort: jest.fn(),
   },
 }));
 
-const createRecognizer = () => createSpeechRecognizer(createAudioFocus());
+const createRecognizer = (appLifecycle = createFakeAppLifecycle()) =>
+  createSpeechRecognizer(createAudioFocus(), appLifecycle);
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const emitEvent = (name: string, event?: object) => mockListeners.get(name)?.(event);
 const emitResult = (transcript: string, isFinal: boolean) =>
@@ -29,12 +32,14 @@ const emitResult = (transcript: string, isFinal: boolean) =>
 
 async function startListening() {
   const onSegment = jest.fn();
-  const result = createRecognizer().listen({ language: 'en', onSegment });
+  const appLifecycle = createFakeAppLifecycle();
+  const result = createRecognizer(appLifecycle).listen({ language: 'en', onSegment });
   await flushPromises();
-  return { onSegment, result };
+  emitEvent('start');
+  return { onSegment, appLifecycle, result };
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.clearAllMocks().restoreAllMocks());
 
 test('iOS is unavailable in a language other than the phone’s, which could be sent to Apple', async () => {
   expect(await createRecognizer().isAvailable('ko')).toBe(false);
@@ -75,11 +80,43 @@ test('silence ends the dictation without an error', async () => {
   await expect(result).resolves.toBe('finished');
 });
 
+test('leaving the foreground closes the microphone', async () => {
+  const { appLifecycle } = await startListening();
+
+  appLifecycle.setForeground(false);
+
+  expect(recognition.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a stop during the permission request keeps the microphone closed', async () => {
+  const recognizer = createRecognizer();
+  const result = recognizer.listen({ language: 'en', onSegment: jest.fn() });
+
+  recognizer.stop();
+  await result;
+
+  expect(recognition.start).not.toHaveBeenCalled();
+});
+
+test('the end of the replaced recognition does not end a new dictation', async () => {
+  const onSegment = jest.fn();
+  void createRecognizer().listen({ language: 'en', onSegment });
+  await flushPromises();
+
+  emitEvent('error', { error: 'aborted' });
+  emitEvent('end');
+  emitEvent('start');
+  emitResult('a green dinosaur', true);
+
+  expect(onSegment).toHaveBeenCalledWith({ text: 'a green dinosaur', isFinal: true });
+});
+
 test('a file’s transcript joins its final segments', async () => {
   const { signal } = new AbortController();
   const transcript = createRecognizer().transcribeFile({ path: 'documents/clip.aac', language: 'en', signal });
   await flushPromises();
 
+  emitEvent('start');
   emitResult('We had', false);
   emitResult('We had a tree.', true);
   emitResult('It was tall.', true);

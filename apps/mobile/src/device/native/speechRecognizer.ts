@@ -6,6 +6,7 @@ import type { Language } from '../../locales';
 import { startAudioActivity, type AudioActivity } from '../audioActivity';
 import type { AudioFocus } from '../audioFocus';
 import { appendSegment, type RecognitionRequest, type SpeechRecognizer } from '../speech';
+import type { AppLifecycle } from '../system';
 import { ANDROID_SAMPLE_RATE } from './audioModes';
 import { getExistingFile } from './files';
 
@@ -15,8 +16,13 @@ const LOCALE_PATTERNS: Record<Language, RegExp> = {
   zh: /^(zh|cmn)(-Hans)?-CN$/,
   ja: /^ja\b/,
 };
-/** These end a dictation without anything having gone wrong. */
-const BENIGN_ERRORS = ['aborted', 'interrupted', 'no-speech', 'speech-timeout'];
+/** These end a running recognition without anything having gone wrong. */
+const BENIGN_ERRORS = ['interrupted', 'no-speech', 'speech-timeout'];
+
+interface Recognition extends AudioActivity {
+  /** Closes the microphone. Unlike `stop`, it waits for the last words to be recognized. */
+  stopListening: () => void;
+}
 
 /**
  * Returns a locale of `language` that has a model on the phone, or null. `requiresOnDeviceRecognition` is not enough:
@@ -41,23 +47,31 @@ function startRecognition(
   audioFocus: AudioFocus,
   options: Pick<ExpoSpeechRecognitionOptions, 'lang' | 'audioSource'>,
   onSegment: RecognitionRequest['onSegment'],
-): AudioActivity {
+): Recognition {
   let interimText = '';
+  // Events carry no id. Before `start`, an `aborted` error and an `end` belong to the recognition that this one replaces.
+  let hasStarted = false;
   const activity = startAudioActivity(audioFocus, (outcome) => {
     subscriptions.forEach((subscription) => subscription.remove());
     if (outcome !== 'finished') recognition.abort();
     if (interimText !== '') onSegment({ text: interimText, isFinal: true });
   });
   const subscriptions = [
+    recognition.addListener('start', () => {
+      hasStarted = true;
+    }),
     recognition.addListener('result', ({ results, isFinal }) => {
       const text = results[0]?.transcript.trim() || interimText;
       interimText = isFinal ? '' : text;
       if (text !== '') onSegment({ text, isFinal });
     }),
     recognition.addListener('error', ({ error }) => {
-      if (!BENIGN_ERRORS.includes(error)) activity.fail(new Error(`Speech recognition failed with "${error}".`));
+      if (error === 'aborted' || (hasStarted && BENIGN_ERRORS.includes(error))) return;
+      activity.fail(new Error(`Speech recognition failed with "${error}".`));
     }),
-    recognition.addListener('end', activity.finish),
+    recognition.addListener('end', () => {
+      if (hasStarted) activity.finish();
+    }),
   ];
   recognition.start({
     ...options,
@@ -72,19 +86,32 @@ function startRecognition(
       mode: 'default',
     },
   });
-  return activity;
+  const stopListening = () => (hasStarted && activity.isActive() ? recognition.stop() : activity.stop());
+  return { ...activity, stopListening };
 }
 
-export function createSpeechRecognizer(audioFocus: AudioFocus): SpeechRecognizer {
+export function createSpeechRecognizer(audioFocus: AudioFocus, appLifecycle: AppLifecycle): SpeechRecognizer {
+  let dictationController: AbortController | undefined;
+
   return {
     isAvailable: async (language) => (await findOnDeviceLocale(language)) !== null,
     async listen({ language, onSegment }) {
+      dictationController = new AbortController();
+      const { signal } = dictationController;
       const lang = await requireOnDeviceLocale(language);
       if (!(await recognition.requestMicrophonePermissionsAsync()).granted) return 'denied';
-      await startRecognition(audioFocus, { lang }, onSegment).result;
+      if (signal.aborted) return 'finished';
+
+      const { result, stopListening } = startRecognition(audioFocus, { lang }, onSegment);
+      signal.addEventListener('abort', stopListening);
+      // The background audio mode, which recording needs, would keep the microphone open on iOS.
+      const unsubscribe = appLifecycle.subscribe((isForeground) => {
+        if (!isForeground) stopListening();
+      });
+      await result.finally(unsubscribe);
       return 'finished';
     },
-    stop: () => recognition.stop(),
+    stop: () => dictationController?.abort(),
     async transcribeFile({ path, language, signal }) {
       const lang = await requireOnDeviceLocale(language);
       let transcript = '';

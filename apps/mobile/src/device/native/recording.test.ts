@@ -75,6 +75,16 @@ test('the duration survives the native reset to 0 at the limit', async () => {
   expect(recording.getStatus()).toMatchObject({ state: 'finished', durationSeconds: 600 });
 });
 
+test('the duration includes the time for which Android suspended the timers', async () => {
+  const { recording, pollStatus, emitEvent } = startRecording();
+  pollStatus({ durationMillis: 20_000 });
+
+  jest.setSystemTime(Date.now() + 580_000);
+  await emitEvent({ isFinished: true });
+
+  expect(recording.getStatus().durationSeconds).toBe(600);
+});
+
 test('a media services reset fails the recording and keeps its path', async () => {
   const { recorder, recording, emitEvent } = startRecording();
 

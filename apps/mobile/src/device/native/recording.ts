@@ -24,6 +24,7 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
   const { subscribe, emit } = createEmitter<RecordingStatus>();
   let status: RecordingStatus = { state: 'prepared', durationSeconds: 0, level: 0 };
   let limitSeconds = 0;
+  let lastPollAtMs = 0;
   let pollTimer: ReturnType<typeof setInterval> | undefined;
   let ending: Promise<void> | undefined;
 
@@ -38,6 +39,7 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
     if (!canRecord) return;
     // Unlike the status field of the same name, the property is false when iOS failed to start.
     const { isRecording } = recorder;
+    lastPollAtMs = Date.now();
     updateStatus({
       state: isRecording ? 'recording' : 'paused',
       durationSeconds: Math.max(status.durationSeconds, durationMillis / 1000),
@@ -45,7 +47,14 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
     });
   };
 
+  /** Android does not poll while the screen is off, and a recorder that has stopped no longer knows its duration. */
+  const getFinalDurationSeconds = () => {
+    const unpolledSeconds = status.state === 'recording' ? (Date.now() - lastPollAtMs) / 1000 : 0;
+    return Math.min(status.durationSeconds + unpolledSeconds, limitSeconds);
+  };
+
   const releaseRecorder = async (endState: 'finished' | 'failed') => {
+    const durationSeconds = getFinalDurationSeconds();
     clearInterval(pollTimer);
     subscription.remove();
     const state = await recorder.stop().then(
@@ -54,7 +63,7 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
     );
     recorder.release();
     await onEnd();
-    updateStatus({ state, level: 0 });
+    updateStatus({ state, durationSeconds, level: 0 });
   };
 
   const subscription = recorder.addListener('recordingStatusUpdate', (event) => {

@@ -5,6 +5,21 @@ import { scrubError } from './scrubError';
 
 const DISABLED_REPORTER: CrashReporter = { setUserId: () => undefined, recordError: () => undefined };
 
+interface HermesRuntime {
+  enablePromiseRejectionTracker?: (options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }) => void;
+}
+
+/** Crashlytics tracks only the `promise` polyfill, which Hermes does not use. React Native tracks in development only. */
+function trackUnhandledRejections(onUnhandled: (reason: unknown) => void): void {
+  (HermesInternal as HermesRuntime | null)?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_id, reason) => onUnhandled(reason),
+  });
+}
+
 async function startCrashlytics(): Promise<CrashReporter> {
   // A static import would throw in a build that does not link Firebase.
   const { getCrashlytics, recordError, setUserId } = await import('@react-native-firebase/crashlytics');
@@ -14,10 +29,10 @@ async function startCrashlytics(): Promise<CrashReporter> {
   const crashlyticsHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => crashlyticsHandler(__DEV__ ? error : scrubError(error), isFatal));
 
-  return {
-    setUserId: (userId) => void setUserId(crashlytics, userId ?? ''),
-    recordError: (error) => recordError(crashlytics, scrubError(error)),
-  };
+  const recordScrubbedError = (error: unknown) => recordError(crashlytics, scrubError(error));
+  if (!__DEV__) trackUnhandledRejections(recordScrubbedError);
+
+  return { setUserId: (userId) => void setUserId(crashlytics, userId ?? ''), recordError: recordScrubbedError };
 }
 
 /** Reports to Firebase Crashlytics, or to nowhere in a build without the Firebase configuration files. */

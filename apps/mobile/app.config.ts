@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-speech-recognition',
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR }],
+    './plugins/withStoragePermissionLimit',
     ...(isFirebaseEnabled ? firebasePlugins : []),
   ],
 };

@@ -1,3 +1,4 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
 import type { CrashReporter } from '../system';
@@ -20,9 +21,12 @@ function trackUnhandledRejections(onUnhandled: (reason: unknown) => void): void 
   });
 }
 
-async function startCrashlytics(): Promise<CrashReporter> {
-  // A static import would throw in a build that does not link Firebase.
-  const { getCrashlytics, recordError, setUserId } = await import('@react-native-firebase/crashlytics');
+/** Reports to Firebase Crashlytics, or to nowhere in a build without the Firebase configuration files. */
+export function createCrashReporter(): CrashReporter {
+  if (Constants.expoConfig?.extra?.isFirebaseEnabled !== true) return DISABLED_REPORTER;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws in a build without Firebase.
+  const { getCrashlytics, recordError, setUserId } =
+    require('@react-native-firebase/crashlytics') as typeof Crashlytics;
   const crashlytics = getCrashlytics();
 
   // `getCrashlytics` has installed a handler that uploads the error's message, so this one must wrap it.
@@ -33,14 +37,4 @@ async function startCrashlytics(): Promise<CrashReporter> {
   if (!__DEV__) trackUnhandledRejections(recordScrubbedError);
 
   return { setUserId: (userId) => void setUserId(crashlytics, userId ?? ''), recordError: recordScrubbedError };
-}
-
-/** Reports to Firebase Crashlytics, or to nowhere in a build without the Firebase configuration files. */
-export function createCrashReporter(): CrashReporter {
-  if (Constants.expoConfig?.extra?.isFirebaseEnabled !== true) return DISABLED_REPORTER;
-  const reporter = startCrashlytics();
-  return {
-    setUserId: (userId) => void reporter.then(({ setUserId }) => setUserId(userId)),
-    recordError: (error) => void reporter.then(({ recordError }) => recordError(error)),
-  };
 }

@@ -1,4 +1,4 @@
-import { preventKanaWordBreaks } from '../../apps/mobile/src/text/spacedKana.ts';
+import { preventKanaWordBreaks } from '../../apps/mobile/src/text/japaneseLineBreaks.ts';
 import { expect, test } from '../support/narrationFixtures.ts';
 
 test.use({ language: 'ja' });

@@ -1,5 +1,6 @@
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/guardianFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('account export', async ({ page, t, openApp, openSetting, pressButton, enterMailedCode, capture }) => {
   await openApp();
@@ -12,11 +13,11 @@ test('account export', async ({ page, t, openApp, openSetting, pressButton, ente
 
   await stallRequests(page, '/export');
   await pressButton('accountExport:start');
-  await expect(page.getByText(t('guardian:code.send'))).toBeVisible();
+  await expect(findText(page, t('guardian:code.send'))).toBeVisible();
   await capture('unlock-sheet-code');
 
   await enterMailedCode();
-  await expect(page.getByText(t('accountExport:progress.message'))).toBeVisible();
+  await expect(findText(page, t('accountExport:progress.message'))).toBeVisible();
   await capture('export-progress');
 
   await pressButton('common:cancel');
@@ -27,6 +28,6 @@ test('account export', async ({ page, t, openApp, openSetting, pressButton, ente
 
   await page.unrouteAll();
   await pressButton('common:retry');
-  await expect(page.getByText(t('accountExport:ready.message'))).toBeVisible();
+  await expect(findText(page, t('accountExport:ready.message'))).toBeVisible();
   await capture('export-ready');
 });

@@ -1,14 +1,15 @@
 import { createChild } from '../../dev/client/stories.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/storyFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('child form', async ({ page, t, capture, openNewStory, pressButton }) => {
   await openNewStory();
-  await expect(page.getByText(t('children:appearance.hint'))).toBeVisible();
+  await expect(findText(page, t('children:appearance.hint'))).toBeVisible();
   await capture('child-form-empty');
 
   await pressButton('common:next');
-  await expect(page.getByText(t('children:errors.nameRequired'))).toBeVisible();
+  await expect(findText(page, t('children:errors.nameRequired'))).toBeVisible();
   await capture('child-form-invalid');
 
   await pressButton('children:appearance.change');
@@ -22,7 +23,7 @@ test('child form', async ({ page, t, capture, openNewStory, pressButton }) => {
   await pressButton('common:close');
 
   await pressButton('common:back');
-  await expect(page.getByText(t('common:discard.title'))).toBeVisible();
+  await expect(findText(page, t('common:discard.title'))).toBeVisible();
   await capture('child-form-discard');
 });
 
@@ -41,13 +42,13 @@ test('child list', async ({ page, t, account, child, capture, openApp, pressButt
   await capture('child-list-default');
 
   await pressButton('children:editLabel', { name: family.longChildName });
-  await expect(page.getByText(t('children:appearance.hint'))).toBeVisible();
+  await expect(findText(page, t('children:appearance.hint'))).toBeVisible();
   await capture('child-form-long');
   await page.getByRole('button', { name: t('children:deletion.action') }).scrollIntoViewIfNeeded();
   await capture('child-form-end');
 
   await pressButton('children:deletion.action');
-  await expect(page.getByText(t('children:deletion.message'))).toBeVisible();
+  await expect(findText(page, t('children:deletion.message'))).toBeVisible();
   await capture('child-form-delete');
 });
 
@@ -55,7 +56,7 @@ test('empty child list', async ({ page, t, capture, openApp }) => {
   await openApp();
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
   await page.getByRole('button', { name: t('settings:family.children') }).click();
-  await expect(page.getByText(t('children:empty.message'))).toBeVisible();
+  await expect(findText(page, t('children:empty.message'))).toBeVisible();
   await capture('child-list-empty');
 });
 

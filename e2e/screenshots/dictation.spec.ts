@@ -1,11 +1,12 @@
 import { expect, test, transcripts } from '../support/essayFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('dictating an idea', async ({ page, t, child, family, openApp, pressButton, capture }) => {
   await openApp({ dictationSegments: [family.storyIdea] });
   await page.getByRole('button', { name: t('home:kids.description') }).click();
   await expect(page.getByRole('radio', { name: child.name })).toBeChecked();
   await pressButton('dictation:start');
-  await expect(page.getByText(t('dictation:listening'))).toBeVisible();
+  await expect(findText(page, t('dictation:listening'))).toBeVisible();
   await capture('dictation-listening');
 
   await pressButton('dictation:stop');
@@ -20,6 +21,6 @@ test('dictating a memory', async ({ page, t, language, openApp, startNewEssay, p
   await startNewEssay();
   await pressButton('essays:typing.action');
   await pressButton('dictation:start');
-  await expect(page.getByText(t('dictation:listening'))).toBeVisible();
+  await expect(findText(page, t('dictation:listening'))).toBeVisible();
   await capture('dictation-memory');
 });

@@ -3,6 +3,7 @@ import { createEssay, getEssay, startEssay, waitForEssay } from '../../dev/clien
 import { createChimeWav } from '../../dev/inference/speech.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test, transcripts } from '../support/essayFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('an essay from writing to its PDF', async ({
   page,
@@ -24,26 +25,26 @@ test('an essay from writing to its PDF', async ({
 
   const repairServer = inference.injectFault('essay_section', 'refusal');
   await pressButton('essays:write.action');
-  await expect(page.getByText(t('essays:failure.title'))).toBeVisible();
+  await expect(findText(page, t('essays:failure.title'))).toBeVisible();
   await capture('essay-failed');
   repairServer();
   const releaseSection = inference.holdReplies('essay_section');
   await pressButton('common:retry');
-  await expect(page.getByText(t('essays:generating.title'))).toBeVisible();
+  await expect(findText(page, t('essays:generating.title'))).toBeVisible();
   await capture('essay-generating');
   releaseSection();
 
-  await expect(page.getByText(t('essays:editor.hint'))).toBeVisible();
+  await expect(findText(page, t('essays:editor.hint'))).toBeVisible();
   await capture('essay-editor');
   await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
-  await expect(page.getByText(t('essays:comparison.explanation'))).toBeVisible();
+  await expect(findText(page, t('essays:comparison.explanation'))).toBeVisible();
   await capture('essay-comparison');
   await page.getByRole('tab', { name: t('essays:editor.tabs.essay'), exact: true }).click();
 
   await pressButton('common:more');
   await capture('essay-actions');
   await page.getByRole('button', { name: t('essays:versions.title') }).click();
-  await expect(page.getByText(t('essays:versions.empty.title'))).toBeVisible();
+  await expect(findText(page, t('essays:versions.empty.title'))).toBeVisible();
   await capture('essay-versions-empty');
   await pressButton('common:close');
 
@@ -78,7 +79,7 @@ test('editing an essay', async ({
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('essay-loading');
   response.resolve();
-  await expect(page.getByText(t('errors:unreachable.message'))).toBeVisible();
+  await expect(findText(page, t('errors:unreachable.message'))).toBeVisible();
   await capture('essay-error');
   await page.unroute(essayUrl);
   await pressButton('common:retry');
@@ -94,7 +95,7 @@ test('editing an essay', async ({
   };
   await readData(account.client.PUT('/essays/{id}/text', { params: { path: { id } }, body: edit }));
   await setOffline(false);
-  await page.getByText(t('unsentWork:conflict.title')).scrollIntoViewIfNeeded();
+  await findText(page, t('unsentWork:conflict.title')).scrollIntoViewIfNeeded();
   await capture('essay-conflict');
   await pressButton('unsentWork:conflict.choose');
   await capture('essay-conflict-choice');
@@ -104,7 +105,7 @@ test('editing an essay', async ({
   await expect(body).not.toHaveValue(transcripts[language]);
   await pressButton('common:more');
   await page.getByRole('button', { name: t('essays:versions.title') }).click();
-  await expect(page.getByText(t('essays:versions.explanation'))).toBeVisible();
+  await expect(findText(page, t('essays:versions.explanation'))).toBeVisible();
   await capture('essay-versions');
   await pressButton('common:close');
 
@@ -122,7 +123,7 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await interceptRequests(page, `/essays/${id}/comparison`);
     await openBook(title);
     await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
-    await expect(state === 'error' ? page.getByText(t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
     await capture(`essay-comparison-${state}`);
   });
 }

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { GUARDIAN_PIN, verifyGuardian } from '../../dev/client/guardian.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/guardianFixtures.ts';
+import { findText } from '../support/text.ts';
 
 /** In a browser, expo-checkbox labels the input's wrapper. On a phone they are one element. */
 async function moveCheckboxLabel(page: Page): Promise<void> {
@@ -15,7 +16,7 @@ async function moveCheckboxLabel(page: Page): Promise<void> {
 test('guardian verification', async ({ page, t, openApp, pressButton, answerGate, chooseNewPin, capture }) => {
   await openApp();
   await page.getByRole('tab', { name: t('common:tabs.moods') }).click();
-  await expect(page.getByText(t('guardian:invitation.title'))).toBeVisible();
+  await expect(findText(page, t('guardian:invitation.title'))).toBeVisible();
   await capture('pin-gate-unverified');
 
   await pressButton('guardian:invitation.action');
@@ -52,7 +53,7 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await openApp();
     await openSetting('settings:guardian.verify');
     await expect(page.getByRole('img', { name: t('guardian:verification.step', { step: 1, total: 3 }) })).toBeVisible();
-    await expect(state === 'error' ? page.getByText(t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
     await capture(`verification-${state}`);
   });
 }
@@ -65,14 +66,14 @@ test('PIN gate', async ({ page, t, account, openApp, enterPin, pressButton, choo
   await capture('pin-gate-default');
 
   await enterPin('0000');
-  await expect(page.getByText(t('errors:wrong_pin.message'))).toBeVisible();
+  await expect(findText(page, t('errors:wrong_pin.message'))).toBeVisible();
   await capture('pin-gate-wrong');
 
   for (let attempt = 0; attempt < 3; attempt += 1) {
     await account.client.POST('/guardian/unlock', { body: { pin: '0000' } });
   }
   await enterPin('0000');
-  await expect(page.getByText(t('errors:pin_locked.message'))).toBeVisible();
+  await expect(findText(page, t('errors:pin_locked.message'))).toBeVisible();
   await capture('pin-gate-locked');
 
   await pressButton('guardian:unlock.forgotten');
@@ -83,7 +84,7 @@ test('PIN gate', async ({ page, t, account, openApp, enterPin, pressButton, choo
 
   await pressButton('guardian:code.send');
   await page.getByLabel(t('guardian:code.label')).fill('000000');
-  await expect(page.getByText(t('errors:invalid_code.message'))).toBeVisible();
+  await expect(findText(page, t('errors:invalid_code.message'))).toBeVisible();
   await capture('pin-reset-wrong-code');
 });
 
@@ -94,7 +95,7 @@ test('change PIN', async ({ page, t, account, openApp, openSetting, enterPin, ca
   await capture('change-pin-current');
 
   await enterPin();
-  await expect(page.getByText(t('guardian:change.newTitle'))).toBeVisible();
+  await expect(findText(page, t('guardian:change.newTitle'))).toBeVisible();
   await capture('change-pin-new');
 
   await page.evaluate(() => window.dotoriControls.setOffline(true));
@@ -113,7 +114,7 @@ test('photo consent of a verified guardian', async ({
   await verifyGuardian(account, { photoConsent: false });
   await openApp();
   await openSetting('settings:guardian.photos');
-  await expect(page.getByText(t('photos:blocked.title'))).toBeVisible();
+  await expect(findText(page, t('photos:blocked.title'))).toBeVisible();
   await capture('photos-blocked');
 
   await pressButton('photos:blocked.action');

@@ -2,6 +2,7 @@ import { createEssay, finishEssay, startEssay } from '../../dev/client/essays.ts
 import { createChild, createStory, finishStory, startStory, waitForStory } from '../../dev/client/stories.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('home and library with books', async ({ page, openApp, account, capture, language, t, family }) => {
   const child = await createChild(account, { name: family.childName });
@@ -38,7 +39,7 @@ test('home and library with books', async ({ page, openApp, account, capture, la
 
   await page.getByRole('button', { name: t('library:search.open') }).click();
   await page.getByLabel(t('library:search.label')).fill(family.unmatchedSearchTerm);
-  await expect(page.getByText(t('library:noMatches.title'))).toBeVisible();
+  await expect(findText(page, t('library:noMatches.title'))).toBeVisible();
   await capture('library-no-matches');
 
   await openApp({ isOffline: true });

@@ -4,6 +4,7 @@ import { readData } from '../../dev/client/account.ts';
 import { createEssay, finishEssay } from '../../dev/client/essays.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, finishEssayAs, test } from '../support/essayFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('the life book', async ({ page, t, account, language, openBook, pressButton, setOffline, capture, family }) => {
   const titles = family.essayTitles;
@@ -19,7 +20,7 @@ test('the life book', async ({ page, t, account, language, openBook, pressButton
   await pressButton('common:more');
   await capture('essay-finished-actions');
   await page.getByRole('button', { name: t('essays:finished.lifeBook.action') }).click();
-  await expect(page.getByText(t('essayCollections:description'))).toBeVisible();
+  await expect(findText(page, t('essayCollections:description'))).toBeVisible();
   await capture('life-book-form');
 
   await pressButton('essayCollections:chapters.remove', { title: titles[1] });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { readData } from '../../dev/client/account.ts';
 import { startEssay } from '../../dev/client/essays.ts';
 import { expect, MICROPHONE, test, transcripts } from '../support/essayFixtures.ts';
+import { findText } from '../support/text.ts';
 
 function scrollToLastClip(page: Page): Promise<void> {
   return page
@@ -23,7 +24,7 @@ test('a new essay and its first recording', async ({
 }) => {
   await openApp({ ...MICROPHONE, dictationSegments: [transcripts[language]] });
   await page.getByRole('button', { name: t('home:senior.description') }).click();
-  await expect(page.getByText(t('essays:start.heading'))).toBeVisible();
+  await expect(findText(page, t('essays:start.heading'))).toBeVisible();
   await capture('new-essay-empty');
   await pressButton('essays:start.action');
   await capture('new-essay-invalid');
@@ -32,7 +33,7 @@ test('a new essay and its first recording', async ({
   await capture('new-essay-filled');
 
   await pressButton('essays:start.action');
-  await expect(page.getByText(t('essays:recorder.invitation'))).toBeVisible();
+  await expect(findText(page, t('essays:recorder.invitation'))).toBeVisible();
   await capture('recorder-empty');
   await pressButton('essays:question.own');
   await capture('recorder-own-question');
@@ -49,21 +50,21 @@ test('a new essay and its first recording', async ({
 
   const releaseTranscript = inference.holdReplies('transcription');
   await pressButton('essays:recorder.stop');
-  await expect(page.getByText(t('essays:clip.state.transcribing'))).toBeVisible();
+  await expect(findText(page, t('essays:clip.state.transcribing'))).toBeVisible();
   await scrollToLastClip(page);
   await capture('recorder-transcribing');
   await pressButton('essays:write.action');
   await capture('recorder-waiting');
   await pressButton('essays:unreadyClips.inProgress.action');
   releaseTranscript();
-  await expect(page.getByText(t('essays:question.followUp'))).toBeVisible();
+  await expect(findText(page, t('essays:question.followUp'))).toBeVisible();
   await scrollToLastClip(page);
   await capture('recorder-clips');
 
   await pressButton('essays:clip.edit');
   await capture('recorder-editing-clip');
   await pressButton('essays:clip.delete.action');
-  await expect(page.getByText(t('essays:clip.delete.recordedMessage'))).toBeVisible();
+  await expect(findText(page, t('essays:clip.delete.recordedMessage'))).toBeVisible();
   await capture('recorder-deleting-clip');
 });
 
@@ -79,7 +80,7 @@ test('a denied microphone and typing', async ({
 }) => {
   await openApp({ microphonePermission: 'denied', dictationSegments: [] });
   await startNewEssay();
-  await expect(page.getByText(t('essays:microphoneDenied.title'))).toBeVisible();
+  await expect(findText(page, t('essays:microphoneDenied.title'))).toBeVisible();
   await capture('recorder-microphone-denied');
 
   await pressButton('essays:microphoneDenied.type');
@@ -95,7 +96,7 @@ test('a denied microphone and typing', async ({
   await pressButton('common:close');
   await pressButton('common:back');
   await page.getByRole('button', { name: t('home:senior.description') }).click();
-  await expect(page.getByText(t('essays:start.resume'))).toBeVisible();
+  await expect(findText(page, t('essays:start.resume'))).toBeVisible();
   await capture('new-essay-returning');
 });
 
@@ -114,7 +115,7 @@ test('recording problems', async ({
   await openApp(MICROPHONE);
   await startNewEssay();
   await recordClip();
-  await expect(page.getByText(t('essays:clip.failureHint'))).toBeVisible();
+  await expect(findText(page, t('essays:clip.failureHint'))).toBeVisible();
   await scrollToLastClip(page);
   await capture('recorder-transcription-failed');
 
@@ -130,18 +131,18 @@ test('recording problems', async ({
 
   await page.evaluate(() => Object.assign(window.dotoriPreview ?? {}, { availableBytes: 10_000_000 }));
   await pressButton('essays:recorder.record');
-  await page.getByText(t('essays:recorder.outcome.diskFull.message')).scrollIntoViewIfNeeded();
+  await findText(page, t('essays:recorder.outcome.diskFull.message')).scrollIntoViewIfNeeded();
   await capture('recorder-disk-full');
 
   await pressButton('common:back');
-  await expect(page.getByText(t('unsentWork:banner.message'))).toBeVisible();
+  await expect(findText(page, t('unsentWork:banner.message'))).toBeVisible();
   await capture('home-unsent-work');
   await pressButton('unsentWork:banner.action');
   await capture('unsent-work-list');
   await pressButton('unsentWork:discard.action');
   await capture('unsent-work-discarding');
   await pressButton('unsentWork:discard.action');
-  await expect(page.getByText(t('unsentWork:empty.title'))).toBeVisible();
+  await expect(findText(page, t('unsentWork:empty.title'))).toBeVisible();
   await capture('unsent-work-empty');
 });
 
@@ -160,7 +161,7 @@ test('a full essay that is deleted elsewhere', async ({
   const clipTexts = Array.from({ length: 29 }, () => transcripts[language]);
   const { id } = await startEssay(account, { language, storytellerName, clipTexts });
   await openBook(storytellerName);
-  await expect(page.getByText(t('essays:capacity.nearlyFull'))).toBeVisible();
+  await expect(findText(page, t('essays:capacity.nearlyFull'))).toBeVisible();
   await capture('recorder-nearly-full');
 
   await setOffline(true);
@@ -168,6 +169,6 @@ test('a full essay that is deleted elsewhere', async ({
   await capture('recorder-full');
   await readData(account.client.DELETE('/essays/{id}', { params: { path: { id } } }));
   await setOffline(false);
-  await expect(page.getByText(t('essays:deleted.title'))).toBeVisible();
+  await expect(findText(page, t('essays:deleted.title'))).toBeVisible();
   await capture('essay-deleted');
 });

@@ -3,6 +3,7 @@ import { createChild } from '../../dev/client/stories.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { createWeekOfMoods, openMoodReport } from '../support/moods.ts';
+import { findText } from '../support/text.ts';
 
 test.beforeEach(({ account }) => verifyGuardian(account));
 
@@ -19,7 +20,7 @@ test('mood report', async ({ page, openApp, account, capture, language, t, famil
   await capture('moods-week');
 
   await page.getByRole('tab', { name: t('moods:period.month.name'), exact: true }).click();
-  await page.getByText(t('moods:question.title')).scrollIntoViewIfNeeded();
+  await findText(page, t('moods:question.title')).scrollIntoViewIfNeeded();
   await capture('moods-month');
   await page.mouse.wheel(0, 2000);
   await expect(summary).not.toBeInViewport();
@@ -29,7 +30,7 @@ test('mood report', async ({ page, openApp, account, capture, language, t, famil
   await page.getByRole('button', { name: t('moods:child.current', { name: child.name }) }).click();
   await capture('moods-children');
   await page.getByRole('radio', { name: sibling.name }).click();
-  await expect(page.getByText(t('moods:question.happy'))).toBeVisible();
+  await expect(findText(page, t('moods:question.happy'))).toBeVisible();
   await capture('moods-tie');
 
   await openApp({ isOffline: true });
@@ -59,6 +60,6 @@ for (const [state, { prepare, role, key }] of Object.entries(stateSetups)) {
 test('mood report with no child', async ({ page, openApp, capture, t }) => {
   await openApp();
   await openMoodReport(page, t);
-  await expect(page.getByText(t('moods:notEnough.noChild'))).toBeVisible();
+  await expect(findText(page, t('moods:notEnough.noChild'))).toBeVisible();
   await capture('moods-no-child');
 });

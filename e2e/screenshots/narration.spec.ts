@@ -1,8 +1,9 @@
 import kasaJizo from '../../apps/mobile/src/features/fairyTales/tales/kasa-jizo.json' with { type: 'json' };
-import { preventKanaWordBreaks } from '../../apps/mobile/src/text/spacedKana.ts';
+import { preventKanaWordBreaks } from '../../apps/mobile/src/text/japaneseLineBreaks.ts';
 import { createEssay } from '../../dev/client/essays.ts';
 import { translateStory } from '../../dev/client/stories.ts';
 import { expect, LONG_SPEECH_SECONDS, test } from '../support/narrationFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test.beforeEach(({ inference }) => {
   inference.speechSeconds = LONG_SPEECH_SECONDS;
@@ -20,7 +21,7 @@ test('catalog and tale player', async ({
   pressButton,
 }) => {
   await openCatalog();
-  await expect(page.getByText(t('fairyTales:tonight'))).toBeVisible();
+  await expect(findText(page, t('fairyTales:tonight'))).toBeVisible();
   await capture('fairy-tales-default');
 
   await openTale();
@@ -45,7 +46,7 @@ test('catalog and tale player', async ({
   await capture('tale-player-paused');
 
   await pressButton('common:back');
-  await page.getByText(t('fairyTales:continueListening')).scrollIntoViewIfNeeded();
+  await findText(page, t('fairyTales:continueListening')).scrollIntoViewIfNeeded();
   await capture('fairy-tales-continue');
 
   await openTale(kasaJizo[language].title);
@@ -64,13 +65,13 @@ test('downloads', async ({ page, t, tale, inference, capture, openCatalog, press
   await openCatalog();
   await page.route('**/tts', (route) => route.abort());
   await pressButton('fairyTales:download.start', { title });
-  await expect(page.getByText(t('fairyTales:download.failed'))).toBeVisible();
+  await expect(findText(page, t('fairyTales:download.failed'))).toBeVisible();
   await capture('fairy-tales-download-failed');
 
   await page.unroute('**/tts');
   await pressButton('common:retry');
   await pressButton('fairyTales:download.remove', { title });
-  await expect(page.getByText(t('fairyTales:download.removeTitle'))).toBeVisible();
+  await expect(findText(page, t('fairyTales:download.removeTitle'))).toBeVisible();
   await capture('fairy-tales-remove-download');
 
   await openCatalog({ isOffline: true });
@@ -92,7 +93,7 @@ test('tale player without server audio', async ({
   const { promise: released, resolve: releaseRequest } = Promise.withResolvers<void>();
   await page.route('**/tts', (route) => released.then(() => route.abort()));
   await openTale();
-  await expect(page.getByText(t('narration:player.preparingVoice'))).toBeVisible();
+  await expect(findText(page, t('narration:player.preparingVoice'))).toBeVisible();
   await capture('tale-player-loading');
 
   releaseRequest();
@@ -110,13 +111,13 @@ test('voice settings', async ({ page, t, language, capture, openCatalog, pressBu
   await openCatalog();
   await pressButton('narration:voices.title');
   await page.getByRole('radio', { name: t('narration:voices.storyteller', { number: 2 }) }).click();
-  await expect(page.getByText(t('narration:voices.playingSample'))).toBeVisible();
+  await expect(findText(page, t('narration:voices.playingSample'))).toBeVisible();
   await capture('voice-settings-default');
 
   await openCatalog({ isOffline: true, missingVoiceLanguages: [language] });
   await pressButton('narration:voices.title');
   await page.getByRole('radio', { name: t('narration:voices.storyteller', { number: 1 }) }).click();
-  await expect(page.getByText(t('narration:voices.sampleFailed'))).toBeVisible();
+  await expect(findText(page, t('narration:voices.sampleFailed'))).toBeVisible();
   await capture('voice-settings-offline');
 });
 

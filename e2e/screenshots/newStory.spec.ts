@@ -1,6 +1,7 @@
 import { createEssay } from '../../dev/client/essays.ts';
 import { createChild, startStory } from '../../dev/client/stories.ts';
 import { expect, test } from '../support/storyFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test.use({
   previewOptions: ({ previewOptions }, provide) => provide({ ...previewOptions, dictationSegments: ['moon'] }),
@@ -19,7 +20,7 @@ test('new story', async ({ page, t, account, child, capture, openNewStory, press
   await capture('new-story-filled');
 
   await page.getByRole('button', { name: t('stories:form.style') }).click();
-  await expect(page.getByText(t('stories:form.language'))).toBeVisible();
+  await expect(findText(page, t('stories:form.language'))).toBeVisible();
   await capture('new-story-style');
   await pressButton('common:done');
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -30,7 +31,7 @@ test('new story', async ({ page, t, account, child, capture, openNewStory, press
 
   await idea.fill(family.storyIdea);
   await page.evaluate(() => window.dotoriControls.setOffline(true));
-  await expect(page.getByText(t('common:offline.reason')).last()).toBeVisible();
+  await expect(findText(page, t('common:offline.reason')).last()).toBeVisible();
   await capture('new-story-offline');
 });
 
@@ -40,7 +41,7 @@ test('progress', async ({ page, t, language, account, child, inference, capture,
   inference.holdReplies('image', { skipCount: 4 });
   await startStory(account, { childId: child.id, language });
   await openBook(child.name);
-  await expect(page.getByText(t('stories:progress.canLeave'))).toBeVisible();
+  await expect(findText(page, t('stories:progress.canLeave'))).toBeVisible();
   await capture('story-progress-starting');
 
   releaseStart();
@@ -65,7 +66,7 @@ test('failure', async ({ page, t, language, account, child, inference, capture, 
   inference.injectFault('story_pages', 'refusal');
   await startStory(account, { childId: child.id, language, idea: family.storyIdea });
   await openBook(child.name);
-  await expect(page.getByText(t('stories:failure.title'))).toBeVisible();
+  await expect(findText(page, t('stories:failure.title'))).toBeVisible();
   await capture('story-failed');
 });
 
@@ -77,7 +78,7 @@ test('busy server', async ({ page, t, language, account, child, inference, captu
     route.fulfill({ headers, json: { ...story, status: 'draft' } }),
   );
   await openBook(child.name);
-  await expect(page.getByText(t('stories:waiting.title'))).toBeVisible();
+  await expect(findText(page, t('stories:waiting.title'))).toBeVisible();
   await capture('story-waiting');
 });
 

@@ -2,6 +2,7 @@ import { verifyGuardian } from '../../dev/client/guardian.ts';
 import { createChild } from '../../dev/client/stories.ts';
 import { failRequests, stallRequests } from '../support/apiFaults.ts';
 import { drawPortrait, expect, test } from '../support/guardianFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test.beforeEach(({ account }) => verifyGuardian(account));
 
@@ -16,11 +17,11 @@ test('photo picker', async ({ page, t, child, createPhoto, openNewStory, pressBu
 
   await page.evaluate(() => Object.assign(window.dotoriPreview ?? {}, { cameraPermission: 'denied', faceCount: 3 }));
   await pressButton('photos:picker.camera');
-  await expect(page.getByText(t('photos:denied.title'))).toBeVisible();
+  await expect(findText(page, t('photos:denied.title'))).toBeVisible();
   await capture('photo-picker-denied');
 
   await pickPhoto(await drawPortrait());
-  await expect(page.getByText(t('errors:face_count_invalid.message'))).toBeVisible();
+  await expect(findText(page, t('errors:face_count_invalid.message'))).toBeVisible();
   await capture('photo-picker-group');
 
   await savedPhoto.click();
@@ -54,7 +55,7 @@ test('photos', async ({ page, t, account, child, createPhoto, openApp, openSetti
 test('photos: empty', async ({ page, t, openApp, openSetting, capture }) => {
   await openApp();
   await openSetting('settings:guardian.photos');
-  await expect(page.getByText(t('photos:empty.title'))).toBeVisible();
+  await expect(findText(page, t('photos:empty.title'))).toBeVisible();
   await capture('photos-empty');
 });
 
@@ -63,7 +64,7 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await interceptRequests(page, '/photos');
     await openApp();
     await openSetting('settings:guardian.photos');
-    await expect(state === 'error' ? page.getByText(t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
     await capture(`photos-${state}`);
   });
 }

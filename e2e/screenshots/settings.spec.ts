@@ -1,6 +1,7 @@
 import { verifyGuardian } from '../../dev/client/guardian.ts';
 import { createChild } from '../../dev/client/stories.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('settings', async ({ page, openApp, account, capture, t, family }) => {
   await createChild(account, { name: family.childName });
@@ -8,7 +9,7 @@ test('settings', async ({ page, openApp, account, capture, t, family }) => {
   const pressButton = (key: string) => page.getByRole('button', { name: t(key) }).click();
   await openApp();
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
-  await expect(page.getByText(t('settings:guardian.changePin'))).toBeVisible();
+  await expect(findText(page, t('settings:guardian.changePin'))).toBeVisible();
   await capture('settings-default');
 
   await pressButton('common:language');

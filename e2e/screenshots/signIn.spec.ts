@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('welcome and sign-in code', async ({ page, openApp, capture, t }) => {
   const emailField = page.getByLabel(t('auth:email.label'));
@@ -30,6 +31,6 @@ test('welcome offline', async ({ page, openApp, capture, t }) => {
 test('welcome after the session has ended', async ({ page, openApp, account, capture, t }) => {
   await account.client.POST('/auth/sign-out');
   await openApp();
-  await expect(page.getByText(t('auth:sessionExpired'))).toBeVisible();
+  await expect(findText(page, t('auth:sessionExpired'))).toBeVisible();
   await capture('welcome-expired');
 });

@@ -1,5 +1,6 @@
 import { finishStory, startStory, translateStory, waitForStory } from '../../dev/client/stories.ts';
 import { expect, test } from '../support/storyFixtures.ts';
+import { findText } from '../support/text.ts';
 
 test('editor', async ({ page, t, story, inference, capture, openBook, pressButton }) => {
   await openBook(story.title);
@@ -21,22 +22,22 @@ test('editor', async ({ page, t, story, inference, capture, openBook, pressButto
   const removeFault = inference.injectFault('story_pages', 'refusal');
   await instruction.fill(t('stories:change.rewrite.placeholder'));
   await pressButton('stories:change.rewrite.submit');
-  await expect(page.getByText(t('stories:change.failed'))).toBeVisible();
+  await expect(findText(page, t('stories:change.failed'))).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('story-editor-change-failed');
 
   removeFault();
   const releaseReply = inference.holdReplies('story_pages');
   await pressButton('common:retry');
-  await expect(page.getByText(t('stories:change.rewrite.pending', { number: 2 }))).toBeVisible();
+  await expect(findText(page, t('stories:change.rewrite.pending', { number: 2 }))).toBeVisible();
   await capture('story-editor-change-pending');
 
   releaseReply();
-  await expect(page.getByText(t('stories:change.rewrite.done'))).toBeVisible();
+  await expect(findText(page, t('stories:change.rewrite.done'))).toBeVisible();
   await capture('story-editor-changed');
 
   await pressButton('stories:editor.finish');
-  await expect(page.getByText(t('stories:finish.message'))).toBeVisible();
+  await expect(findText(page, t('stories:finish.message'))).toBeVisible();
   await capture('story-finish-default');
 });
 
@@ -45,7 +46,7 @@ test('offline and conflict', async ({ page, t, story, capture, openBook, writePa
   await expect(page.getByRole('img', { name: t('stories:picture.alt', { number: 1 }) })).toBeVisible();
   await page.evaluate(() => window.dotoriControls.setOffline(true));
   await page.getByRole('textbox', { name: t('stories:page.textLabel', { number: 1 }) }).fill(story.title);
-  await expect(page.getByText(t('stories:page.savedOnPhone'))).toBeVisible();
+  await expect(findText(page, t('stories:page.savedOnPhone'))).toBeVisible();
   await capture('story-editor-offline');
 
   await writePage(story.id, 0, String(story.pages[1]?.text));
@@ -57,10 +58,10 @@ test('offline and conflict', async ({ page, t, story, capture, openBook, writePa
 test('second language', async ({ page, t, language, account, story, capture, openBook, pressButton, writePage }) => {
   await openBook(story.title);
   await pressButton('common:more');
-  await expect(page.getByText(t('stories:menu.duplicate'))).toBeVisible();
+  await expect(findText(page, t('stories:menu.duplicate'))).toBeVisible();
   await capture('story-editor-menu');
   await pressButton('stories:translation.add');
-  await expect(page.getByText(t('stories:translation.message'))).toBeVisible();
+  await expect(findText(page, t('stories:translation.message'))).toBeVisible();
   await capture('story-translation-add');
   await pressButton('common:close');
 
@@ -78,7 +79,7 @@ test('failed picture', async ({ page, t, account, child, language, inference, ca
   const { id } = await startStory(account, { childId: child.id, language });
   await waitForStory(account, id, ({ status }) => status === 'ready');
   await openBook(child.name);
-  await expect(page.getByText(t('stories:picture.failed'))).toBeVisible();
+  await expect(findText(page, t('stories:picture.failed'))).toBeVisible();
   await capture('story-editor-picture-failed');
 });
 
@@ -103,11 +104,11 @@ test('finished book and PDF', async ({ page, t, account, stack, story, capture, 
   await capture('story-finished');
 
   await pressButton('stories:editor.export');
-  await expect(page.getByText(t('pdf:preparing'))).toBeVisible();
+  await expect(findText(page, t('pdf:preparing'))).toBeVisible();
   await capture('story-pdf-loading');
 
   releasePrint();
-  await expect(page.getByText(t('pdf:failed'))).toBeVisible();
+  await expect(findText(page, t('pdf:failed'))).toBeVisible();
   await capture('story-pdf-error');
 
   await pressButton('common:retry');
@@ -115,6 +116,6 @@ test('finished book and PDF', async ({ page, t, account, stack, story, capture, 
   await capture('story-pdf-default');
 
   await page.evaluate(() => window.dotoriControls.setOffline(true));
-  await expect(page.getByText(t('pdf:offlineReason'))).toBeVisible();
+  await expect(findText(page, t('pdf:offlineReason'))).toBeVisible();
   await capture('story-pdf-offline');
 });

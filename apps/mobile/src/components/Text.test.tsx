@@ -58,3 +58,21 @@ test('the chosen text size applies to Senior text only', async () => {
   expect(screen.getByText('Senior text')).toHaveStyle({ fontSize: 25 });
   expect(screen.getByText('Standard text')).toHaveStyle({ fontSize: 16 });
 });
+
+test('spaced kana breaks only between words', async () => {
+  await renderComponent(<Text language="ja">つきの うさぎ</Text>);
+
+  expect(screen.getByText('つ\u2060き\u2060の う\u2060さ\u2060ぎ')).toBeOnTheScreen();
+});
+
+test('a Japanese heading breaks only between phrases', async () => {
+  await renderComponent(<Text variant="heading">月のウサギ</Text>, { language: 'ja' });
+
+  expect(screen.getByText('月\u2060のウ\u2060サ\u2060ギ')).toBeOnTheScreen();
+});
+
+test('a screen reader gets a Japanese heading without its word joiners', async () => {
+  await renderComponent(<Text variant="heading">月のウサギ</Text>, { language: 'ja' });
+
+  expect(screen.getByRole('heading')).toHaveAccessibleName('月のウサギ');
+});

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { languageTags, useLanguage, type Language } from '../locales';
+import { isSpacedKana, preventKanaWordBreaks, preventPhraseBreaks } from '../text';
 import { colors, useTextStyle, type ColorName, type TextVariant } from '../theme';
 
 const ParentLanguageContext = createContext<Language | null>(null);
@@ -16,9 +17,16 @@ export interface TextProps extends NativeTextProps {
   /** The language of the text itself, where it can differ from the UI's. */
   language?: Language;
   align?: 'center' | 'right';
+  /** Breaks Japanese between phrases, not between any two letters. Defaults to true for headings and centered text. */
+  wrapsByPhrase?: boolean;
 }
 
-export function Text({ variant, color, language, align, style, children, ...textProps }: TextProps) {
+function insertWordJoiners(text: string, language: Language, wrapsByPhrase: boolean): string {
+  if (isSpacedKana(text)) return preventKanaWordBreaks(text);
+  return language === 'ja' && wrapsByPhrase ? preventPhraseBreaks(text) : text;
+}
+
+export function Text({ variant, color, language, align, wrapsByPhrase, style, children, ...textProps }: TextProps) {
   const parentLanguage = use(ParentLanguageContext);
   const uiLanguage = useLanguage();
   const textLanguage = language ?? parentLanguage ?? uiLanguage;
@@ -26,12 +34,17 @@ export function Text({ variant, color, language, align, style, children, ...text
   const isNested = parentLanguage !== null;
   const isHeading = variant === 'title' || variant === 'heading';
   const colorName = color ?? (isNested ? undefined : 'text');
+  const wrappableText = typeof children === 'string' && textProps.numberOfLines !== 1 ? children : undefined;
+  const displayText =
+    wrappableText && insertWordJoiners(wrappableText, textLanguage, wrapsByPhrase ?? (isHeading || align === 'center'));
 
   return (
     <NativeText
       role={isHeading && !isNested ? 'heading' : undefined}
       accessibilityLanguage={languageTags[textLanguage]}
-      lineBreakStrategyIOS="hangul-word"
+      aria-label={displayText === wrappableText ? undefined : wrappableText}
+      lineBreakStrategyIOS={textLanguage === 'ko' ? 'hangul-word' : 'push-out'}
+      textBreakStrategy={isHeading && textLanguage === 'zh' ? 'balanced' : 'highQuality'}
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
       style={[
         (!isNested || variant !== undefined) && textStyle,
@@ -41,7 +54,7 @@ export function Text({ variant, color, language, align, style, children, ...text
       ]}
       {...textProps}
     >
-      <ParentLanguageContext value={textLanguage}>{children}</ParentLanguageContext>
+      <ParentLanguageContext value={textLanguage}>{displayText ?? children}</ParentLanguageContext>
     </NativeText>
   );
 }

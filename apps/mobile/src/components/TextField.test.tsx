@@ -55,3 +55,22 @@ test('an error is an alert that replaces the hint', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a name.');
   expect(screen.queryByText('As the book says it.')).not.toBeOnTheScreen();
 });
+
+describe('spaced kana that is edited in place', () => {
+  const joinedText = 'つ\u2060き\u2060の う\u2060さ\u2060ぎ';
+  const field = <TextField bare multiline label="Page" language="ja" defaultValue="つきの うさぎ" />;
+
+  test('breaks between words until the field has focus', async () => {
+    await renderComponent(field);
+
+    expect(screen.getByText(joinedText, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('is uncovered for typing', async () => {
+    await renderComponent(field);
+
+    await fireEvent(screen.getByLabelText('Page'), 'focus');
+
+    expect(screen.queryByText(joinedText, { includeHiddenElements: true })).toBeNull();
+  });
+});

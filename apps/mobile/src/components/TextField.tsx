@@ -12,7 +12,7 @@ import {
 } from 'react-native';
 
 import type { Language } from '../locales';
-import { countCharacters } from '../text';
+import { countCharacters, isSpacedKana } from '../text';
 import { colors, spacing, surfaces, useSizeMode, useTextStyle, type TextVariant } from '../theme';
 import { FieldError } from './FieldError';
 import type { Icon } from './Icon';
@@ -79,6 +79,9 @@ export function TextField({
     setInitial({ inputKey, fontKey, text });
   }
 
+  // An input cannot hold word joiners, so until it has focus, a `Text` that breaks between words covers it.
+  const isCovered = bare && multiline && !isFocused && isSpacedKana(text);
+
   const extras = (characterLimit !== undefined || accessory) && (
     <View style={[styles.extras, multiline && styles.extrasBelow]}>
       {characterLimit === undefined ? <View /> : <CharacterCounter text={text} limit={characterLimit} />}
@@ -124,9 +127,17 @@ export function TextField({
               multiline && { lineHeight, textAlignVertical: 'top' },
               !bare && { paddingVertical: spacing.md },
               { minHeight: minHeight ?? (bare ? lineHeight : touchTarget) },
+              isCovered && StyleSheet.absoluteFill,
             ]}
             {...inputProps}
           />
+          {isCovered && (
+            <View aria-hidden style={styles.cover}>
+              <Text variant={textVariant} language={language}>
+                {text}
+              </Text>
+            </View>
+          )}
           {!multiline && extras}
         </View>
         {multiline && extras}
@@ -162,6 +173,7 @@ const styles = StyleSheet.create({
   invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   input: { color: colors.text, flex: 1, minWidth: 0, outlineStyle: 'solid', outlineWidth: 0, padding: 0 },
+  cover: { backgroundColor: colors.surface, flex: 1, pointerEvents: 'none' },
   extras: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   extrasBelow: { justifyContent: 'space-between', paddingBottom: spacing.md },
 });

@@ -1,2 +1,2 @@
+export { isSpacedKana, preventKanaWordBreaks, preventPhraseBreaks } from './japaneseLineBreaks';
 export { countCharacters, normalizeDigits, normalizeText } from './normalization';
-export { isSpacedKana, preventKanaWordBreaks } from './spacedKana';

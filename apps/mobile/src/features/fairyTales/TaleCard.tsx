@@ -3,7 +3,6 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BookBinding, Text, Touchable } from '../../components';
 import { useLanguage } from '../../locales';
-import { preventKanaWordBreaks } from '../../text';
 import { spacing } from '../../theme';
 import { estimateListeningMinutes } from '../narration';
 import { toNarratedBook, type FairyTale } from './catalog';
@@ -29,9 +28,9 @@ export function TaleCard({ tale, onOpen, style }: TaleCardProps) {
         <BookBinding style={styles.cover}>
           <TaleScene tale={tale} pageIndex={tale.coverPageIndex} framing="cover" />
         </BookBinding>
-        <Text variant="label">{preventKanaWordBreaks(book.title)}</Text>
+        <Text variant="label">{book.title}</Text>
         <Text variant="caption" color="textMuted">
-          {preventKanaWordBreaks(origin)}
+          {origin}
         </Text>
         <Text variant="caption" color="textMuted">
           {length}

@@ -1,0 +1,28 @@
+import { preventKanaWordBreaks, preventPhraseBreaks } from './japaneseLineBreaks';
+
+test('joins the letters of each word of spaced kana', () => {
+  expect(preventKanaWordBreaks('つきの うさぎ')).toBe('つ\u2060き\u2060の う\u2060さ\u2060ぎ');
+});
+
+test('leaves a break opportunity after punctuation', () => {
+  expect(preventKanaWordBreaks('あ い。う')).toBe('あ い。う');
+});
+
+test.each(['月のうさぎは餅をつきました。', 'The Rabbit in the Moon', '月亮 上的兔子'])(
+  'leaves %p unchanged',
+  (text) => {
+    expect(preventKanaWordBreaks(text)).toBe(text);
+  },
+);
+
+test.each([
+  ['思い出を', 'お話しください'],
+  ['新しい', 'エッセイを', '書き直す'],
+  ['子どもの', 'お名前'],
+  ['以前の', '版は', 'まだありません'],
+  ['この', 'おはなしは', '3冊の', '絵本です'],
+])('Japanese can break only between phrases: %s, %s', (...phrases) => {
+  const joinedPhrases = phrases.map((phrase) => Array.from(phrase).join('\u2060'));
+
+  expect(preventPhraseBreaks(phrases.join(''))).toBe(joinedPhrases.join(''));
+});

@@ -1,0 +1,35 @@
+const WORD_JOINER = '\u2060';
+
+const KANJI = '一-龯々';
+const KATAKANA = 'ァ-ヶー';
+const LETTER = `[ぁ-ん${KATAKANA}${KANJI}]`;
+const LETTER_BEFORE_LETTER = new RegExp(`${LETTER}(?=${LETTER}|\\w)|\\w(?=${LETTER})`, 'g');
+
+/** A particle or a word ending. Endings that also occur inside compounds, as in 思い出 and 書き直す, are left out. */
+const PHRASE_END = '[はがにへとでのもやてらたるなく]|しい|ない';
+/** A word that does not start in hiragana, with its honorific prefix, or おはなし, the app's word for a story. */
+const PHRASE_START = `[おご]?[${KANJI}]|[${KATAKANA}\\w]|おはなし`;
+const PHRASE_BOUNDARY = new RegExp(`(?<=を|[${KATAKANA}${KANJI}]は)|(?<=${PHRASE_END})(?=${PHRASE_START})`);
+
+/** Inserts a word joiner between adjacent letters, so that a line breaks only at a space or at punctuation. */
+function joinLetters(text: string): string {
+  return text.replace(LETTER_BEFORE_LETTER, `$&${WORD_JOINER}`);
+}
+
+/** Lets a line of unspaced Japanese break only between phrases. The result is for display only. */
+export function preventPhraseBreaks(text: string): string {
+  return text.split(PHRASE_BOUNDARY).map(joinLetters).join('');
+}
+
+/** Japanese for young readers has spaces between words, and must break only there. */
+export function isSpacedKana(text: string): boolean {
+  return /[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text);
+}
+
+/**
+ * Inserts word joiners into the words of spaced kana, since React Native has no `word-break: keep-all`.
+ * Other text is returned unchanged. The result is for display only.
+ */
+export function preventKanaWordBreaks(text: string): string {
+  return isSpacedKana(text) ? joinLetters(text) : text;
+}

@@ -42,7 +42,7 @@ export const children = {
     insects: 'むし',
   },
   appearance: {
-    change: '見た目をえらぶ',
+    change: '見た目を選ぶ',
     hint: '写真がなくても、この見た目に似せて絵を描きます。',
     clear: 'おまかせにする',
     skinTone: '肌の色',

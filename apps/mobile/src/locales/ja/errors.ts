@@ -22,7 +22,7 @@ export const errors = {
   },
   unexpected: { message: '問題が起きました。', hint: '作ったものは残っています。もう一度お試しください。' },
   internal_error: {
-    message: 'こちらで問題が起きました。',
+    message: 'Dotori側で問題が起きました。',
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
   service_unavailable: {
@@ -42,14 +42,14 @@ export const errors = {
     hint: '作ったものは残っています。少し待ってからお試しください。',
   },
   speech_unavailable: { message: '読み手につながりません。', hint: '端末の声で聞くことができます。' },
-  job_cancelled: { message: '処理が取り消されました。', hint: '作ったものは残っています。もう一度お試しください。' },
+  job_cancelled: { message: '作成が取り消されました。', hint: '作ったものは残っています。もう一度お試しください。' },
   invalid_request: {
     message: '入力内容に使えないものがあります。',
     hint: '空欄や長すぎるところがないか、お確かめください。',
   },
   payload_too_large: { message: '大きすぎて送れません。', hint: '文章を短くするか、小さいファイルをお選びください。' },
   unauthorized: {
-    message: 'ログアウトされました。',
+    message: 'ログインの有効期限が切れました。',
     hint: 'もう一度ログインしてください。未送信の内容は端末に残っています。',
   },
   not_found: { message: '見つかりませんでした。', hint: 'ほかの端末で削除された可能性があります。' },
@@ -63,9 +63,9 @@ export const errors = {
     hint: '最新の内容を確かめてから、もう一度お試しください。',
   },
   invalid_state: { message: 'いまは変更できません。', hint: 'すでに完成しているか、作成中の可能性があります。' },
-  rate_limited: { message: '試した回数が多すぎます。', hint: 'しばらく待ってからお試しください。' },
+  rate_limited: { message: '操作の回数が多すぎます。', hint: 'しばらく待ってからお試しください。' },
   daily_limit_reached: {
-    message: '今日作れる回数に達しました。',
+    message: '今日作れる回数の上限に達しました。',
     hint: '作ったものは残っています。続きは明日どうぞ。',
   },
   too_many_generations: {

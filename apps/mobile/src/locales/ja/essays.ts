@@ -47,8 +47,8 @@ export const essays = {
     resume: '再開',
     invitation: '押して、ゆっくりお話しください',
     saved: '保存しました。続きもどうぞ。',
-    running: '/ {{limit}} · 押すと終了',
-    paused: '/ {{limit}} · 一時停止中',
+    running: '/ {{limit}}　押すと終了',
+    paused: '/ {{limit}}　一時停止中',
     silence: '声が聞こえません。もう少し近づいてお話しください。',
     nearLimit: '残り1分を切りました。続きは次の録音でどうぞ。',
     recovered: '途中で止まった録音を保存しました。',
@@ -97,7 +97,7 @@ export const essays = {
   clip: {
     title: 'お話{{number}}',
     play: 'お話{{number}}を再生',
-    pause: 'お話{{number}}を止める',
+    pause: 'お話{{number}}を一時停止',
     state: {
       unsent: '端末に保存済み',
       refused: '送れませんでした',
@@ -136,7 +136,7 @@ export const essays = {
   write: {
     action: 'エッセイにする',
     empty: 'まずは録音するか、文字でお書きください。',
-    tooShort: 'もう少しお話しください · {{wordCount}} / {{minimum}} 語',
+    tooShort: 'もう少しお話しください（{{wordCount}} / {{minimum}}語）',
     offline: '接続するとエッセイにできます。',
   },
   unreadyClips: {
@@ -155,7 +155,7 @@ export const essays = {
     ready: 'お話がすべてそろいました',
   },
   generating: {
-    title: 'エッセイにしています',
+    title: 'エッセイにまとめています',
     reading: 'お話を読んでいます',
     section: 'パート{{number}} / {{total}}',
     promise: '言葉はそのままに、少し整えるだけです。',
@@ -164,8 +164,8 @@ export const essays = {
   failure: {
     title: 'エッセイを作れませんでした',
     timeout: '時間がかかりすぎてしまいました。お話はすべて残っています。',
-    unavailable: 'こちらの都合で、いまは作れません。お話はすべて残っています。',
-    unusable: '下書きが確認を通らなかったため、使いませんでした。お話はすべて残っています。',
+    unavailable: 'いまはエッセイを作れません。お話はすべて残っています。',
+    unusable: '文章がうまくまとまりませんでした。お話はすべて残っています。',
     openRecorder: '録音に戻る',
     refineTitle: '整え直せませんでした。',
     refineMessage: 'エッセイはそのまま残っています。',
@@ -192,8 +192,8 @@ export const essays = {
     refine: '整え直す',
     readAloud: '読み上げ',
     conflict: '先に、いちばん上で残す文章をお選びください。',
-    offline: '整え直しと完成には、インターネット接続が必要です。',
-    transcriptChanged: 'お話が変わっています。「整え直す」で反映できます。いまの文章は以前の版として残ります。',
+    offline: '「整え直す」と「完成」には、インターネット接続が必要です。',
+    transcriptChanged: 'お話の内容が変わりました。「整え直す」で反映できます。いまの文章は以前の版として残ります。',
     recordMore: {
       action: 'さらに話す',
       description: 'お話を足したり、録音を聞いたりします',
@@ -204,7 +204,7 @@ export const essays = {
     explanation: '変えた言葉を、下に示しています。',
     added: '足した言葉',
     removed: '省いた言葉',
-    hearIt: '録音を聞く · お話{{number}}',
+    hearIt: 'お話{{number}}の録音を聞く',
   },
   versions: {
     title: '以前の版',
@@ -224,11 +224,11 @@ export const essays = {
     title: 'エッセイを完成させますか？',
     complete: {
       message: '印刷や共有ができるPDFにします。あとで直すときは、コピーを作れます。',
-      confirm: '完成してPDFを作る',
+      confirm: '完成させてPDFを作る',
     },
     incomplete: {
       message: 'まだ文章に入っていないお話があります。入れるには、戻って「整え直す」を押してください。',
-      confirm: '入れずに完成する',
+      confirm: '入れずに完成させる',
     },
     cancel: 'あとで',
   },

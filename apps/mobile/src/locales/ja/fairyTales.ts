@@ -16,7 +16,7 @@ export const fairyTales = {
     running: '「{{title}}」をダウンロード中',
     finished: '「{{title}}」をオフラインでも聞けるようになりました。',
     failed: 'ダウンロードが止まりました。',
-    offline: 'ダウンロードにはインターネット接続が必要です。今は端末の声で聞けます。',
+    offline: 'ダウンロードにはインターネット接続が必要です。いまは端末の声で聞けます。',
     remove: '「{{title}}」のダウンロードを削除',
     removeTitle: 'ダウンロードを削除しますか？',
     removeMessage: '「{{title}}」は一覧に残ります。オフラインでは端末の声で読みます。',

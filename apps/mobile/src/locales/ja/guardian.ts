@@ -6,13 +6,13 @@ export const guardian = {
     message: '暗証番号で、きもちのレポートと写真への同意を守ります。',
     action: '保護者確認をする',
   },
-  verification: { title: '保護者確認', step: 'ステップ{{step}}／{{total}}' },
+  verification: { title: '保護者確認', step: 'ステップ{{step}} / {{total}}' },
   gate: {
     title: '保護者の方ですか？',
     message: '写真やきもちのレポートは、保護者の方だけが使えます。2つの質問にお答えください。',
     birthYear: '生まれた年（西暦）',
     birthYearPlaceholder: '4桁の数字',
-    question: '{{multiplicand}} × {{multiplier}} はいくつですか？',
+    question: '{{multiplicand}} × {{multiplier}}はいくつですか？',
     answerPlaceholder: '答え',
     invalidYear: '生まれた年を西暦4桁で入力してください。',
     tooYoung: '保護者は{{age}}歳以上の方に限ります。',
@@ -32,7 +32,7 @@ export const guardian = {
   consent: {
     screenTitle: '写真の利用への同意',
     title: '家族に似た主人公を',
-    message: '同意いただくと、お子さまや保護者の方の写真を参考に絵を描けます。同意は任意です。',
+    message: 'ご同意いただくと、お子さまや保護者の方の写真を参考に絵を描けます。同意は任意です。',
     purpose: {
       title: 'ご家族の本だけに使います',
       detail: '写真は、DotoriのAIが登場人物を描くためだけにアップロードされます。',

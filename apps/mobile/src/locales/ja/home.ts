@@ -6,7 +6,7 @@ export const home = {
     afternoon: 'こんにちは',
     evening: 'こんばんは',
   },
-  title: '何をつくろう？',
+  title: '何を作りましょう？',
   kids: {
     title: 'キッズ',
     description: 'お子さまが\n主人公の絵本',

@@ -60,7 +60,7 @@ export const narration = {
   },
   voices: {
     title: '読み聞かせの声',
-    heading: 'だれに読んでもらう？',
+    heading: 'だれの声で読みますか？',
     introduction: '言語ごとに声を選べます。タップするとサンプルが流れます。',
     bookLanguage: '本の言語',
     storyteller: '読み手{{number}}',
@@ -70,7 +70,7 @@ export const narration = {
     deviceTitle: '端末の声',
     deviceFooter: '読み手につながらないときも、端末の声が続きを読みます。',
     playingSample: 'サンプルを再生中…',
-    sampleFailed: '今はサンプルを再生できません。選んだ声は保存しました。',
+    sampleFailed: 'いまはサンプルを再生できません。選んだ声は保存しました。',
     sample: 'おふとんに はいったかな？ それでは、おはなしの はじまり はじまり。',
   },
 } satisfies typeof source;

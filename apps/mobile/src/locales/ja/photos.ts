@@ -2,7 +2,7 @@ import type { photos as source } from '../en/photos';
 
 export const photos = {
   title: '写真と同意',
-  subject: { child: '子ども', parent: '保護者' },
+  subject: { child: 'お子さま', parent: '保護者' },
   photoOf: '{{name}}の写真',
   row: { add: '写真を追加', chosen: '写真' },
   picker: {

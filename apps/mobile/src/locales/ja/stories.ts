@@ -7,7 +7,7 @@ export const stories = {
     moodQuestion: '{{name}}の きょうの きもちは？',
     moodRequired: 'まず、きもちを選んでください。',
     idea: 'きょうのアイデア',
-    ideaPlaceholder: '月へ行きたいきょうりゅう…　空欄ならおまかせで作ります',
+    ideaPlaceholder: '例：月へ行きたいきょうりゅう（空欄ならおまかせ）',
     guests: 'だれと いっしょ？',
     guestLimit: 'いっしょに登場できるのは{{limit}}人までです。',
     style: '絵のタッチ',
@@ -53,7 +53,7 @@ export const stories = {
       unsafe_content: 'お子さまに合わない内容だったため、載せませんでした。',
       safety_unavailable: 'お子さまに合う内容かどうか、確認できませんでした。',
       edit_conflict: '途中でページが編集されたため、編集した文章を残しました。',
-      internal: 'こちらで問題が起きました。',
+      internal: 'Dotori側で問題が起きました。',
     },
   },
   page: {
@@ -72,16 +72,16 @@ export const stories = {
     failed: '絵を描けませんでした。',
     redrawFailed: '新しい絵を描けませんでした。回数は減っていません。',
     paintAgain: 'もう一度描く',
-    redraw: '描き直す・あと{{remaining}}回',
+    redraw: '描き直す（あと{{remaining}}回）',
     noRedraws: '描き直しは残り0回',
-    versions: 'この絵のバージョン',
+    versions: 'これまでに描いた絵',
     version: '{{number}}枚目の絵',
   },
   change: {
     continue: {
       action: 'つづきを作る',
       label: 'つぎは どうなる？',
-      placeholder: 'ひかりをなくした、ねむたい星に出会う',
+      placeholder: '例：ひかりをなくした、ねむたい星に出会う',
       hint: '1〜2ページ増えます。あとで元に戻せます。',
       submit: 'つづきを書く',
       pending: 'つづきを書いています…',
@@ -90,7 +90,7 @@ export const stories = {
     rewrite: {
       action: 'このページを変える',
       label: 'どう変えますか？',
-      placeholder: 'もっとおもしろく、雪もふらせて',
+      placeholder: '例：もっとおもしろく、雪もふらせて',
       hint: 'このページだけが変わります。あとで元に戻せます。',
       submit: '書き直す',
       pending: '{{number}}ページを書き直しています…',
@@ -100,7 +100,7 @@ export const stories = {
     required: '内容を入力してください。',
     failed: 'おはなしは変わっていません',
     undoTitle: 'この変更を元に戻しますか？',
-    undoMessage: 'そのあと該当ページに入力した文章も消えます。',
+    undoMessage: '変更したページに、あとから入力した文章も消えます。',
   },
   editor: {
     readAloud: '読み聞かせ',
@@ -118,7 +118,7 @@ export const stories = {
   details: {
     action: '題名とメッセージ',
     title: '題名',
-    translatedTitle: '題名・{{language}}',
+    translatedTitle: '題名（{{language}}）',
     titleRequired: '題名をつけてください。',
     dedication: 'メッセージ（任意）',
     dedicationPlaceholder: 'だいすきな{{name}}へ',
@@ -126,8 +126,8 @@ export const stories = {
   finish: {
     title: '絵本を完成させる',
     message: '完成すると文章と絵は変更できなくなり、PDFが作られます。',
-    confirm: '完成してPDFを作る',
-    confirmAnyway: 'このまま完成する',
+    confirm: '完成させてPDFを作る',
+    confirmAnyway: 'このまま完成させる',
     warning: {
       missingPictures: '絵のないページは文章だけになります：{{pages}}ページ',
       pendingRedraws: '描き直し中のページは、いまの絵のままになります：{{pages}}ページ',

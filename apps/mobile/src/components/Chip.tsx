@@ -16,6 +16,7 @@ interface ChipProps {
   trailingIcon?: Icon;
   leading?: ReactNode;
   language?: Language;
+  numberOfLines?: number;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -30,6 +31,7 @@ export function Chip({
   trailingIcon: TrailingIcon,
   leading,
   language,
+  numberOfLines = 2,
   disabled,
   'aria-label': ariaLabel,
   style,
@@ -59,7 +61,7 @@ export function Chip({
         variant={isSenior ? 'label' : 'captionLabel'}
         color={color}
         language={language}
-        numberOfLines={2}
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

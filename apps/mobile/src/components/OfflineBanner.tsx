@@ -9,8 +9,6 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useChangeAnnouncement } from './useAnnouncement';
 
-const MAX_FONT_SCALE = 1.4;
-
 /** Shows while the phone is offline or the server cannot be reached. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
@@ -26,16 +24,13 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
     <View style={[styles.banner, style]}>
       <View accessible role="status" style={styles.status}>
         <CloudOff color={colors.warning} size={18} />
-        <Text variant="caption" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
-          <Text variant="captionLabel" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {title}
-          </Text>{' '}
-          {t('offline.message')}
+        <Text variant="caption" color="warning" style={styles.message}>
+          <Text variant="captionLabel">{title}</Text> {t('offline.message')}
         </Text>
       </View>
       {isOnline && (
         <Touchable hitSlop={spacing.lg} onPress={() => void queryClient.refetchQueries({ type: 'active' })}>
-          <Text variant="captionLabel" color="link" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="captionLabel" color="link">
             {t('offline.reconnect')}
           </Text>
         </Touchable>

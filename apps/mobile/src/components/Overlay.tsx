@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 
 export interface OverlayProps {
   visible: boolean;
@@ -40,7 +41,8 @@ export function Overlay({ visible, title, onClose, onHidden, children }: Overlay
       <View ref={setContent} onAccessibilityEscape={onClose} style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+          {/* The overlay may be rendered by a control in a header or a footer. */}
+          <FontScaleLimit enabled={false}>{children}</FontScaleLimit>
         </KeyboardAvoidingView>
       </View>
     </Modal>

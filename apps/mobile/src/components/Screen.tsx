@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, SeniorMode, spacing, useIsWide } from '../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -50,7 +51,9 @@ export function Screen({
 
   const footerView = footer ? (
     <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={{ backgroundColor }}>
-      <View style={[styles.column, styles.footer, isWide && styles.wideFooter]}>{footer}</View>
+      <View style={[styles.column, styles.footer, isWide && styles.wideFooter]}>
+        <FontScaleLimit>{footer}</FontScaleLimit>
+      </View>
     </View>
   ) : null;
 
@@ -65,8 +68,10 @@ export function Screen({
       >
         <StatusBar style={headerProps.night ? 'light' : 'dark'} />
         <View style={styles.column}>
-          {offlineBanner && <OfflineBanner style={styles.banner} />}
-          {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          <FontScaleLimit>
+            {offlineBanner && <OfflineBanner style={styles.banner} />}
+            {header === undefined ? <ScreenHeader {...headerProps} /> : header}
+          </FontScaleLimit>
         </View>
         {scroll ? (
           <>

@@ -48,7 +48,7 @@ export function ScreenHeader({ title, titleLanguage, largeTitle, headerRight, ni
             color={color}
             language={titleLanguage}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+
             style={styles.title}
           >
             {title}

@@ -4,11 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { languageTags, useLanguage, type Language } from '../locales';
 import { isSpacedKana, preventKanaWordBreaks, preventPhraseBreaks } from '../text';
 import { colors, useTextStyle, type ColorName, type TextVariant } from '../theme';
+import { useMaxFontScale } from './FontScaleLimit';
 
 const ParentLanguageContext = createContext<Language | null>(null);
 
-/** Titles are large already: beyond this factor a single word no longer fits a phone's width. */
-const MAX_TITLE_SCALE = 1.5;
+/** Headings are large already: beyond these factors a single word no longer fits a phone's width. */
+const maxFontScales: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.7 };
 
 export interface TextProps extends NativeTextProps {
   /** Defaults to `body`. Inside another `Text`, the default is the parent's style. */
@@ -31,6 +32,7 @@ export function Text({ variant, color, language, align, wrapsByPhrase, style, ch
   const uiLanguage = useLanguage();
   const textLanguage = language ?? parentLanguage ?? uiLanguage;
   const textStyle = useTextStyle(variant ?? 'body', textLanguage);
+  const maxFontScale = useMaxFontScale() ?? (variant && maxFontScales[variant]);
   const isNested = parentLanguage !== null;
   const isHeading = variant === 'title' || variant === 'heading';
   const colorName = color ?? (isNested ? undefined : 'text');
@@ -45,7 +47,7 @@ export function Text({ variant, color, language, align, wrapsByPhrase, style, ch
       aria-label={displayText === wrappableText ? undefined : wrappableText}
       lineBreakStrategyIOS={textLanguage === 'ko' ? 'hangul-word' : 'push-out'}
       textBreakStrategy={isHeading && textLanguage === 'zh' ? 'balanced' : 'highQuality'}
-      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         (!isNested || variant !== undefined) && textStyle,
         colorName && { color: colors[colorName] },

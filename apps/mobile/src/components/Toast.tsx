@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, spacing } from '../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -49,25 +50,27 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {toast && (
         <View style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
           <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
-            <View accessible role="status" style={styles.body}>
-              <ToneIcon color={colors.onPrimary} size={20} />
-              <Text color="onPrimary" style={styles.message}>
-                {toast.message}
-              </Text>
-            </View>
-            {toast.action && (
-              <Touchable
-                hitSlop={spacing.lg}
-                onPress={() => {
-                  setToast(null);
-                  toast.action?.onPress();
-                }}
-              >
-                <Text variant="label" color="onPrimary" style={styles.action}>
-                  {toast.action.label}
+            <FontScaleLimit>
+              <View accessible role="status" style={styles.body}>
+                <ToneIcon color={colors.onPrimary} size={20} />
+                <Text color="onPrimary" style={styles.message}>
+                  {toast.message}
                 </Text>
-              </Touchable>
-            )}
+              </View>
+              {toast.action && (
+                <Touchable
+                  hitSlop={spacing.lg}
+                  onPress={() => {
+                    setToast(null);
+                    toast.action?.onPress();
+                  }}
+                >
+                  <Text variant="label" color="onPrimary" style={styles.action}>
+                    {toast.action.label}
+                  </Text>
+                </Touchable>
+              )}
+            </FontScaleLimit>
           </View>
         </View>
       )}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,10 +16,13 @@ import { EmailForm } from './EmailForm';
 
 /** Keeps the button under the e-mail field above the keyboard too. */
 const KEYBOARD_CLEARANCE = 120;
+/** The scene's share of the screen when the form needs more than the rest. A lower one crops the characters. */
+const MIN_SCENE_HEIGHT_RATIO = 0.36;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const language = useLanguage();
   const [, setLanguage] = usePreference(uiLanguagePreference);
   const { hasExpired } = useSession();
@@ -32,7 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       contentContainerStyle={styles.content}
     >
       <StatusBar style="light" />
-      <View style={[styles.hero, { minHeight: insets.top + 200 }]}>
+      <View style={[styles.hero, { minHeight: insets.top + height * MIN_SCENE_HEIGHT_RATIO }]}>
         <Scene name="moonDinosaur" align="bottom" />
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>

@@ -35,16 +35,16 @@ export function FeaturedTale({ onOpen }: { onOpen: (taleId: string) => void }) {
       backgroundColor={colors.night}
       aria-label={`${heading}, ${title}, ${detail}`}
       onPress={() => onOpen(tale.id)}
-      style={styles.card}
+      style={!isCompact && styles.row}
     >
       <View style={isCompact ? styles.compactArt : styles.art}>
         <TaleScene tale={tale} pageIndex={position?.pageIndex ?? tale.coverPageIndex} framing="cover" />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isCompact && styles.fill]}>
         <Text variant="captionLabel" color="highlight">
           {heading}
         </Text>
-        <Text role="none" variant="heading" color="nightText" maxFontSizeMultiplier={1.4}>
+        <Text role="none" variant="heading" color="nightText">
           {preventKanaWordBreaks(title)}
         </Text>
         <View style={styles.footer}>
@@ -61,10 +61,11 @@ export function FeaturedTale({ onOpen }: { onOpen: (taleId: string) => void }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', minHeight: 144 },
+  row: { flexDirection: 'row', minHeight: 144 },
   art: { maxWidth: 176, width: '40%' },
-  compactArt: { width: '32%' },
-  texts: { flex: 1, gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
+  compactArt: { aspectRatio: 1.5 },
+  texts: { gap: spacing.xs, padding: spacing.md, paddingLeft: spacing.lg },
+  fill: { flex: 1 },
   footer: { alignItems: 'flex-end', flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
   detail: { flex: 1 },
   playMark: {

@@ -23,6 +23,7 @@ export function ChildSwitcher({ profiles, child, onChange }: ChildSwitcherProps)
         label={child.name}
         aria-label={t('child.current', { name: child.name })}
         leading={<Avatar appearance={child.appearance} scale={2} />}
+        numberOfLines={1}
         trailingIcon={ChevronDown}
         onPress={() => setIsOpen(true)}
         style={styles.chip}

@@ -20,7 +20,7 @@ export function GeneratingEssay({ essay }: { essay: Essay }) {
       senior
       footer={
         <>
-          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="textMuted" align="center">
             {t('generating.canLeave')}
           </Text>
           <Button

@@ -57,7 +57,7 @@ function WordProgress({ wordCount, hasClips }: { wordCount: number; hasClips: bo
   useChangeAnnouncement(message);
   return (
     <View style={styles.progress}>
-      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="textMuted" align="center">
         {message}
       </Text>
       {hasClips && (

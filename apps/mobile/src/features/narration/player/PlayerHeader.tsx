@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, Text } from '../../../components';
+import { FontScaleLimit, ScreenHeader, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import type { NarratedBook } from '../book';
 
@@ -16,7 +16,7 @@ export function PlayerHeader({ book, pageIndex }: { book: NarratedBook; pageInde
       variant="label"
       color="nightText"
       language="en"
-      maxFontSizeMultiplier={1.3}
+
       style={styles.counter}
     >
       {`${pageIndex + 1} / ${book.pages.length}`}
@@ -24,12 +24,14 @@ export function PlayerHeader({ book, pageIndex }: { book: NarratedBook; pageInde
   );
   return (
     <View style={[styles.header, { left: insets.left, right: insets.right, top: insets.top }]}>
-      <ScreenHeader
-        night
-        title={book.title || t('untitled')}
-        titleLanguage={book.titleLanguage}
-        headerRight={counter}
-      />
+      <FontScaleLimit>
+        <ScreenHeader
+          night
+          title={book.title || t('untitled')}
+          titleLanguage={book.titleLanguage}
+          headerRight={counter}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

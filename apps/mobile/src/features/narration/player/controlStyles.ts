@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const controlStyles = StyleSheet.create({
-  button: { alignItems: 'center', height: 52, justifyContent: 'center', width: 52 },
+  button: { alignItems: 'center', justifyContent: 'center', minHeight: 52, minWidth: 52 },
 });

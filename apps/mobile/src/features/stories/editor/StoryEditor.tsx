@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Button, Screen, useAnnouncement } from '../../../components';
+import { Button, FontScaleLimit, Screen, useAnnouncement } from '../../../components';
 import { spacing } from '../../../theme';
 import { listPageSlots, type Story } from '../story';
 import { BookMenu } from './BookMenu';
@@ -79,7 +79,11 @@ export function StoryEditor({ story, initialPageIndex }: { story: Story; initial
       }
     >
       <View style={styles.book}>
-        {!isTyping && <EditorNotices story={story} currentIndex={currentIndex} />}
+        {!isTyping && (
+          <FontScaleLimit>
+            <EditorNotices story={story} currentIndex={currentIndex} />
+          </FontScaleLimit>
+        )}
         <PageCarousel
           pageCount={slots.length}
           currentIndex={currentIndex}

@@ -40,6 +40,21 @@ test('a corrupt file does not affect other queries', async () => {
   expect((await restoreClient(device)).getQueryCache().getAll()).toHaveLength(1);
 });
 
+test('a file without a format version is restored', async () => {
+  const device = createFakeDevice();
+  await device.fileSystem.writeText(`${DIRECTORY}/a.json`, '{"queryKey":["me"],"data":{"id":"1"},"updatedAt":1}');
+
+  expect((await restoreClient(device)).getQueryData(['me'])).toEqual({ id: '1' });
+});
+
+test('a file in another format version is skipped', async () => {
+  const device = createFakeDevice();
+  const storedQuery = { formatVersion: 999, queryKey: ['me'], data: { id: '1' }, updatedAt: 1 };
+  await device.fileSystem.writeText(`${DIRECTORY}/a.json`, JSON.stringify(storedQuery));
+
+  expect((await restoreClient(device)).getQueryData(['me'])).toBeUndefined();
+});
+
 test('a query that opts out is not stored', async () => {
   const device = createFakeDevice();
   const queryClient = await createClientWithStory(device);

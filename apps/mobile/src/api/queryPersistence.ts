@@ -9,7 +9,15 @@ declare module '@tanstack/react-query' {
   }
 }
 
+/**
+ * Increment it when the data of a stored query changes shape, so that screens never read the old one. Typing drafts
+ * are stored queries too and exist nowhere else, so `restoreQueries` must then migrate those.
+ */
+const FORMAT_VERSION = 1;
+
 interface StoredQuery {
+  /** Absent means 1. */
+  formatVersion?: number;
   queryKey: QueryKey;
   data: unknown;
   updatedAt: number;
@@ -17,12 +25,13 @@ interface StoredQuery {
 
 type PersistenceDevice = Pick<Device, 'crashReporter' | 'crypto' | 'fileSystem'>;
 
-/** Loads every stored query. An unreadable file is skipped, since the server still has its content. */
+/** Loads every stored query. A file that is unreadable or in another format is skipped, and fetched again when needed. */
 export async function restoreQueries(queryClient: QueryClient, { fileSystem }: PersistenceDevice, directory: FilePath) {
   await Promise.allSettled(
     fileSystem.listFiles(directory).map(async ({ path }) => {
-      const { queryKey, data, updatedAt } = JSON.parse((await fileSystem.readText(path)) ?? '') as StoredQuery;
-      queryClient.setQueryData(queryKey, data, { updatedAt });
+      const storedQuery = JSON.parse((await fileSystem.readText(path)) ?? '') as StoredQuery;
+      const { formatVersion = 1, queryKey, data, updatedAt } = storedQuery;
+      if (formatVersion === FORMAT_VERSION) queryClient.setQueryData(queryKey, data, { updatedAt });
     }),
   );
 }
@@ -39,7 +48,7 @@ export function persistQueries(queryClient: QueryClient, device: PersistenceDevi
     const path: FilePath = `${directory}/${await crypto.hashText(queryHash)}.json`;
     if (!isActive) return;
     if (data === undefined) return fileSystem.remove(path);
-    const storedQuery: StoredQuery = { queryKey, data, updatedAt: state.dataUpdatedAt };
+    const storedQuery: StoredQuery = { formatVersion: FORMAT_VERSION, queryKey, data, updatedAt: state.dataUpdatedAt };
     await fileSystem.writeText(path, JSON.stringify(storedQuery));
   }
 

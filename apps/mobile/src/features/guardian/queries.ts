@@ -87,6 +87,18 @@ export function useUnlockWithPin() {
   });
 }
 
+/**
+ * Returns a function that locks the session on the server unless the app is unlocked. The server's unlock outlasts the
+ * app's after a kill or a lost lock request, so call it before a request whose gate only the server decides.
+ */
+export function useSyncSessionLock(): () => Promise<void> {
+  const api = useApi();
+  const { unlockState } = useGuardianLock();
+  return async () => {
+    if (unlockState !== 'unlocked') await api.post('/guardian/lock');
+  };
+}
+
 export function useUnlockWithCode() {
   const api = useApi();
   const acceptUnlock = useAcceptUnlock();

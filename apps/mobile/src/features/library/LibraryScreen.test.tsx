@@ -13,6 +13,7 @@ let server: MockApi;
 
 beforeEach(() => {
   server = mockApi();
+  mockGuardian(server);
   server.on('get', '/library', { items: [story, essay], nextCursor: null });
 });
 
@@ -147,7 +148,6 @@ test('a confirmed deletion removes the book from the list', async () => {
 });
 
 test('a deletion that needs the guardian completes after the PIN', async () => {
-  mockGuardian(server);
   server.on('delete', '/stories/{id}', () => {
     if (server.getRequests('post', '/guardian/unlock').length === 0) throw new MockApiFailure('unlock_required', 403);
   });
@@ -157,6 +157,27 @@ test('a deletion that needs the guardian completes after the PIN', async () => {
   await enterPin();
 
   expect(await screen.findByText('Deleted.')).toBeOnTheScreen();
+});
+
+test('a deletion needs the PIN even while the server’s unlock lasts', async () => {
+  server.on('delete', '/stories/{id}', () => {
+    if (server.getRequests('post', '/guardian/lock').length > 0) throw new MockApiFailure('unlock_required', 403);
+  });
+  const user = await openDeleteDialog();
+
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByLabelText('Guardian PIN')).toBeOnTheScreen();
+});
+
+test('nothing is deleted while the session cannot be locked', async () => {
+  server.disconnect('post', '/guardian/lock');
+  const user = await openDeleteDialog();
+
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+
+  await screen.findByText(/^Not deleted\./);
+  expect(server.getRequests('delete', '/stories/{id}')).toEqual([]);
 });
 
 test('a failed deletion says so and keeps the book', async () => {

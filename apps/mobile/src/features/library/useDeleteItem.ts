@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode, useDescribeError } from '../../api';
 import { useToast } from '../../components';
 import { useDeleteRecord } from '../deletion';
-import { useGuardianAction } from '../guardian';
+import { useGuardianAction, useSyncSessionLock } from '../guardian';
 import type { LibraryItem } from './libraryFilter';
 
 /** Deletes an item. The server decides whether that needs the guardian's PIN, which is then asked for. */
@@ -12,17 +12,19 @@ export function useDeleteItem(): (item: LibraryItem) => void {
   const showToast = useToast();
   const describeError = useDescribeError();
   const runGuardianAction = useGuardianAction();
+  const syncSessionLock = useSyncSessionLock();
   const deleteRecord = useDeleteRecord();
 
-  async function deleteItem(item: LibraryItem, canAskForPin: boolean) {
+  async function deleteItem(item: LibraryItem, isFirstAttempt: boolean) {
     try {
+      if (isFirstAttempt) await syncSessionLock();
       await deleteRecord.mutateAsync({
         type: item.type === 'essay_collection' ? 'essayCollection' : item.type,
         id: item.id,
       });
       showToast(t('delete.done'));
     } catch (error) {
-      if (canAskForPin && hasErrorCode(error, 'unlock_required')) {
+      if (isFirstAttempt && hasErrorCode(error, 'unlock_required')) {
         runGuardianAction('unlock', () => void deleteItem(item, false));
       } else {
         showToast(`${t('delete.failed')} ${describeError(error).message}`, { tone: 'danger' });

@@ -43,6 +43,25 @@ test('essay collection: three ordered essays become one PDF with a cover, a dedi
   );
 });
 
+test('essay collection: the sheets after the cover and the dedication have page numbers', async ({
+  page,
+  account,
+  openBook,
+  pressButton,
+  downloadUploadedPdf,
+}) => {
+  await createFinishedEssays(account, ['My First Pay', 'The Night Train']);
+  await openBook('The Night Train');
+  await pressButton('common:more');
+  await page.getByRole('button', { name: 'Make a life book' }).click();
+  await page.getByRole('textbox', { name: 'Dedication' }).fill('For Mina and Leo');
+
+  await pressButton('essayCollections:create');
+
+  const sheets = await readPdfSheets(await downloadUploadedPdf(() => findCollectionPdfKey(account)));
+  expect(sheets.map(({ text }) => /^\d+/.exec(text)?.[0])).toEqual([undefined, undefined, '3', '4', '5']);
+});
+
 test('essay collection: an edited book is printed again', async ({ page, account, openBook, pressButton }) => {
   await createFinishedEssays(account, ['My First Pay', 'The Night Train']);
   await openBook('The Night Train');

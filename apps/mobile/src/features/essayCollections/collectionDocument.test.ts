@@ -8,7 +8,7 @@ function renderHtml(fields: Partial<EssayCollection>): string {
 }
 
 test('a book without a dedication has no sheet for one', () => {
-  expect(renderHtml({ dedication: '' })).not.toContain('class="sheet dedication"');
+  expect(renderHtml({ dedication: '' })).not.toContain('class="sheet dedication');
 });
 
 test('a chapter keeps its own language in a book of another', () => {

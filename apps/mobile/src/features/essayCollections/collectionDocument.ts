@@ -20,7 +20,7 @@ export function buildCollectionDocument(collection: EssayCollection, i18n: I18n)
   const { title, dedication, storytellerName, language, chapters } = collection;
   const t = i18n.getFixedT(language, 'essayCollections');
 
-  const dedicationSheet = html`<section class="sheet dedication" lang="${getHtmlLanguage(language)}">
+  const dedicationSheet = html`<section class="sheet dedication unnumbered" lang="${getHtmlLanguage(language)}">
     ${dedication}
   </section>`;
   const contentsSheet = html`<section class="sheet">

@@ -16,7 +16,11 @@ import { splitParagraphs } from '../essay';
 const PAPER = { ...A4_PAPER, margin: 72 };
 
 // With this paper, 1rem is 7.5 pt, so the prose is 14 pt. Nothing has a fixed height: print engines differ in scale.
+// A print engine without page-margin boxes ignores the `@page` rules, and prints the same sheets without numbers.
 const STYLES = `
+  @page { @bottom-center { content: counter(page); font: 11pt Georgia, serif; color: ${colors.textMuted}; } }
+  @page unnumbered { @bottom-center { content: none; } }
+  .unnumbered { page: unnumbered; }
   .cover { margin-top: 6rem; border: 0.25rem solid ${colors.primary}; padding: 0.6rem; text-align: center; page-break-inside: avoid; }
   .cover-frame { border: 0.08rem solid ${colors.accent}; background: ${colors.background}; padding: 3rem 4rem; }
   .cover-content { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 68rem; }
@@ -42,7 +46,7 @@ const STYLES = `
 const LONG_TITLE_LENGTH = 36;
 
 export function renderTitleSheet(cover: { eyebrow: string; title: string; storytellerName: string }): Html {
-  return html`<section class="sheet cover">
+  return html`<section class="sheet cover unnumbered">
     <div class="cover-frame">
       <div class="cover-content">
         ${acornMarkHtml}

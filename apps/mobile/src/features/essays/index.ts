@@ -6,6 +6,8 @@ export { essayOperations } from './operations';
 export { createKeepsakeDocument, renderChapter, renderTitleSheet } from './pdf/keepsakeDocument';
 export { EssayPdfScreen } from './pdf/EssayPdfScreen';
 export { useEssay } from './queries';
+export { MemoryDraftRecovery } from './recorder/MemoryDraftRecovery';
 export { RecordingRecovery } from './recorder/RecordingRecovery';
+export { useEssayIdsWithDraft } from './recorder/useMemoryDraft';
 export { LocalEssayList } from './start/LocalEssayList';
 export { NewEssayScreen } from './start/NewEssayScreen';

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Row, useConfirmation } from '../../components';
 import { useUnsentCount } from '../../sync';
+import { useEssayIdsWithDraft } from '../essays';
 import { useSignOut } from './queries';
 
 export function SignOutRow() {
   const { t } = useTranslation('settings');
-  const unsentCount = useUnsentCount();
+  const unsentCount = useUnsentCount() + useEssayIdsWithDraft().length;
   const signOut = useSignOut();
   const { openDialog, dialogProps } = useConfirmation(() => signOut.mutate());
   const hasUnsentWork = unsentCount > 0;

@@ -7,8 +7,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { textSizePreference, ToastProvider } from './components';
 import { DeviceContext, useDevice, type Device } from './device';
 import { CrashBoundary } from './features/crashReports';
-import { essayOperations, RecordingRecovery } from './features/essays';
+import { essayOperations, MemoryDraftRecovery, RecordingRecovery } from './features/essays';
 import { GuardianProvider } from './features/guardian';
+import { MediaEviction } from './features/mediaEviction';
 import { pdfUpload } from './features/pdf';
 import { storyOperations } from './features/stories';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
@@ -36,6 +37,8 @@ export function AppProviders({ device, apiBaseUrl, children }: AppEnvironment & 
                   <SyncProvider operations={syncOperations}>
                     <ToastProvider>
                       <RecordingRecovery />
+                      <MemoryDraftRecovery />
+                      <MediaEviction />
                       <GuardianProvider>{children}</GuardianProvider>
                     </ToastProvider>
                   </SyncProvider>

@@ -10,5 +10,6 @@ export { persistQueries, restoreQueries } from './queryPersistence';
 export { getRetryDelayMs } from './retryDelay';
 export { toApiError } from './toApiError';
 export { useDescribeError } from './useDescribeError';
+export { listDisplayedMediaKeys } from './useMediaFile';
 export { useMediaPlayback } from './useMediaPlayback';
 export { useOfflineReason } from './useOfflineReason';

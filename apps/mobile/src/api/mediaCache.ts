@@ -1,4 +1,4 @@
-import type { FilePath, FileSystem } from '../device';
+import { evictOldestFiles, getFileName, type FilePath, type FileSystem } from '../device';
 import type { ApiClient } from './createApiClient';
 
 /** The phone's copies of stored media. A key's content never changes, so a copy is never stale. */
@@ -10,6 +10,8 @@ export interface MediaCache {
   /** Moves a file that was made on this phone into the cache. */
   add: (key: string, sourcePath: FilePath) => Promise<void>;
   remove: (key: string) => Promise<void>;
+  /** Removes the oldest evictable files until the evictable rest total at most `maxBytes`. */
+  evict: (maxBytes: number, isEvictable: (key: string) => boolean) => Promise<void>;
 }
 
 export function getMediaUrl(key: string): string {
@@ -37,5 +39,11 @@ export function createMediaCache(api: ApiClient, fileSystem: FileSystem, directo
     },
     add: (key, sourcePath) => fileSystem.move(sourcePath, getPath(key)),
     remove: (key) => fileSystem.remove(getPath(key)),
+    async evict(maxBytes, isEvictable) {
+      const files = fileSystem
+        .listFiles(directory)
+        .filter(({ path }) => isEvictable(decodeURIComponent(getFileName(path))));
+      await evictOldestFiles(fileSystem, files, maxBytes);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type QueryClient } from '@tanstack/react-query';
 
 import { useDevice, type FilePath } from '../device';
 import { useMediaCache } from './ApiContext';
@@ -14,6 +14,13 @@ export function useMediaFile(key: string | null) {
     queryFn: key === null ? skipToken : async () => describeFile(await mediaCache.load(key)),
     initialData: () => (key !== null && mediaCache.has(key) ? describeFile(mediaCache.getPath(key)) : undefined),
     staleTime: Infinity,
+    // A file that is not displayed can be evicted, so its path must not outlive the last observer.
+    gcTime: 0,
     meta: { isPersisted: false },
   });
+}
+
+export function listDisplayedMediaKeys(queryClient: QueryClient): string[] {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: ['media'], type: 'active' });
+  return queries.map(({ queryKey: [, key] }) => String(key));
 }

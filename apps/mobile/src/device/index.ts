@@ -3,6 +3,7 @@ export type * from './authBrowser';
 export type * from './device';
 export * from './DeviceContext';
 export type * from './documents';
+export * from './evictOldestFiles';
 export * from './filePath';
 export * from './fileSystem';
 export type * from './images';

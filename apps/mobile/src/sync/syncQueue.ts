@@ -28,6 +28,8 @@ export interface SyncQueue {
   discard: (isDiscarded: (item: SyncItem) => boolean) => Promise<void>;
   getContent: (item: SyncItem) => SyncContent | null;
   isDisposable: (item: SyncItem) => boolean;
+  /** Lists the media keys of the recordings in the matching items, by default in all. */
+  listAudioKeys: (isIncluded?: (item: SyncItem) => boolean) => string[];
 }
 
 interface SyncQueueOptions {
@@ -50,6 +52,7 @@ export async function openSyncQueue({ device, operations, context, storage }: Sy
   let isStopped = false;
 
   const getRecordItems = (recordId: string) => state.getState().items.filter(({ record }) => record.id === recordId);
+  const getContent = (item: SyncItem) => operationsByKind.get(item.kind)?.getContent?.(item.payload) ?? null;
   const isDisposable = (item: SyncItem) => operationsByKind.get(item.kind)?.isDisposable ?? false;
 
   async function updateItems(update: (items: SyncItem[]) => SyncItem[]): Promise<boolean> {
@@ -146,7 +149,11 @@ export async function openSyncQueue({ device, operations, context, storage }: Sy
       void scheduler.runNow(item.record.id);
     },
     discard,
-    getContent: (item) => operationsByKind.get(item.kind)?.getContent?.(item.payload) ?? null,
+    getContent,
     isDisposable,
+    listAudioKeys(isIncluded = () => true) {
+      const contents = state.getState().items.filter(isIncluded).map(getContent);
+      return contents.flatMap((content) => (content?.type === 'audio' ? [content.mediaKey] : []));
+    },
   };
 }

@@ -2,7 +2,7 @@ import type { Schemas } from '@dotori/api-types';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import { invalidateLibrary, useMediaCache } from '../../api';
-import { useSyncQueue, type SyncQueue, type SyncRecord } from '../../sync';
+import { useSyncQueue, type SyncItem, type SyncRecord } from '../../sync';
 import { useDeleteNarration } from '../narration';
 
 type CachedRecord = Schemas['Story'] | Schemas['Essay'] | Schemas['EssayCollection'];
@@ -13,13 +13,6 @@ function listMediaKeys(record: CachedRecord | undefined): string[] {
   const imageKeys = illustrations.flatMap(({ imageKey, thumbnailKey }) => [imageKey, thumbnailKey]);
   const audioKeys = 'clips' in record ? record.clips.map((clip) => clip.audioKey) : [];
   return [record.pdfKey, ...imageKeys, ...audioKeys].filter((key) => key !== null);
-}
-
-function listUnsentAudioKeys(queue: SyncQueue, recordIds: string[]): string[] {
-  return queue.state.getState().items.flatMap((item) => {
-    const content = recordIds.includes(item.record.id) ? queue.getContent(item) : null;
-    return content?.type === 'audio' ? [content.mediaKey] : [];
-  });
 }
 
 function listCachedStoryMediaKeys(queryClient: QueryClient): string[] {
@@ -36,11 +29,12 @@ export function useRemoveLocalRecords(): (records: SyncRecord[]) => Promise<void
 
   return async (records) => {
     const recordIds = records.map(({ id }) => id);
+    const isObsolete = ({ record }: SyncItem) => recordIds.includes(record.id);
     const mediaKeys = [
       ...records.flatMap(({ type, id }) => listMediaKeys(queryClient.getQueryData<CachedRecord>([type, id]))),
-      ...listUnsentAudioKeys(queue, recordIds),
+      ...queue.listAudioKeys(isObsolete),
     ];
-    await queue.discard(({ record }) => recordIds.includes(record.id));
+    await queue.discard(isObsolete);
     records.forEach(({ type, id }) => queryClient.removeQueries({ queryKey: [type, id] }));
 
     // A duplicate shares illustration keys with its original, so a file stays while another story names it.

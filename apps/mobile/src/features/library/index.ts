@@ -1,3 +1,3 @@
 export { BookShelf, BookShelfSkeleton } from './BookShelf';
 export { LibraryScreen } from './LibraryScreen';
-export { useCoverPrefetch, useLibrary } from './queries';
+export { listStoredCoverKeys, useCoverPrefetch, useLibrary } from './queries';

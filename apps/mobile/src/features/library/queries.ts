@@ -1,5 +1,5 @@
 import type { Schemas } from '@dotori/api-types';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useApi, useIsOnline, useMediaCache } from '../../api';
@@ -14,6 +14,10 @@ import {
 
 const GENERATION_POLL_INTERVAL_MS = 5000;
 
+function getLibraryKey(filter: LibraryFilter) {
+  return ['library', 'pages', filter];
+}
+
 function listItems(data: InfiniteData<Schemas['LibraryPage']>): LibraryItem[] {
   return data.pages.flatMap((page) => page.items);
 }
@@ -22,7 +26,7 @@ function listItems(data: InfiniteData<Schemas['LibraryPage']>): LibraryItem[] {
 export function useLibrary(filter = EMPTY_FILTER) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: ['library', 'pages', filter],
+    queryKey: getLibraryKey(filter),
     queryFn: ({ pageParam, signal }) =>
       api.get('/library', { query: { ...toQueryParameters(filter), cursor: pageParam ?? undefined }, signal }),
     initialPageParam: null as string | null,
@@ -48,6 +52,16 @@ export function useFilteredLibrary(filter: LibraryFilter) {
   };
 }
 
+function listCoverKeys(items: LibraryItem[]): string[] {
+  return items.flatMap(({ coverKey }) => coverKey ?? []);
+}
+
+/** The covers of the list that is kept on the phone. */
+export function listStoredCoverKeys(queryClient: QueryClient): string[] {
+  const data = queryClient.getQueryData<InfiniteData<Schemas['LibraryPage']>>(getLibraryKey(EMPTY_FILTER));
+  return data ? listCoverKeys(listItems(data)) : [];
+}
+
 /** Downloads covers before they are scrolled to, so that the Library has them offline. */
 export function useCoverPrefetch(items: LibraryItem[] | undefined) {
   const mediaCache = useMediaCache();
@@ -55,6 +69,6 @@ export function useCoverPrefetch(items: LibraryItem[] | undefined) {
   useEffect(() => {
     if (!isOnline || !items) return;
     // A cover that fails here is requested again when it is shown.
-    void Promise.allSettled(items.flatMap(({ coverKey }) => (coverKey ? [mediaCache.load(coverKey)] : [])));
+    void Promise.allSettled(listCoverKeys(items).map(mediaCache.load));
   }, [isOnline, items, mediaCache]);
 }

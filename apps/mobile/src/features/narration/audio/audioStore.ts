@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../../api';
-import { getFileName, type Device, type FileInfo, type FilePath } from '../../../device';
+import { evictOldestFiles, getFileName, type Device, type FileInfo, type FilePath } from '../../../device';
 import type { Language } from '../../../locales';
 import type { NarratedBook, Passage } from '../book';
 
@@ -61,17 +61,6 @@ export function createAudioStore({
       ?.path;
   }
 
-  /** Deletes the oldest files until `reservedBytes` more fit in the cache. */
-  async function evictFiles(reservedBytes: number): Promise<void> {
-    const files = fileSystem.listFiles(cacheDirectory).sort((left, right) => left.modifiedAt - right.modifiedAt);
-    let totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, reservedBytes);
-    for (const file of files) {
-      if (totalBytes <= maxCacheBytes) return;
-      await fileSystem.remove(file.path);
-      totalBytes -= file.sizeBytes;
-    }
-  }
-
   async function fetchFile(
     { book, text, language, voiceId }: AudioRequest,
     name: string,
@@ -80,7 +69,7 @@ export function createAudioStore({
     const owner = { bundled: {}, story: { storyId: book.id }, essay: { essayId: book.id } }[book.kind];
     const bytes = await api.postForBytes('/tts', { body: { text, language, voice: voiceId, ...owner }, signal });
     const path: FilePath = `${cacheDirectory}/${name}`;
-    await evictFiles(bytes.length);
+    await evictOldestFiles(fileSystem, fileSystem.listFiles(cacheDirectory), maxCacheBytes - bytes.length);
     await fileSystem.writeBytes(path, bytes);
     return path;
   }

@@ -1,0 +1,1 @@
+export { MediaEviction } from './MediaEviction';

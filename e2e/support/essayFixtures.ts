@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-
 import type { Schemas } from '@dotori/api-types';
 import { expect } from '@playwright/test';
 
@@ -20,8 +18,6 @@ interface EssayFixtures {
   recordClip: () => Promise<void>;
   typeMemory: (text: string) => Promise<void>;
   setOffline: (isOffline: boolean) => Promise<void>;
-  /** Waits until `readKey` has a key, and keeps that file in the test's output directory. */
-  downloadUploadedPdf: (readKey: () => Promise<string | null>) => Promise<Buffer>;
 }
 
 export async function listEssays({ client }: Account): Promise<Schemas['LibraryItem'][]> {
@@ -65,15 +61,5 @@ export const test = base.extend<EssayFixtures>({
 
   setOffline: async ({ page }, provide) => {
     await provide((isOffline) => page.evaluate((value) => window.dotoriControls.setOffline(value), isOffline));
-  },
-
-  downloadUploadedPdf: async ({ account }, provide, testInfo) => {
-    await provide(async (readKey) => {
-      await expect.poll(readKey).not.toBeNull();
-      const params = { path: { key: String(await readKey()) } };
-      const pdf = Buffer.from(await readData(account.client.GET('/media/{key}', { params, parseAs: 'arrayBuffer' })));
-      await writeFile(testInfo.outputPath('book.pdf'), pdf);
-      return pdf;
-    });
   },
 });

@@ -3,10 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import type { Schemas } from '@dotori/api-types';
 
 import { readData } from '../../dev/client/account.ts';
-import { createChild, createStory, getStory, waitForStory } from '../../dev/client/stories.ts';
-import { test as base } from './fixtures.ts';
+import { createChild, createStory, getStory } from '../../dev/client/stories.ts';
+import { expect, test as base } from './fixtures.ts';
 
-export { expect } from './fixtures.ts';
+export { expect };
 
 type Story = Schemas['Story'];
 
@@ -23,7 +23,9 @@ interface StoryFixtures {
   openBook: (title: string) => Promise<void>;
   /** Edits a page through the API, as a second device would. */
   writePage: (storyId: string, index: number, text: string) => Promise<Story>;
-  /** Waits for the app's upload of the story's PDF, and keeps the file in the test's output directory. */
+  /** Waits until `readKey` has a key, and keeps that file in the test's output directory. */
+  downloadUploadedPdf: (readKey: () => Promise<string | null>) => Promise<Buffer>;
+  /** Waits for the app's upload of the story's PDF. */
   downloadPdf: (storyId: string) => Promise<Buffer>;
 }
 
@@ -64,13 +66,17 @@ export const test = base.extend<StoryFixtures>({
     });
   },
 
-  downloadPdf: async ({ account }, provide, testInfo) => {
-    await provide(async (storyId) => {
-      const { pdfKey } = await waitForStory(account, storyId, (story) => story.pdfKey !== null);
-      const params = { path: { key: String(pdfKey) } };
+  downloadUploadedPdf: async ({ account }, provide, testInfo) => {
+    await provide(async (readKey) => {
+      await expect.poll(readKey).not.toBeNull();
+      const params = { path: { key: String(await readKey()) } };
       const pdf = Buffer.from(await readData(account.client.GET('/media/{key}', { params, parseAs: 'arrayBuffer' })));
       await writeFile(testInfo.outputPath('book.pdf'), pdf);
       return pdf;
     });
+  },
+
+  downloadPdf: async ({ account, downloadUploadedPdf }, provide) => {
+    await provide((storyId) => downloadUploadedPdf(async () => (await getStory(account, storyId)).pdfKey));
   },
 });

@@ -4,7 +4,8 @@ import type { FilePath } from './filePath';
 
 export interface DeviceVoice {
   id: string;
-  name: string;
+  /** Null on Android, whose voices have only an id such as `ko-kr-x-ism-local`. */
+  name: string | null;
 }
 
 export interface Utterance {

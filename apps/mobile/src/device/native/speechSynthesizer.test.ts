@@ -7,7 +7,9 @@ import { createSpeechSynthesizer, START_TIMEOUT_MILLISECONDS } from './speechSyn
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => undefined }));
 jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: async () => [{ identifier: 'kyoko', name: 'Kyoko', language: 'ja-JP', quality: 'Default' }],
+  getAvailableVoicesAsync: jest.fn(async () => [
+    { identifier: 'kyoko', name: 'Kyoko', language: 'ja-JP', quality: 'Default' },
+  ]),
   speak: jest.fn(),
   stop: jest.fn(),
 }));
@@ -31,6 +33,15 @@ test('Android gets a language without a region, and the rate as it is', async ()
 
 test('iOS gets a full tag, and the rate on its steeper scale', async () => {
   expect(await getNativeOptions(UTTERANCE)).toMatchObject({ language: 'ja-JP', rate: 1.175 });
+});
+
+test('a voice whose name is its id has no name', async () => {
+  const voice = { identifier: 'ja-jp-x-htm-local', name: 'ja-jp-x-htm-local', language: 'ja-JP' } as Speech.Voice;
+  jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValueOnce([voice]);
+
+  const voices = await createSpeechSynthesizer(createAudioFocus()).getVoices('ja');
+
+  expect(voices).toEqual([{ id: 'ja-jp-x-htm-local', name: null }]);
 });
 
 test('a voice that is no longer installed falls back to an installed one', async () => {

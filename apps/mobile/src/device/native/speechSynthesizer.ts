@@ -45,7 +45,10 @@ export function createSpeechSynthesizer(audioFocus: AudioFocus): SpeechSynthesiz
   let currentActivity: AudioActivity | undefined;
   return {
     getVoices: async (language) =>
-      (await listVoices(language)).map(({ identifier, name }) => ({ id: identifier, name })),
+      (await listVoices(language)).map(({ identifier, name }) => ({
+        id: identifier,
+        name: name === identifier ? null : name,
+      })),
     async speak(utterance) {
       const activity = startAudioActivity(audioFocus, (outcome) => {
         clearTimeout(startTimer);

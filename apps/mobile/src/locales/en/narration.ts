@@ -63,6 +63,7 @@ export const narration = {
     introduction: 'Each language has its own voice. Tap one to choose it and hear a sample.',
     bookLanguage: 'Language of the book',
     storyteller: 'Narrator {{number}}',
+    unnamed: 'Voice {{number}}',
     serverTitle: 'Dotori narrators',
     serverFooter: 'Natural voices that play on with the screen off. A page needs the internet only the first time.',
     serverOffline: 'Dotori’s narrators will appear when you are back online.',

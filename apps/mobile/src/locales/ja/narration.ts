@@ -64,6 +64,7 @@ export const narration = {
     introduction: '言語ごとに声を選べます。タップするとサンプルが流れます。',
     bookLanguage: '本の言語',
     storyteller: '読み手{{number}}',
+    unnamed: '声{{number}}',
     serverTitle: 'Dotoriの読み手',
     serverFooter: '画面を消しても続く、自然な声です。インターネットが必要なのは、はじめて聞くときだけです。',
     serverOffline: 'インターネットにつながると、Dotoriの読み手が表示されます。',

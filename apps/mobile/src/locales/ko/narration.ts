@@ -64,6 +64,7 @@ export const narration = {
     introduction: '언어마다 목소리를 고를 수 있어요. 누르면 미리 들어 볼 수 있어요.',
     bookLanguage: '책의 언어',
     storyteller: '이야기꾼 {{number}}',
+    unnamed: '목소리 {{number}}',
     serverTitle: 'Dotori 이야기꾼',
     serverFooter: '화면을 꺼도 이어지는 자연스러운 목소리예요. 처음 들을 때만 인터넷이 필요해요.',
     serverOffline: '인터넷에 연결되면 Dotori 이야기꾼이 나타나요.',

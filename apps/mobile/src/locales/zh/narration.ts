@@ -64,6 +64,7 @@ export const narration = {
     introduction: '每种语言都可以选一个声音。点一下即可选择并试听。',
     bookLanguage: '书的语言',
     storyteller: '朗读者{{number}}',
+    unnamed: '语音{{number}}',
     serverTitle: 'Dotori 朗读者',
     serverFooter: '声音自然，锁屏后也能继续播放。每一页只在第一次收听时需要联网。',
     serverOffline: '恢复联网后，就能看到 Dotori 朗读者。',

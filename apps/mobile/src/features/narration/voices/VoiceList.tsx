@@ -32,9 +32,9 @@ export function VoiceList({ language }: { language: Language }) {
     choice: { source: 'server', id: index === 0 ? undefined : id },
     label: t('voices.storyteller', { number: index + 1 }),
   }));
-  const deviceOptions = (deviceVoices.data ?? []).map(({ id, name }): VoiceOption => ({
+  const deviceOptions = (deviceVoices.data ?? []).map(({ id, name }, index): VoiceOption => ({
     choice: { source: 'device', id },
-    label: name,
+    label: name ?? t('voices.unnamed', { number: index + 1 }),
   }));
   const selectedOption = findEffectiveOption([...serverOptions, ...deviceOptions], getVoiceChoice(choices, language));
 

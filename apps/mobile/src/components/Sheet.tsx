@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, spacing, useIsWide } from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 160;
@@ -41,9 +42,7 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </View>

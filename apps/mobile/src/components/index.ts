@@ -18,6 +18,7 @@ export { Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
 export { ProgressRing } from './ProgressRing';
 export { QueryState } from './QueryState';
+export { ResendCodeButton } from './ResendCodeButton';
 export { Row, RowGroup } from './Row';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';

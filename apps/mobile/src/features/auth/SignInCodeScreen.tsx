@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode, useDescribeError, useIsOnline, useOfflineReason } from '../../api';
-import { Button, CodeField, ErrorNotice, Screen, Text, useCountdown, useToast } from '../../components';
-import { formatDuration } from '../../locales';
+import { hasErrorCode, useDescribeError, useOfflineReason } from '../../api';
+import { Button, CodeField, ErrorNotice, ResendCodeButton, Screen, Text, useToast } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { Mascot } from '../../sprites';
 import { spacing } from '../../theme';
@@ -14,13 +13,11 @@ import { useSendCode, useVerifyCode } from './queries';
 export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>) {
   const { email, resendAtMs } = route.params;
   const { t } = useTranslation('auth');
-  const isOnline = useIsOnline();
   const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
   const showToast = useToast();
   const sendCode = useSendCode();
   const verifyCode = useVerifyCode(email);
-  const secondsUntilResend = useCountdown(resendAtMs);
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const refusal = hasErrorCode(verifyCode.error, 'invalid_code', 'code_expired') && describeError(verifyCode.error);
@@ -87,15 +84,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
         <Text variant="caption" color="textMuted" align="center">
           {t('code.help')}
         </Text>
-        <Button
-          variant="text"
-          label={
-            secondsUntilResend > 0 ? t('code.resendIn', { time: formatDuration(secondsUntilResend) }) : t('code.resend')
-          }
-          disabled={secondsUntilResend > 0 || !isOnline}
-          loading={sendCode.isPending}
-          onPress={handleResend}
-        />
+        <ResendCodeButton resendAtMs={resendAtMs} loading={sendCode.isPending} onPress={handleResend} />
       </View>
     </Screen>
   );

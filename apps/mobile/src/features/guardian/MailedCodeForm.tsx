@@ -3,9 +3,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, useDescribeError, useIsOnline, useOfflineReason } from '../../api';
-import { Button, CodeField, ErrorNotice, useCountdown } from '../../components';
-import { formatDuration } from '../../locales';
+import { hasErrorCode, useDescribeError, useOfflineReason } from '../../api';
+import { Button, CodeField, ErrorNotice, ResendCodeButton } from '../../components';
 import { FormIntro } from './FormIntro';
 import { useSendGuardianCode } from './queries';
 
@@ -19,13 +18,11 @@ interface MailedCodeFormProps {
 /** Mails a code to the account's address on request, and submits it at its last digit. */
 export function MailedCodeForm({ title, submission, onSubmit }: MailedCodeFormProps) {
   const { t } = useTranslation('guardian');
-  const isOnline = useIsOnline();
   const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
   const sendCode = useSendGuardianCode();
   const [resendAtMs, setResendAtMs] = useState<number | null>(null);
   const [code, setCode] = useState('');
-  const secondsUntilResend = useCountdown(resendAtMs ?? 0);
   const refusal = hasErrorCode(submission.error, 'invalid_code', 'code_expired') && describeError(submission.error);
 
   const handleSend = () => {
@@ -68,12 +65,8 @@ export function MailedCodeForm({ title, submission, onSubmit }: MailedCodeFormPr
       />
       <ErrorNotice error={sendCode.error} />
       <ErrorNotice error={refusal ? null : submission.error} onRetry={() => onSubmit(code)} />
-      <Button
-        variant="text"
-        label={
-          secondsUntilResend > 0 ? t('code.resendIn', { time: formatDuration(secondsUntilResend) }) : t('code.resend')
-        }
-        disabled={secondsUntilResend > 0 || !isOnline}
+      <ResendCodeButton
+        resendAtMs={resendAtMs}
         loading={sendCode.isPending || submission.isPending}
         onPress={handleSend}
       />

@@ -13,8 +13,6 @@ export const auth = {
     incomplete: 'Enter all 6 digits.',
     help: 'The code expires in 10 minutes.\nCan’t find it? Check your spam folder.',
     submit: 'Sign in',
-    resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
     resent: 'A new code is on its way.',
   },
 };

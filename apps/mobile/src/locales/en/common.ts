@@ -12,6 +12,8 @@ export const common = {
   next: 'Next',
   undo: 'Undo',
   share: 'Share',
+  resendCode: 'Send a new code',
+  resendCodeIn: 'Send a new code in {{time}}',
   add: 'Add',
   remove: 'Remove',
   more: 'More',

@@ -68,8 +68,6 @@ export const guardian = {
     send: 'E-mail me a code',
     sent: 'Enter the code that we just e-mailed you.',
     label: '6-digit code',
-    resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
   },
   change: {
     title: 'Change PIN',

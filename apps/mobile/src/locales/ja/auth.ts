@@ -15,8 +15,6 @@ export const auth = {
     incomplete: '6桁すべてを入力してください。',
     help: 'コードは10分間有効です。\n届かない場合は迷惑メールもご確認ください。',
     submit: 'ログイン',
-    resend: 'コードを再送する',
-    resendIn: '再送まで{{time}}',
     resent: '新しいコードを送りました。',
   },
 } satisfies typeof source;

@@ -69,8 +69,6 @@ export const guardian = {
     send: '確認コードを受け取る',
     sent: 'お送りしたメールの6桁の確認コードを入力してください。',
     label: '6桁の確認コード',
-    resend: 'コードを再送する',
-    resendIn: '再送まで{{time}}',
   },
   change: {
     title: '暗証番号の変更',

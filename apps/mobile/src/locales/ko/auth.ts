@@ -15,8 +15,6 @@ export const auth = {
     incomplete: '6자리를 모두 입력해 주세요.',
     help: '인증번호는 10분 동안 쓸 수 있어요.\n메일이 오지 않으면 스팸함을 확인해 주세요.',
     submit: '로그인',
-    resend: '인증번호 다시 받기',
-    resendIn: '인증번호 다시 받기 ({{time}})',
     resent: '새 인증번호를 보냈어요.',
   },
 } satisfies typeof source;

@@ -62,8 +62,6 @@ export const guardian = {
     send: '인증번호 받기',
     sent: '방금 보내 드린 이메일의 6자리 인증번호를 입력해 주세요.',
     label: '6자리 인증번호',
-    resend: '인증번호 다시 받기',
-    resendIn: '인증번호 다시 받기 ({{time}})',
   },
   change: {
     title: 'PIN 변경',

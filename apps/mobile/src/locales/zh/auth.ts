@@ -15,8 +15,6 @@ export const auth = {
     incomplete: '请输入完整的6位验证码。',
     help: '验证码10分钟内有效。\n没收到？请查看垃圾邮件箱。',
     submit: '登录',
-    resend: '重新发送验证码',
-    resendIn: '重新发送（{{time}}）',
     resent: '新的验证码已发送。',
   },
 } satisfies typeof source;

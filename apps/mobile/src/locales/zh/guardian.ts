@@ -56,8 +56,6 @@ export const guardian = {
     send: '发送验证码',
     sent: '请输入邮件中的6位验证码。',
     label: '6位验证码',
-    resend: '重新发送验证码',
-    resendIn: '重新发送（{{time}}）',
   },
   change: {
     title: '修改密码',

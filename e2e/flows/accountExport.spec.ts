@@ -25,7 +25,7 @@ test('account export: the archive opens in a browser with no server', async ({
 
   await pressButton('accountExport:start');
   await enterPin();
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton('accountExport:save')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton('common:saveToDevice')]);
 
   await execa('unzip', ['-q', await download.path(), '-d', testInfo.outputPath('export')]);
   const archivePage = await browser.newPage({ offline: true });

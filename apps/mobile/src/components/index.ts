@@ -34,3 +34,4 @@ export { Touchable } from './Touchable';
 export { useAnnouncement, useChangeAnnouncement } from './useAnnouncement';
 export { useConfirmation } from './useConfirmation';
 export { useCountdown } from './useCountdown';
+export { useFileExport } from './useFileExport';

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
@@ -15,9 +14,8 @@ import {
   Notice,
   Screen,
   Text,
-  useToast,
+  useFileExport,
 } from '../../components';
-import { type FilePath, useDevice } from '../../device';
 import type { Language } from '../../locales';
 import { useAppNavigation } from '../../routes';
 import { Mascot } from '../../sprites';
@@ -37,27 +35,14 @@ interface PdfPreviewProps {
 /** The whole preview screen of a story, an essay or an essay collection. */
 export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreviewProps) {
   const { t } = useTranslation(['pdf', 'common']);
-  const { shareSheet } = useDevice();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const file = usePdfFile(source);
   const { title } = source;
 
   const openLibrary = () => navigation.popTo('Tabs', { screen: 'Library' });
-  const share = useMutation({
-    mutationFn: (path: FilePath) => shareSheet.share({ path, title }),
-    onSuccess: openLibrary,
-  });
-  const save = useMutation({
-    mutationFn: (path: FilePath) => shareSheet.saveToDevice({ path, title }),
-    onSuccess: (result) => {
-      if (result === 'cancelled') return;
-      showToast(t('saved'), { tone: 'success' });
-      openLibrary();
-    },
-  });
-  const isExportDisabled = !isOnline || share.isPending || save.isPending;
+  const { shareFile, saveFile, pendingMethod, error: exportError } = useFileExport(openLibrary);
+  const isExportDisabled = !isOnline || pendingMethod !== null;
 
   return (
     <Screen
@@ -75,7 +60,7 @@ export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreview
       footer={
         file.isSuccess && (
           <>
-            {(share.isError || save.isError) && <Notice tone="danger" message={t('exportFailed')} />}
+            {exportError && <Notice tone="danger" message={t('exportFailed')} />}
             {!isOnline && (
               <Text variant="caption" color="textMuted" align="center">
                 {t('offlineReason')}
@@ -86,15 +71,15 @@ export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreview
                 variant="secondary"
                 // At Senior size the label needs the button's whole width.
                 icon={senior ? undefined : Download}
-                label={t('save')}
+                label={t('common:saveToDevice')}
                 disabled={isExportDisabled}
-                onPress={() => save.mutate(file.data)}
+                onPress={() => saveFile({ path: file.data, title })}
               />
               <Button
                 icon={Share}
                 label={t('common:share')}
                 disabled={isExportDisabled}
-                onPress={() => share.mutate(file.data)}
+                onPress={() => shareFile({ path: file.data, title })}
               />
             </ButtonRow>
           </>

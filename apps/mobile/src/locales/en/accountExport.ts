@@ -14,6 +14,4 @@ export const accountExport = {
     title: 'Your export is ready ({{size}})',
     message: 'Save it before you leave, and keep it somewhere private.',
   },
-  save: 'Save to device',
-  saved: 'Saved to your device.',
 };

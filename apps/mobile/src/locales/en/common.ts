@@ -12,6 +12,8 @@ export const common = {
   next: 'Next',
   undo: 'Undo',
   share: 'Share',
+  saveToDevice: 'Save to device',
+  savedToDevice: 'Saved to your device.',
   resendCode: 'Send a new code',
   resendCodeIn: 'Send a new code in {{time}}',
   add: 'Add',

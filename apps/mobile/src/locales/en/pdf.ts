@@ -3,8 +3,6 @@ export const pdf = {
   failed: 'The PDF isn’t ready',
   previewLabel: 'PDF preview: {{title}}',
   position: 'Sheet {{number}} of {{total}}',
-  save: 'Save to device',
-  saved: 'Saved to your device',
   exportFailed: 'That didn’t work. The PDF is still here, so you can try again.',
   offlineReason: 'Connect to the internet to share or save.',
   openExternally: 'Open in another app',

@@ -13,6 +13,4 @@ export const accountExport = {
   start: '書き出しを始める',
   progress: { title: 'まとめています…', message: 'この画面を開いたままお待ちください。' },
   ready: { title: '書き出しが完了しました（{{size}}）', message: '画面を閉じる前に、安全な場所に保存してください。' },
-  save: '端末に保存',
-  saved: '端末に保存しました。',
 } satisfies typeof source;

@@ -14,6 +14,8 @@ export const common = {
   next: '次へ',
   undo: '元に戻す',
   share: '共有',
+  saveToDevice: '端末に保存',
+  savedToDevice: '端末に保存しました。',
   resendCode: 'コードを再送する',
   resendCodeIn: '再送まで{{time}}',
   add: '追加',

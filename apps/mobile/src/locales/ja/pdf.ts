@@ -5,8 +5,6 @@ export const pdf = {
   failed: 'PDFを用意できませんでした',
   previewLabel: 'PDFプレビュー：{{title}}',
   position: '{{number}} / {{total}}ページ',
-  save: '端末に保存',
-  saved: '端末に保存しました',
   exportFailed: '書き出せませんでした。PDFは残っていますので、もう一度お試しください。',
   offlineReason: '共有や保存には、インターネット接続が必要です。',
   openExternally: 'ほかのアプリで開く',

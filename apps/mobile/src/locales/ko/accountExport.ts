@@ -13,6 +13,4 @@ export const accountExport = {
   start: '내보내기 시작',
   progress: { title: '책을 담고 있어요…', message: '이 화면을 열어 두세요.' },
   ready: { title: '파일이 준비됐어요 ({{size}})', message: '화면을 나가기 전에 안전한 곳에 저장해 주세요.' },
-  save: '기기에 저장',
-  saved: '기기에 저장했어요.',
 } satisfies typeof source;

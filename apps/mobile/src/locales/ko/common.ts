@@ -14,6 +14,8 @@ export const common = {
   next: '다음',
   undo: '되돌리기',
   share: '공유',
+  saveToDevice: '기기에 저장',
+  savedToDevice: '기기에 저장했어요.',
   resendCode: '인증번호 다시 받기',
   resendCodeIn: '인증번호 다시 받기 ({{time}})',
   add: '추가',

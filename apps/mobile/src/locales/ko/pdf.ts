@@ -5,8 +5,6 @@ export const pdf = {
   failed: 'PDF를 준비하지 못했어요',
   previewLabel: 'PDF 미리보기: {{title}}',
   position: '{{number}} / {{total}}쪽',
-  save: '기기에 저장',
-  saved: '기기에 저장했어요',
   exportFailed: '내보내지 못했어요. PDF는 그대로 있으니 다시 시도해 주세요.',
   offlineReason: '공유하거나 저장하려면 인터넷에 연결해 주세요.',
   openExternally: '다른 앱에서 열기',

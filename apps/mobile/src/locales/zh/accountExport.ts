@@ -13,6 +13,4 @@ export const accountExport = {
   start: '开始导出',
   progress: { title: '正在打包…', message: '请不要离开此页面。' },
   ready: { title: '导出完成（{{size}}）', message: '离开前请先保存，并妥善保管。' },
-  save: '保存到设备',
-  saved: '已保存到设备。',
 } satisfies typeof source;

@@ -14,6 +14,8 @@ export const common = {
   next: '下一步',
   undo: '撤销',
   share: '分享',
+  saveToDevice: '保存到设备',
+  savedToDevice: '已保存到设备。',
   resendCode: '重新发送验证码',
   resendCodeIn: '重新发送（{{time}}）',
   add: '添加',

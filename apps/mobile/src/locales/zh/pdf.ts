@@ -5,8 +5,6 @@ export const pdf = {
   failed: 'PDF 还没准备好',
   previewLabel: 'PDF 预览：{{title}}',
   position: '第{{number}}页，共{{total}}页',
-  save: '保存到设备',
-  saved: '已保存到设备',
   exportFailed: '导出没有成功。PDF 还在，请再试一次。',
   offlineReason: '联网后即可分享或保存。',
   openExternally: '用其他应用打开',

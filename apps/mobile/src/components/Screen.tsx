@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +12,7 @@ import { colors, layout, SeniorMode, spacing, useIsWide } from '../theme';
 import { FontScaleLimit } from './FontScaleLimit';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the header. `null` removes it. */
@@ -66,7 +66,7 @@ export function Screen({
           { paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        <StatusBar style={headerProps.night ? 'light' : 'dark'} />
+        <ScreenStatusBar style={headerProps.night ? 'light' : 'dark'} />
         <View style={styles.column}>
           <FontScaleLimit>
             {offlineBanner && <OfflineBanner style={styles.banner} />}

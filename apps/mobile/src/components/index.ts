@@ -22,6 +22,7 @@ export { ResendCodeButton } from './ResendCodeButton';
 export { Row, RowGroup } from './Row';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { ScreenStatusBar } from './ScreenStatusBar';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

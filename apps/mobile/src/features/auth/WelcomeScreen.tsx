@@ -1,10 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LanguagePicker, Notice, Text } from '../../components';
+import { LanguagePicker, Notice, ScreenStatusBar, Text } from '../../components';
 import { useLanguage } from '../../locales';
 import type { ScreenProps } from '../../routes';
 import { Scene } from '../../scenes';
@@ -34,7 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       <View style={[styles.hero, { minHeight: insets.top + height * MIN_SCENE_HEIGHT_RATIO }]}>
         <Scene name="moonDinosaur" align="bottom" />
       </View>

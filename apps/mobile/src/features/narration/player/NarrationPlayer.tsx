@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ScreenStatusBar } from '../../../components';
 import { definePreference, usePreference } from '../../../session';
 import { colors, layout, spacing } from '../../../theme';
 import type { NarratedBook, Playlist } from '../book';
@@ -42,7 +42,7 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
     <View
       style={[styles.screen, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       <PlayerHeader book={book} pageIndex={pageIndex} />
       <PageSwipe onNext={narrator.goToNextPage} onPrevious={narrator.goToPreviousPage}>
         <PageArt pageKey={pageKey} isShort={Boolean(accessory)}>

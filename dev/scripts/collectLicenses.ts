@@ -5,14 +5,42 @@ import path from 'node:path';
 import { mobileDirectory } from '../paths.ts';
 
 interface PackageManifest {
+  name: string;
   license?: string;
   dependencies?: Record<string, string>;
 }
 
-const appManifestPath = path.join(mobileDirectory, 'package.json');
+/** Libraries depend on these for their builds, their types, Node or the web. None of them reaches the phone. */
+const UNSHIPPED_PACKAGES = [
+  /^@dotori\//,
+  /^@types\//,
+  /^@babel\/(?!runtime$)/,
+  /^@jridgewell\//,
+  /^@expo\/(?!(dom-webview|log-box|log-box-utils)$)/,
+  /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
+  /^(babel-preset-expo|expo-modules-autolinking|expo-modules-cli|flow-parser|hermes-compiler|metro-source-map)$/,
+  /^(convert-source-map|react-devtools-core|resolve-from|tinyglobby|ws|xml2js|yargs)$/,
+  /^(firebase|follow-redirects|form-data|https-proxy-agent)$/,
+];
 
 async function readManifest(manifestPath: string): Promise<PackageManifest> {
   return JSON.parse(await readFile(manifestPath, 'utf8')) as PackageManifest;
+}
+
+/** Returns the manifest paths of the direct and transitive dependencies of `rootManifestPath`. */
+async function listShippedManifests(rootManifestPath: string): Promise<string[]> {
+  const manifestPaths = new Set([rootManifestPath]);
+  // Iterating a set also visits the entries that are added meanwhile.
+  for (const manifestPath of manifestPaths) {
+    const { dependencies = {} } = await readManifest(manifestPath);
+    for (const name of Object.keys(dependencies)) {
+      if (UNSHIPPED_PACKAGES.some((pattern) => pattern.test(name))) continue;
+      const dependencyPath = findPackageJSON(name, manifestPath);
+      if (!dependencyPath) throw new Error(`Package "${name}" is not installed.`);
+      manifestPaths.add(dependencyPath);
+    }
+  }
+  return [...manifestPaths].slice(1);
 }
 
 /** License files are wrapped for a terminal, which leaves ragged lines on a phone. */
@@ -24,10 +52,8 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
-async function readLicense(name: string) {
-  const manifestPath = findPackageJSON(name, appManifestPath);
-  if (!manifestPath) throw new Error(`Package "${name}" is not installed.`);
-  const { license } = await readManifest(manifestPath);
+async function readLicense(manifestPath: string) {
+  const { name, license } = await readManifest(manifestPath);
   if (!license) throw new Error(`Package "${name}" declares no license.`);
 
   const directory = path.dirname(manifestPath);
@@ -36,9 +62,11 @@ async function readLicense(name: string) {
   return { name, license, text: unwrapParagraphs(texts.join('\n\n')) || `Licensed under ${license}.` };
 }
 
-/** Returns the license of each of the app's direct dependencies, for its Licenses screen. */
+/** Returns the license of each npm package that the app ships, for its Licenses screen. */
 export async function collectLicenses() {
-  const { dependencies = {} } = await readManifest(appManifestPath);
-  const names = Object.keys(dependencies).filter((name) => !name.startsWith('@dotori/'));
-  return Promise.all(names.sort().map(readLicense));
+  const manifestPaths = await listShippedManifests(path.join(mobileDirectory, 'package.json'));
+  const licenses = await Promise.all(manifestPaths.map(readLicense));
+  // A package that is installed in several versions is listed once.
+  const licensesByName = new Map(licenses.map((entry) => [entry.name, entry]));
+  return [...licensesByName.values()].sort((first, second) => (first.name < second.name ? -1 : 1));
 }

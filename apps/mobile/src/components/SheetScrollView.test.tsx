@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, TextInput, View, type HostInstance } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput, type HostInstance } from 'react-native';
 
 import { SheetScrollView } from './SheetScrollView';
 
@@ -14,12 +14,8 @@ async function showKeyboard(field: { top: number; height: number }) {
   };
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input as HostInstance);
   scrollView.getInnerViewRef.mockReturnValue({});
-  await render(
-    <SheetScrollView>
-      <View testID="content" />
-    </SheetScrollView>,
-  );
-  await fireEvent(screen.getByTestId('content'), 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  await render(<SheetScrollView />);
+  await fireEvent(screen.root!, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
   await act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
 }
 

@@ -5,6 +5,7 @@ import { mockApi, MockApiFailure } from '../../../test/api';
 import { createFakeDevice } from '../../../test/device';
 import { buildEssay, ESSAY_ID } from '../../../test/records/essays';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
+import { setUpFakeTimers } from '../../../test/timers';
 import { EssayScreen } from './EssayScreen';
 
 const COMPARISON: Schemas['EssayComparison'] = {
@@ -49,6 +50,8 @@ async function renderEssay(fields: Partial<Schemas['Essay']> = {}, device = crea
     typeText: async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text),
   };
 }
+
+setUpFakeTimers();
 
 test('Finish saves both edited fields first and opens the PDF', async () => {
   const { server, stored, pressButton, typeText } = await renderEssay();

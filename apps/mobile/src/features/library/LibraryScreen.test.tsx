@@ -4,12 +4,15 @@ import { mockApi, MockApiFailure, type MockApi } from '../../../test/api';
 import { enterPin, mockGuardian } from '../../../test/guardian';
 import { buildLibraryItem } from '../../../test/records/account';
 import { getCurrentRoute, renderComponent } from '../../../test/render';
+import { setUpFakeTimers } from '../../../test/timers';
 import { LibraryScreen } from './LibraryScreen';
 
 const story = buildLibraryItem();
 const essay = buildLibraryItem({ type: 'essay', id: 'essay-1', title: 'The Persimmon Tree', personName: 'Grandma' });
 
 let server: MockApi;
+
+setUpFakeTimers();
 
 beforeEach(() => {
   server = mockApi();

@@ -6,7 +6,7 @@ import { clipCreation } from '../src/features/essays/operations';
 import { mockApi } from './api';
 import { createFakeDevice, type FakeDevice } from './device';
 import { buildClip, buildUnwrittenEssay, ESSAY_ID } from './records/essays';
-import { renderScreen } from './render';
+import { pressButton, renderScreen } from './render';
 import { startSyncQueue } from './sync';
 
 /** Answers as a server that holds `initialEssay` and adds each new clip to it. */
@@ -36,7 +36,6 @@ export async function renderRecorder(essay = buildUnwrittenEssay(), device: Fake
     device,
   });
   await screen.findByText(essay.storytellerName);
-  const pressButton = async (name: string | RegExp) => user.press(await screen.findByRole('button', { name }));
 
   /** Taps Record and lets `seconds` pass. The recording stays open. */
   async function startRecording(seconds: number, level?: number) {

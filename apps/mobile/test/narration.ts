@@ -1,11 +1,11 @@
 import { act } from '@testing-library/react-native';
 
-import { createApiClient } from '../src/api';
 import type { NarratedBook } from '../src/features/narration';
 import { createAudioStore } from '../src/features/narration/audio/audioStore';
 import { languages } from '../src/locales';
-import { mockApi, TEST_API_BASE_URL, type MockApi } from './api';
+import { createTestApiClient, mockApi, type MockApi } from './api';
 import { createFakeDevice, type FakeDevice } from './device';
+import { flushPromises } from './timers';
 
 /** Offers the voices `warm` and `bright`, and answers each narration request with the bytes of its text. */
 export function mockSpeechServer(): MockApi {
@@ -39,11 +39,6 @@ export function listNarrationFiles({ fileSystem }: FakeDevice): string[] {
   return [...fileSystem.files.keys()].filter((path) => path.includes('/narration/'));
 }
 
-/** Lets every pending promise of the in-memory device and the mock API settle. */
-export function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
-}
-
 export function finishAudio(device: FakeDevice): Promise<void> {
   return act(async () => {
     device.audioPlayer.finish();
@@ -59,13 +54,7 @@ export function createBook(texts: string[], fields: Partial<NarratedBook> = {}):
 export function createTestAudioStore(maxCacheBytes?: number) {
   const server = mockSpeechServer();
   const device = createFakeDevice();
-  const api = createApiClient({
-    baseUrl: TEST_API_BASE_URL,
-    token: 'token',
-    device,
-    onUnauthorized: jest.fn(),
-    onReachabilityChange: jest.fn(),
-  });
+  const api = createTestApiClient(device);
   return {
     server,
     device,

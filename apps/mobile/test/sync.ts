@@ -1,9 +1,9 @@
-import { createApiClient, createMediaCache, createQueryClient } from '../src/api';
+import { createMediaCache, createQueryClient } from '../src/api';
 import { getAccountStorage } from '../src/session/accountStorage';
 import type { SyncOperation } from '../src/sync';
 import { openSyncQueue } from '../src/sync/syncQueue';
 import { createSyncStorage } from '../src/sync/syncStorage';
-import { TEST_API_BASE_URL, TEST_TOKEN, TEST_USER_ID } from './api';
+import { createTestApiClient, TEST_USER_ID } from './api';
 import type { FakeDevice } from './device';
 
 const stopFunctions: (() => void)[] = [];
@@ -13,13 +13,7 @@ afterEach(() => stopFunctions.splice(0).forEach((stop) => stop()));
 /** Starts the test account's queue outside React. Calling it again with the same device simulates a restart. */
 export async function startSyncQueue(device: FakeDevice, operations: SyncOperation[]) {
   const accountStorage = getAccountStorage(TEST_USER_ID);
-  const api = createApiClient({
-    baseUrl: TEST_API_BASE_URL,
-    token: TEST_TOKEN,
-    device,
-    onUnauthorized: () => undefined,
-    onReachabilityChange: () => undefined,
-  });
+  const api = createTestApiClient(device);
   const mediaCache = createMediaCache(api, device.fileSystem, `${accountStorage.directory}/media`);
   const context = { api, mediaCache, queryClient: createQueryClient() };
   const queue = await openSyncQueue({

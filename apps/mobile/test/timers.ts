@@ -6,3 +6,8 @@ export function setUpFakeTimers(): void {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
   afterAll(() => jest.useRealTimers());
 }
+
+/** Lets every pending promise of the in-memory device and the mock API settle. */
+export function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}

@@ -5,10 +5,14 @@ import { createFakeDevice } from '../../test/device';
 import { DownloadError } from '../device';
 import { createApiClient } from './createApiClient';
 
-function createClient(token: string | null = 'token') {
+function createClient() {
   const device = createFakeDevice();
   const listeners = { onUnauthorized: jest.fn(), onReachabilityChange: jest.fn() };
-  return { api: createApiClient({ baseUrl: TEST_API_BASE_URL, token, device, ...listeners }), device, ...listeners };
+  return {
+    api: createApiClient({ baseUrl: TEST_API_BASE_URL, token: 'token', device, ...listeners }),
+    device,
+    ...listeners,
+  };
 }
 
 function failEveryRequest(error: AxiosError) {

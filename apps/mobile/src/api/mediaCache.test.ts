@@ -1,13 +1,10 @@
-import { TEST_API_BASE_URL } from '../../test/api';
+import { createTestApiClient, TEST_TOKEN } from '../../test/api';
 import { createFakeDevice } from '../../test/device';
-import { createApiClient } from './createApiClient';
 import { createMediaCache } from './mediaCache';
 
 function createCache() {
   const device = createFakeDevice();
-  const listeners = { onUnauthorized: jest.fn(), onReachabilityChange: jest.fn() };
-  const api = createApiClient({ baseUrl: TEST_API_BASE_URL, token: 'token', device, ...listeners });
-  return { device, mediaCache: createMediaCache(api, device.fileSystem, 'documents/media') };
+  return { device, mediaCache: createMediaCache(createTestApiClient(device), device.fileSystem, 'documents/media') };
 }
 
 test('concurrent loads share one authenticated download', async () => {
@@ -15,7 +12,7 @@ test('concurrent loads share one authenticated download', async () => {
 
   await Promise.all([mediaCache.load('a.jpg'), mediaCache.load('a.jpg')]);
 
-  expect(device.fileSystem.downloads).toMatchObject([{ headers: { Authorization: 'Bearer token' } }]);
+  expect(device.fileSystem.downloads).toMatchObject([{ headers: { Authorization: `Bearer ${TEST_TOKEN}` } }]);
 });
 
 test('a downloaded file loads offline', async () => {

@@ -1,5 +1,6 @@
 import type { AudioStatus } from 'expo-audio';
 
+import { flushPromises } from '../../../test/timers';
 import { createAudioFocus } from '../audioFocus';
 import { createAudioPlayer } from './audioPlayer';
 
@@ -21,7 +22,6 @@ jest.mock('./files', () => ({ getExistingFile: (path: string) => ({ uri: `file:/
 
 const REQUEST = { path: 'cache/page.mp3', lockScreen: { title: 'The Moon Rabbit', artist: 'Dotori' } } as const;
 const emitStatus = (event: Partial<AudioStatus>) => mockNativePlayer.addListener.mock.lastCall?.[1](event);
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function startPlayback(rate?: number) {
   const player = createAudioPlayer(createAudioFocus());

@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { createFakeDevice } from '../../../test/device';
+import { flushPromises } from '../../../test/timers';
 import type { KeyValueStore } from '../keyValueStore';
 import { createAuthBrowser, REDIRECT_URI } from './authBrowser';
 
@@ -20,7 +21,6 @@ jest.mock('expo-crypto', () => ({
 const AUTHORIZATION_URL = 'https://api.test/auth/oidc/google/authorize?language=ko';
 const GRANTED = { status: 'granted', grant: { code: 'abc', codeVerifier: expect.any(String) as string } };
 
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const getOpenedParameters = () => new URL(jest.mocked(openAuthSessionAsync).mock.lastCall?.[0] ?? '').searchParams;
 const getRedirectUrl = (query: string) => `${REDIRECT_URI}?state=${getOpenedParameters().get('state')}&${query}`;
 const emitLink = (url: string) => jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url });

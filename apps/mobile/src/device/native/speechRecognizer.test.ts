@@ -2,6 +2,7 @@ import { ExpoSpeechRecognitionModule as recognition } from 'expo-speech-recognit
 import { Platform } from 'react-native';
 
 import { createFakeAppLifecycle } from '../../../test/device/fakeSystem';
+import { flushPromises } from '../../../test/timers';
 import { createAudioFocus } from '../audioFocus';
 import { createSpeechRecognizer } from './speechRecognizer';
 
@@ -25,7 +26,6 @@ jest.mock('expo-speech-recognition', () => ({
 
 const createRecognizer = (appLifecycle = createFakeAppLifecycle()) =>
   createSpeechRecognizer(createAudioFocus(), appLifecycle);
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 const emitEvent = (name: string, event?: object) => mockListeners.get(name)?.(event);
 const emitResult = (transcript: string, isFinal: boolean) =>
   emitEvent('result', { isFinal, results: [{ transcript }] });

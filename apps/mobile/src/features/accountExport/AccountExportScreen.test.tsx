@@ -1,16 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { mockApi } from '../../../test/api';
 import { createFakeDevice, type FakeDevice } from '../../../test/device';
 import { enterPin, mockGuardian } from '../../../test/guardian';
-import { renderScreen } from '../../../test/render';
+import { pressButton, renderScreen } from '../../../test/render';
 import { DownloadError } from '../../device';
 import { toLocalDate } from '../../locales';
 import { AccountExportScreen } from './AccountExportScreen';
 
 let device: FakeDevice;
 
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const renderExport = () => renderScreen('AccountExport', AccountExportScreen, { device });
 const listArchives = () => [...device.fileSystem.files.keys()].filter((path) => path.endsWith('.zip'));
 

@@ -2,13 +2,13 @@ import type { Schemas } from '@dotori/api-types';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockApi } from '../../../test/api';
+import { buildLibraryItem } from '../../../test/records/account';
 import { buildEssayCollection, ESSAY_ID } from '../../../test/records/essays';
-import { getCurrentRoute, renderScreen } from '../../../test/render';
+import { getCurrentRoute, pressButton, renderScreen } from '../../../test/render';
 import { EssayCollectionFormScreen } from './EssayCollectionFormScreen';
 
 function buildItem(id: string, personName = 'Soonja'): Schemas['LibraryItem'] {
-  const identity = { type: 'essay', id, title: `Essay ${id}`, status: 'finished', language: 'en' } as const;
-  return { ...identity, personName, childId: null, coverKey: null, pdfKey: null, updatedAt: '2027-01-08T12:00:00Z' };
+  return buildLibraryItem({ type: 'essay', id, title: `Essay ${id}`, personName, childId: null });
 }
 
 /** Serves one essay per library page, newest first. */
@@ -21,15 +21,14 @@ async function renderForm(essays: Schemas['LibraryItem'][], collection?: Schemas
   server.on('post', '/essay-collections', buildEssayCollection());
   if (collection) server.on('get', '/essay-collections/{id}', collection);
   const params = { collectionId: collection?.id };
-  const { user } = await renderScreen('EssayCollectionForm', EssayCollectionFormScreen, { params });
-  const pressButton = async (name: string | RegExp) => user.press(await screen.findByRole('button', { name }));
+  await renderScreen('EssayCollectionForm', EssayCollectionFormScreen, { params });
 
   async function createBook() {
     await pressButton('Make the book');
     await waitFor(() => expect(getCurrentRoute().name).toBe('EssayCollectionPdf'));
     return server.getRequests('post', '/essay-collections')[0]?.body;
   }
-  return { server, pressButton, createBook };
+  return { server, createBook };
 }
 
 test("a new book starts with the latest storyteller's essays, oldest first", async () => {
@@ -39,7 +38,7 @@ test("a new book starts with the latest storyteller's essays, oldest first", asy
 });
 
 test('chapters can be added, moved and taken out', async () => {
-  const { pressButton, createBook } = await renderForm([buildItem('c'), buildItem('b', 'Grandpa'), buildItem('a')]);
+  const { createBook } = await renderForm([buildItem('c'), buildItem('b', 'Grandpa'), buildItem('a')]);
 
   await pressButton(/^Essay b/);
   await pressButton('Move “Essay b” earlier');
@@ -49,7 +48,7 @@ test('chapters can be added, moved and taken out', async () => {
 });
 
 test('a book without chapters is not sent', async () => {
-  const { server, pressButton } = await renderForm([buildItem('a')]);
+  const { server } = await renderForm([buildItem('a')]);
   await pressButton('Take “Essay a” out');
 
   await pressButton('Make the book');
@@ -59,7 +58,7 @@ test('a book without chapters is not sent', async () => {
 });
 
 test('a failed save keeps the form, and its retry repeats the same request', async () => {
-  const { server, pressButton, createBook } = await renderForm([buildItem('a')]);
+  const { server, createBook } = await renderForm([buildItem('a')]);
   await fireEvent.changeText(await screen.findByLabelText('Book title'), 'Persimmons');
   server.disconnect('post', '/essay-collections');
   await pressButton('Make the book');
@@ -74,7 +73,7 @@ test('a failed save keeps the form, and its retry repeats the same request', asy
 
 test('an existing book is saved with its revision', async () => {
   const collection = buildEssayCollection({ revision: 4 });
-  const { server, pressButton } = await renderForm([buildItem(ESSAY_ID)], collection);
+  const { server } = await renderForm([buildItem(ESSAY_ID)], collection);
   server.on('put', '/essay-collections/{id}', collection);
 
   await pressButton('Save the book');
@@ -86,7 +85,7 @@ test('an existing book is saved with its revision', async () => {
 });
 
 test('with no finished essay, the screen leads to a new one', async () => {
-  const { pressButton } = await renderForm([]);
+  await renderForm([]);
 
   await pressButton('Tell a memory');
 

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { mockApi, MockApiFailure } from '../../../test/api';
 import { createFakeDevice } from '../../../test/device';
 import { buildEssay, ESSAY_ID } from '../../../test/records/essays';
-import { getCurrentRoute, renderScreen } from '../../../test/render';
+import { getCurrentRoute, pressButton, renderScreen } from '../../../test/render';
 import { setUpFakeTimers } from '../../../test/timers';
 import { EssayScreen } from './EssayScreen';
 
@@ -45,7 +45,6 @@ async function renderEssay(fields: Partial<Schemas['Essay']> = {}, device = crea
     unmount,
     stored,
     updateEssay,
-    pressButton: async (name: string | RegExp) => user.press(await screen.findByRole('button', { name })),
     openComparison: async () => user.press(await screen.findByRole('button', { name: 'Compare' })),
     typeText: async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text),
   };
@@ -54,7 +53,7 @@ async function renderEssay(fields: Partial<Schemas['Essay']> = {}, device = crea
 setUpFakeTimers();
 
 test('Finish saves both edited fields first and opens the PDF', async () => {
-  const { server, stored, pressButton, typeText } = await renderEssay();
+  const { server, stored, typeText } = await renderEssay();
   await typeText('Title', 'The Gate');
   await typeText('Essay text', 'A new text.');
 
@@ -108,7 +107,7 @@ test('an offline edit is shown after a restart', async () => {
 });
 
 test("in a conflict the user can take the other device's text", async () => {
-  const { device, updateEssay, pressButton, typeText } = await renderEssay();
+  const { device, updateEssay, typeText } = await renderEssay();
   await typeText('Essay text', 'My text.');
   updateEssay({ body: 'Their text.', revision: 2 });
   await act(() => device.appLifecycle.setForeground(false));
@@ -128,7 +127,7 @@ test('an empty title disables Finish', async () => {
 });
 
 test('Finish says when recordings are missing from the text', async () => {
-  const { pressButton } = await renderEssay({ hasTranscriptChanges: true });
+  await renderEssay({ hasTranscriptChanges: true });
 
   await pressButton('Finish');
 
@@ -145,7 +144,7 @@ test('the comparison shows the share of own words and strikes out what was left 
 });
 
 test('Hear it plays the source clip', async () => {
-  const { device, openComparison, pressButton } = await renderEssay();
+  const { device, openComparison } = await renderEssay();
   await openComparison();
 
   await pressButton('Hear it · Clip 1');
@@ -154,7 +153,7 @@ test('Hear it plays the source clip', async () => {
 });
 
 test('restoring a version replaces the text', async () => {
-  const { server, updateEssay, pressButton } = await renderEssay();
+  const { server, updateEssay } = await renderEssay();
   const version = {
     id: 'v1',
     title: 'Old',
@@ -175,7 +174,7 @@ test('restoring a version replaces the text', async () => {
 });
 
 test('a failed essay can be retried', async () => {
-  const { server, updateEssay, pressButton } = await renderEssay({ status: 'failed', failureReason: 'timeout' });
+  const { server, updateEssay } = await renderEssay({ status: 'failed', failureReason: 'timeout' });
   server.on('post', '/essays/{id}/generate', () => updateEssay({ status: 'generating' }));
 
   await pressButton('Retry');
@@ -191,7 +190,7 @@ test('a finished essay is read-only', async () => {
 });
 
 test('an essay leads to its picture book form', async () => {
-  const { pressButton } = await renderEssay({ status: 'finished' });
+  await renderEssay({ status: 'finished' });
   await pressButton('More');
 
   await pressButton(/Make this a picture book/);
@@ -200,7 +199,7 @@ test('an essay leads to its picture book form', async () => {
 });
 
 test('an edit of an essay that was deleted elsewhere is offered as a new essay', async () => {
-  const { server, pressButton, typeText } = await renderEssay();
+  const { server, typeText } = await renderEssay();
   await typeText('Essay text', 'My text.');
   server.fail('get', '/essays/{id}', 'not_found');
   server.fail('put', '/essays/{id}/text', 'not_found');

@@ -3,13 +3,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { mockApi, type MockApi } from '../../../test/api';
 import { chooseNewPin, enterDigits, enterPin, mockGuardian } from '../../../test/guardian';
 import { buildGuardianStatus, UNVERIFIED_STATUS } from '../../../test/records/guardian';
-import { getCurrentRoute, renderScreen } from '../../../test/render';
+import { getCurrentRoute, pressButton, renderScreen } from '../../../test/render';
 import { GuardianVerificationScreen } from './GuardianVerificationScreen';
 
 let server: MockApi;
 
 const renderVerification = () => renderScreen('GuardianVerification', GuardianVerificationScreen);
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const getVerifications = () => server.getRequests('post', '/guardian/verify').map(({ body }) => body);
 
 async function answerGate(birthYear = '1988', answer = '102') {

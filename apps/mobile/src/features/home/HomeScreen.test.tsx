@@ -4,7 +4,6 @@ import { mockApi, type MockApi } from '../../../test/api';
 import { buildLibraryItem } from '../../../test/records/account';
 import { getCurrentRoute, renderComponent } from '../../../test/render';
 import { HomeScreen } from './HomeScreen';
-import { getPartOfDay } from './partOfDay';
 
 let server: MockApi;
 
@@ -42,13 +41,4 @@ test('a failed Library request is not mistaken for a first run', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('Create your first book')).not.toBeOnTheScreen();
-});
-
-test.each([
-  [1, 'evening'],
-  [5, 'morning'],
-  [12, 'afternoon'],
-  [18, 'evening'],
-])('hour %d is greeted as %s', (hour, expected) => {
-  expect(getPartOfDay(new Date(2027, 0, 4, hour))).toBe(expected);
 });

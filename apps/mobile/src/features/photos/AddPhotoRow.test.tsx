@@ -5,14 +5,13 @@ import { createFakeDevice, type FakeDevice } from '../../../test/device';
 import { mockGuardian } from '../../../test/guardian';
 import { buildPhoto, UNVERIFIED_STATUS } from '../../../test/records/guardian';
 import { buildChild } from '../../../test/records/stories';
-import { getCurrentRoute, renderComponent } from '../../../test/render';
+import { getCurrentRoute, pressButton, renderComponent } from '../../../test/render';
 import { AddPhotoRow } from './AddPhotoRow';
 
 let server: MockApi;
 let device: FakeDevice;
 const onChange = jest.fn();
 
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 const renderRow = (photoId: string | null = null) =>
   renderComponent(<AddPhotoRow childId="child-mina" photoId={photoId} onChange={onChange} />, { device });
 

@@ -1,15 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { mockApi, type MockApi } from '../../../test/api';
 import { enterPin, mockGuardian } from '../../../test/guardian';
 import { buildGuardianStatus, buildPhoto } from '../../../test/records/guardian';
 import { buildChild } from '../../../test/records/stories';
-import { renderScreen } from '../../../test/render';
+import { pressButton, renderScreen } from '../../../test/render';
 import { PhotosScreen } from './PhotosScreen';
 
 let server: MockApi;
 
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 const removeServerPhotos = () => server.on('get', '/photos', []);
 
 async function renderPhotos() {

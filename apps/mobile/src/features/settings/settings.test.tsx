@@ -4,7 +4,7 @@ import { mockApi, type MockApi } from '../../../test/api';
 import { createFakeDevice } from '../../../test/device';
 import { enterPin, mockGuardian } from '../../../test/guardian';
 import { buildUser } from '../../../test/records/account';
-import { getCurrentRoute, renderApp, renderComponent, renderScreen } from '../../../test/render';
+import { getCurrentRoute, pressButton, renderApp, renderComponent, renderScreen } from '../../../test/render';
 import { startSyncQueue } from '../../../test/sync';
 import { defineOperation } from '../../sync';
 import { LicensesScreen } from './LicensesScreen';
@@ -23,12 +23,11 @@ async function openSettings() {
   const { user, device } = await renderApp();
   await user.press(screen.getByRole('button', { name: 'Settings' }));
   await screen.findByText('parent@example.com');
-  const pressButton = async (name: string | RegExp) => user.press(await screen.findByRole('button', { name }));
-  return { user, device, pressButton };
+  return { user, device };
 }
 
 async function confirmAccountDeletion() {
-  const { pressButton } = await openSettings();
+  await openSettings();
   await pressButton('Delete account');
   await pressButton('Delete my account');
   await pressButton('Delete everything');
@@ -51,7 +50,7 @@ test.each([
 });
 
 test('picking a language translates the app at once', async () => {
-  const { user, pressButton } = await openSettings();
+  const { user } = await openSettings();
 
   await pressButton(/^Language/);
   await user.press(screen.getByRole('radio', { name: '日本語' }));
@@ -60,7 +59,7 @@ test('picking a language translates the app at once', async () => {
 });
 
 test('a language picked offline reaches the account when the connection returns', async () => {
-  const { user, device, pressButton } = await openSettings();
+  const { user, device } = await openSettings();
   await act(() => device.networkMonitor.setOnline(false));
   await pressButton(/^Language/);
   await user.press(screen.getByRole('radio', { name: '中文' }));
@@ -71,7 +70,7 @@ test('a language picked offline reaches the account when the connection returns'
 });
 
 test('signing out ends the session on the server and returns to Welcome', async () => {
-  const { user, pressButton } = await openSettings();
+  const { user } = await openSettings();
   await pressButton('Sign out');
 
   await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);

@@ -2,12 +2,12 @@ import {
   createBook,
   createTestAudioStore,
   failSpeech,
-  flushPromises,
   getPlayingText,
   listNarrationFiles,
   listRequestedTexts,
   restoreSpeech,
 } from '../../../../test/narration';
+import { flushPromises } from '../../../../test/timers';
 import { createNarrator, type NarratorOptions } from './narrator';
 
 const PAGES = ['Owl woke. She stretched.', 'Owl flew. She sang.', 'Owl slept.'];

@@ -12,12 +12,12 @@ test('a failed transcription keeps the recording, and Retry transcribes it', asy
   startNewEssay,
   recordClip,
 }) => {
-  const repairServer = inference.injectFault('transcription', 'error');
+  const removeFault = inference.injectFault('transcription', 'error');
   await openApp(MICROPHONE);
   await startNewEssay();
   await recordClip();
   await expect(page.getByText('The recording is kept.')).toBeVisible();
-  repairServer();
+  removeFault();
 
   await page.getByRole('button', { name: 'Retry' }).click();
 
@@ -43,11 +43,11 @@ test('clips can be edited, reordered and deleted', async ({ page, account, openB
 
 test('a failed essay is written by Retry', async ({ page, account, inference, openBook, pressButton }) => {
   await startEssay(account);
-  const repairServer = inference.injectFault('essay_section', 'refusal');
+  const removeFault = inference.injectFault('essay_section', 'refusal');
   await openBook(UNTITLED_ESSAY);
   await pressButton('essays:write.action');
   await expect(page.getByText('The essay isn’t written yet')).toBeVisible();
-  repairServer();
+  removeFault();
 
   await pressButton('common:retry');
 

@@ -12,7 +12,7 @@ import { getOptions } from '../options';
 import { createSampleSource, openMicrophoneSource, type AudioSource } from './audioSource';
 import type { BrowserFileSystem } from './fileSystem';
 
-const TICK_MILLISECONDS = 100;
+const TICK_MS = 100;
 /** The file is rewritten this often, so that a reload keeps the audio as a kill does on a phone. */
 const TICKS_PER_WRITE = 50;
 
@@ -52,9 +52,9 @@ function createRecording(source: AudioSource, fileSystem: BrowserFileSystem, onE
     if (status.state !== 'recording') return;
     if (tickCount % TICKS_PER_WRITE === 0) void writeFile();
     tickCount += 1;
-    updateStatus({ durationSeconds: (tickCount * TICK_MILLISECONDS) / 1000, level: source.getLevel() });
+    updateStatus({ durationSeconds: (tickCount * TICK_MS) / 1000, level: source.getLevel() });
     if (status.durationSeconds >= limitSeconds) void stop();
-  }, TICK_MILLISECONDS);
+  }, TICK_MS);
 
   return {
     path,

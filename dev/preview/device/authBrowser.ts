@@ -4,7 +4,7 @@ import { parseRedirect, type PendingAuthorization } from '@dotori/mobile/src/dev
 import { hashText } from './digest';
 
 const BASE64_URL = { alphabet: 'base64url', omitPadding: true } as const;
-const POPUP_POLL_MILLISECONDS = 200;
+const POPUP_POLL_MS = 200;
 
 /** Runs the flow in a popup, which returns through `public/auth-callback.html`. */
 export function createAuthBrowser(): AuthBrowser {
@@ -30,7 +30,7 @@ export function createAuthBrowser(): AuthBrowser {
       url.searchParams.set('code_challenge_method', 'S256');
       const popup = window.open(url, 'sign-in', 'width=420,height=640');
       if (popup === null) throw new Error('The browser blocked the sign-in popup.');
-      while (!popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_MILLISECONDS));
+      while (!popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_MS));
     },
   };
 }

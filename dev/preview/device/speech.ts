@@ -12,7 +12,7 @@ import { languageTags, type Language } from '@dotori/mobile/src/locales';
 import { getOptions, type PreviewLog } from '../options';
 
 const SILENT_VOICE: DeviceVoice = { id: 'silent', name: 'Silent preview voice' };
-const SILENT_MILLISECONDS_PER_CHARACTER = 70;
+const SILENT_MS_PER_CHARACTER = 70;
 
 function listBrowserVoices(language: Language): SpeechSynthesisVoice[] {
   if (getOptions().utteranceMilliseconds !== undefined) return [];
@@ -30,7 +30,7 @@ function startUtterance({ text, language, voiceId, rate }: Utterance, onDone: ()
   const voices = listBrowserVoices(language);
   const voice = voices.find(({ voiceURI }) => voiceURI === voiceId) ?? voices[0];
   if (voice === undefined) {
-    const milliseconds = getOptions().utteranceMilliseconds ?? (text.length * SILENT_MILLISECONDS_PER_CHARACTER) / rate;
+    const milliseconds = getOptions().utteranceMilliseconds ?? (text.length * SILENT_MS_PER_CHARACTER) / rate;
     const timer = setTimeout(onDone, milliseconds);
     return () => clearTimeout(timer);
   }

@@ -3,14 +3,14 @@ import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tansta
 import type { Device } from '../device';
 
 /** Short, since variables can hold a PIN. Not 0: a pending mutation that has lost its screen is polled at this rate. */
-const MUTATION_RETENTION_MILLISECONDS = 1000;
+const MUTATION_RETENTION_MS = 1000;
 
 export function createQueryClient(): QueryClient {
   // With networkMode 'always', an offline request fails with the code `offline` instead of pausing behind a skeleton.
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
-      mutations: { networkMode: 'always', gcTime: MUTATION_RETENTION_MILLISECONDS },
+      mutations: { networkMode: 'always', gcTime: MUTATION_RETENTION_MS },
     },
   });
 }

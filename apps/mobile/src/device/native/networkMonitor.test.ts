@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
 import { createFakeAppLifecycle } from '../../../test/device/fakeSystem';
-import { createNetworkMonitor, OFFLINE_DEBOUNCE_MILLISECONDS } from './networkMonitor';
+import { createNetworkMonitor, OFFLINE_DEBOUNCE_MS } from './networkMonitor';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 
@@ -35,7 +35,7 @@ test('a handover is not reported', async () => {
 
   emitState({ isConnected: false });
   emitState({ isConnected: true });
-  await jest.advanceTimersByTimeAsync(OFFLINE_DEBOUNCE_MILLISECONDS);
+  await jest.advanceTimersByTimeAsync(OFFLINE_DEBOUNCE_MS);
 
   expect(listener).not.toHaveBeenCalled();
 });
@@ -44,7 +44,7 @@ test('a lasting loss is reported', async () => {
   const { monitor } = await startMonitor({ isConnected: true });
 
   emitState({ isConnected: false });
-  await jest.advanceTimersByTimeAsync(OFFLINE_DEBOUNCE_MILLISECONDS);
+  await jest.advanceTimersByTimeAsync(OFFLINE_DEBOUNCE_MS);
 
   expect(monitor.isOnline()).toBe(false);
 });

@@ -4,7 +4,7 @@ import { createObservedFlag } from '../observedFlag';
 import type { AppLifecycle, NetworkMonitor } from '../system';
 
 /** Android reports a brief loss of connection during a handover between Wi-Fi and mobile data. */
-export const OFFLINE_DEBOUNCE_MILLISECONDS = 2000;
+export const OFFLINE_DEBOUNCE_MS = 2000;
 
 /** Ignores `isInternetReachable`: Android derives it from Google's servers, which some networks block. */
 export function createNetworkMonitor(appLifecycle: AppLifecycle): NetworkMonitor {
@@ -20,7 +20,7 @@ export function createNetworkMonitor(appLifecycle: AppLifecycle): NetworkMonitor
 
   addNetworkStateListener((state) => {
     clearTimeout(debounceTimer);
-    if (state.isConnected === false) debounceTimer = setTimeout(readState, OFFLINE_DEBOUNCE_MILLISECONDS);
+    if (state.isConnected === false) debounceTimer = setTimeout(readState, OFFLINE_DEBOUNCE_MS);
     else applyState(state);
   });
   appLifecycle.subscribe((isForeground) => {

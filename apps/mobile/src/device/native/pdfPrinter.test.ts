@@ -2,7 +2,7 @@ import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { PrintRequest } from '../documents';
-import { pdfPrinter, PRINT_TIMEOUT_MILLISECONDS } from './pdfPrinter';
+import { pdfPrinter, PRINT_TIMEOUT_MS } from './pdfPrinter';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/print.pdf' })) }));
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
@@ -38,7 +38,7 @@ test('a print that never settles is a failure', async () => {
   jest.mocked(printToFileAsync).mockReturnValueOnce(new Promise(jest.fn()));
   const result = pdfPrinter.print(REQUEST);
 
-  jest.advanceTimersByTime(PRINT_TIMEOUT_MILLISECONDS);
+  jest.advanceTimersByTime(PRINT_TIMEOUT_MS);
 
   await expect(result).rejects.toThrow('Printing did not finish');
 });

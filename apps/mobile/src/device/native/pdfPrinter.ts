@@ -6,7 +6,7 @@ import type { PdfPrinter, PrintRequest } from '../documents';
 import { moveFile } from './files';
 
 /** iOS never settles the promise when the system ends the web view's process. */
-export const PRINT_TIMEOUT_MILLISECONDS = 120_000;
+export const PRINT_TIMEOUT_MS = 120_000;
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** iOS takes margins only as an option, and Android only as a `@page` rule. */
@@ -23,8 +23,8 @@ export const pdfPrinter: PdfPrinter = {
   async print(request) {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<never>((_, reject) => {
-      const error = new Error(`Printing did not finish within ${PRINT_TIMEOUT_MILLISECONDS} ms.`);
-      timer = setTimeout(() => reject(error), PRINT_TIMEOUT_MILLISECONDS);
+      const error = new Error(`Printing did not finish within ${PRINT_TIMEOUT_MS} ms.`);
+      timer = setTimeout(() => reject(error), PRINT_TIMEOUT_MS);
     });
     try {
       const { uri } = await Promise.race([printToFileAsync(getPrintOptions(request)), timeout]);

@@ -1,6 +1,6 @@
 import type { AudioRecorder as NativeRecorder, RecordingStatus as RecorderEvent } from 'expo-audio';
 
-import { createRecording, POLL_INTERVAL_MILLISECONDS } from './recording';
+import { createRecording, POLL_INTERVAL_MS } from './recording';
 
 function startRecording() {
   let listener: (event: Partial<RecorderEvent>) => void = () => undefined;
@@ -24,7 +24,7 @@ function startRecording() {
 
   const pollStatus = (change: Partial<typeof nativeStatus> = {}) => {
     Object.assign(nativeStatus, change);
-    jest.advanceTimersByTime(POLL_INTERVAL_MILLISECONDS);
+    jest.advanceTimersByTime(POLL_INTERVAL_MS);
   };
   const emitEvent = async (event: Partial<RecorderEvent>) => {
     listener(event);

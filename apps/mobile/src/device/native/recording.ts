@@ -5,7 +5,7 @@ import type { FilePath } from '../filePath';
 import { createEmitter } from '../subscription';
 
 /** iOS emits no event when a call pauses the recorder, and the level has to be polled on both platforms. */
-export const POLL_INTERVAL_MILLISECONDS = 100;
+export const POLL_INTERVAL_MS = 100;
 const SILENCE_DECIBELS = -60;
 
 /** The platforms use different subdirectories of the document directory. */
@@ -85,7 +85,7 @@ export function createRecording(recorder: NativeRecorder, onEnd: () => Promise<v
     start(maxDurationSeconds) {
       if (!isInState('prepared')) return;
       limitSeconds = maxDurationSeconds;
-      pollTimer = setInterval(pollStatus, POLL_INTERVAL_MILLISECONDS);
+      pollTimer = setInterval(pollStatus, POLL_INTERVAL_MS);
       record();
     },
     pause() {

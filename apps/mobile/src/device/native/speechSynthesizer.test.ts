@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createAudioFocus } from '../audioFocus';
 import type { Utterance } from '../speech';
-import { createSpeechSynthesizer, START_TIMEOUT_MILLISECONDS } from './speechSynthesizer';
+import { createSpeechSynthesizer, START_TIMEOUT_MS } from './speechSynthesizer';
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => undefined }));
 jest.mock('expo-speech', () => ({
@@ -57,7 +57,7 @@ test('a language without a voice is refused instead of read in another language'
 test('an engine that never starts is a failure', async () => {
   const result = createSpeechSynthesizer(createAudioFocus()).speak(UTTERANCE);
 
-  jest.advanceTimersByTime(START_TIMEOUT_MILLISECONDS);
+  jest.advanceTimersByTime(START_TIMEOUT_MS);
 
   await expect(result).rejects.toThrow('Speech did not start');
 });

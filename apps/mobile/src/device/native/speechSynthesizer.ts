@@ -10,7 +10,7 @@ import { PLAYBACK_MODE } from './audioModes';
 import { selectVoices } from './voices';
 
 /** iOS never reports an error, and Android reports none for text over its length limit. */
-export const START_TIMEOUT_MILLISECONDS = 10_000;
+export const START_TIMEOUT_MS = 10_000;
 /** The iOS rate scale is much steeper than a multiplier. */
 const IOS_RATE_SLOPE = 0.35;
 
@@ -55,8 +55,8 @@ export function createSpeechSynthesizer(audioFocus: AudioFocus): SpeechSynthesiz
         if (outcome !== 'finished') void Speech.stop();
       });
       const startTimer = setTimeout(
-        () => activity.fail(new Error(`Speech did not start within ${START_TIMEOUT_MILLISECONDS} ms.`)),
-        START_TIMEOUT_MILLISECONDS,
+        () => activity.fail(new Error(`Speech did not start within ${START_TIMEOUT_MS} ms.`)),
+        START_TIMEOUT_MS,
       );
       currentActivity = activity;
       startUtterance(utterance, activity, () => clearTimeout(startTimer)).catch(activity.fail);

@@ -1,7 +1,6 @@
 export { defineOperation, type SyncContent, type SyncContext, type SyncOperation } from './operation';
 export type { SyncItem, SyncRecord } from './syncItem';
 export { SyncProvider } from './SyncProvider';
-export type { SyncQueue } from './syncQueue';
 export {
   useFilteredSyncItems,
   useHasSyncStorageError,

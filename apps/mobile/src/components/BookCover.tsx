@@ -42,7 +42,7 @@ export function PictureCover({ imageKey, ...coverProps }: CoverProps & { imageKe
 export function ClothCover({ title, language, ...coverProps }: CoverProps & { title: string; language: Language }) {
   const [width, setWidth] = useState(0);
   const fontRatio = countCharacters(title) > SHORT_TITLE_MAX_LENGTH ? 0.09 : 0.115;
-  const fontSize = Math.min(Math.max(Math.round(width * fontRatio), 8), 22);
+  const fontSize = Math.min(Math.max(Math.round(width * fontRatio), 8), 28);
   return (
     <BookBinding {...coverProps}>
       <View

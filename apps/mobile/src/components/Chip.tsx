@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { languageTags, type Language } from '../locales';
-import { colors, radius, spacing, useSizeMode } from '../theme';
+import { colors, radius, spacing, useIsSmallPhone, useSizeMode } from '../theme';
 import type { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,6 +37,7 @@ export function Chip({
   style,
 }: ChipProps) {
   const { touchTarget, isSenior } = useSizeMode();
+  const isSmallPhone = useIsSmallPhone();
   const color = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -50,6 +51,7 @@ export function Chip({
       style={[
         styles.chip,
         { minHeight: touchTarget - spacing.sm, minWidth: touchTarget },
+        isSmallPhone && styles.tight,
         selected && styles.selected,
         disabled && styles.disabled,
         style,
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
   },
+  tight: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },

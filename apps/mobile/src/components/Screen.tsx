@@ -13,6 +13,7 @@ import { FontScaleLimit } from './FontScaleLimit';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScreenStatusBar } from './ScreenStatusBar';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the header. `null` removes it. */
@@ -44,13 +45,23 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   // On a tab's root screen, the tab bar covers the home indicator.
   const bottomInset = headerProps.largeTitle ? 0 : insets.bottom;
-  const contentStyle = [styles.column, styles.content, padded && styles.padded, narrow && isWide && styles.narrow];
+  const contentStyle = [
+    styles.column,
+    styles.content,
+    padded && styles.padded,
+    padded && isWide && styles.wideContent,
+    narrow && isWide && styles.narrow,
+  ];
   const backgroundColor = headerProps.night ? colors.night : colors.background;
 
   const footerView = footer ? (
-    <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={{ backgroundColor }}>
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footerBar, { backgroundColor }, isOverflowing && styles.dividedFooterBar]}
+    >
       <View style={[styles.column, styles.footer, isWide && styles.wideFooter]}>
         <FontScaleLimit>{footer}</FontScaleLimit>
       </View>
@@ -76,6 +87,7 @@ export function Screen({
         {scroll ? (
           <>
             <KeyboardAwareScrollView
+              {...scrollProps}
               ref={scrollRef}
               bottomOffset={footerHeight + spacing.xxxl}
               keyboardShouldPersistTaps="handled"
@@ -103,8 +115,11 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: layout.gutter, marginTop: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg },
   padded: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
+  wideContent: { gap: spacing.xxl, paddingTop: spacing.md },
   narrow: { maxWidth: layout.maxFormWidth, paddingTop: 96 },
   scrollEnd: { paddingBottom: spacing.xl },
+  footerBar: { borderTopColor: 'transparent', borderTopWidth: 1 },
+  dividedFooterBar: { borderTopColor: colors.hairline },
   footer: { gap: spacing.sm, paddingBottom: spacing.md, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
   wideFooter: { maxWidth: layout.maxFormWidth, paddingBottom: spacing.xxl, paddingTop: spacing.md },
 });

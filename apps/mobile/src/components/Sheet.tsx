@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const SLIDE_DISTANCE = 160;
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
@@ -24,6 +25,7 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const { visible, title, onClose } = overlayProps;
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -42,8 +44,10 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </View>
-          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <SheetScrollView {...scrollProps} contentContainerStyle={styles.content}>
+            {children}
+          </SheetScrollView>
+          {footer ? <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View> : null}
         </Animated.View>
       </View>
     </Overlay>
@@ -64,7 +68,15 @@ const styles = StyleSheet.create({
   },
   wideSheet: { borderRadius: radius.lg, maxWidth: layout.maxFormWidth },
   header: { alignItems: 'center', flexDirection: 'row', padding: spacing.sm, paddingLeft: layout.gutter },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, padding: layout.gutter, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: layout.gutter, paddingTop: spacing.sm },
+  footer: {
+    borderTopColor: 'transparent',
+    borderTopWidth: 1,
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: layout.gutter,
+    paddingTop: spacing.sm,
+  },
+  dividedFooter: { borderTopColor: colors.hairline },
 });

@@ -3,8 +3,13 @@ import { Keyboard, ScrollView, TextInput, type ScrollViewInstance, type ScrollVi
 
 import { spacing } from '../theme';
 
+type SheetScrollViewProps = Pick<
+  ScrollViewProps,
+  'children' | 'contentContainerStyle' | 'onLayout' | 'onContentSizeChange'
+>;
+
 /** The keyboard makes a sheet shorter, and iOS does not scroll the focused field back into view by itself. */
-export function SheetScrollView(props: Pick<ScrollViewProps, 'children' | 'contentContainerStyle'>) {
+export function SheetScrollView({ onLayout, ...props }: SheetScrollViewProps) {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const viewportHeight = useRef(0);
 
@@ -26,8 +31,9 @@ export function SheetScrollView(props: Pick<ScrollViewProps, 'children' | 'conte
       {...props}
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        viewportHeight.current = nativeEvent.layout.height;
+      onLayout={(event) => {
+        viewportHeight.current = event.nativeEvent.layout.height;
+        onLayout?.(event);
       }}
     />
   );

@@ -24,6 +24,20 @@ export function Skeleton({ width, aspectRatio, height = aspectRatio ? undefined 
   return <View style={[styles.block, { width, height, aspectRatio, borderRadius: radius ?? radii.md }, style]} />;
 }
 
+const LINE_WIDTHS = ['100%', '94%', '98%', '60%', '100%', '88%'] as const;
+
+/** A heading and two paragraphs that are loading. */
+export function ProseSkeleton() {
+  return (
+    <View style={styles.layout}>
+      <Skeleton width="70%" height={32} />
+      {LINE_WIDTHS.map((width, index) => (
+        <Skeleton key={index} width={width} height={20} />
+      ))}
+    </View>
+  );
+}
+
 /** Pulses a layout of skeletons, and is announced as one loading indicator. */
 export function LoadingState({ children, style }: { children?: ReactNode; style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();

@@ -26,7 +26,7 @@ export { ScreenStatusBar } from './ScreenStatusBar';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
-export { LoadingState, Skeleton } from './Skeleton';
+export { LoadingState, ProseSkeleton, Skeleton } from './Skeleton';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { TextSizeButton, textSizePreference } from './TextSizeButton';

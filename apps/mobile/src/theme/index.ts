@@ -1,5 +1,14 @@
 export { clothColors, colors, moodColors, moodTints, tones, type ColorName, type Tone } from './colors';
 export { fontAssets } from './fonts';
-export { layout, radius, spacing, surfaces, useIsCompact, useIsWide, useSizeClassValue } from './layout';
+export {
+  layout,
+  radius,
+  spacing,
+  surfaces,
+  useIsCompact,
+  useIsSmallPhone,
+  useIsWide,
+  useSizeClassValue,
+} from './layout';
 export { SeniorMode, TextSizeContext, textSizes, useSizeMode, type TextSize } from './sizeMode';
 export { useTextStyle, type TextVariant } from './typography';

@@ -35,6 +35,12 @@ export function useIsCompact(): boolean {
   return width / fontScale < COMPACT_WIDTH;
 }
 
+/** True on a narrow phone with ordinary system text, where a row still fits with less padding. */
+export function useIsSmallPhone(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width < COMPACT_WIDTH && fontScale <= 1;
+}
+
 /** True on a tablet, where text and art are larger, unless large system text already uses the room. */
 export function useIsWide(): boolean {
   const { width, fontScale } = useWindowDimensions();

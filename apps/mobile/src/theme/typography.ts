@@ -1,5 +1,6 @@
 import { useLanguage, type Language } from '../locales';
 import { getFontFamily, type FontRole } from './fonts';
+import { useIsSmallPhone } from './layout';
 import { useSizeMode } from './sizeMode';
 
 type Metrics = readonly [fontSize: number, lineHeight: number];
@@ -16,6 +17,9 @@ const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** On a small phone, a line of the largest variants would hold only three or four words. */
+const smallPhoneMetrics: Partial<Record<TextVariant, Metrics>> = { title: [24, 30], heading: [18, 24], book: [18, 27] };
+
 /** CJK glyphs fill the em square, so they need more leading than Latin ones. */
 const CJK_LEADING_FACTOR = 1.08;
 
@@ -23,9 +27,11 @@ const CJK_LEADING_FACTOR = 1.08;
 export function useTextStyle(variant: TextVariant, language?: Language) {
   const uiLanguage = useLanguage();
   const { isSenior, textScale } = useSizeMode();
+  const isSmallPhone = useIsSmallPhone();
   const textLanguage = language ?? uiLanguage;
   const { font, standard, senior } = textVariants[variant];
-  const [fontSize, lineHeight] = isSenior ? senior : standard;
+  const regular = isSmallPhone ? (smallPhoneMetrics[variant] ?? standard) : standard;
+  const [fontSize, lineHeight] = isSenior ? senior : regular;
   return {
     fontFamily: getFontFamily(textLanguage, font),
     fontSize: Math.round(fontSize * textScale),

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../routes';
 import { Scene } from '../../scenes';
 import { uiLanguagePreference, usePreference, useSession } from '../../session';
 import { Mascot } from '../../sprites';
-import { colors, layout, spacing } from '../../theme';
+import { colors, layout, spacing, useIsWide } from '../../theme';
 import { SocialSignInButtons } from '../socialSignIn';
 import { EmailForm } from './EmailForm';
 
@@ -22,6 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isWide = useIsWide();
   const language = useLanguage();
   const [, setLanguage] = usePreference(uiLanguagePreference);
   const { hasExpired } = useSession();
@@ -37,7 +38,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View style={[styles.hero, { minHeight: insets.top + height * MIN_SCENE_HEIGHT_RATIO }]}>
         <Scene name="moonDinosaur" align="bottom" />
       </View>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <View style={[styles.panel, isWide && styles.widePanel, { marginBottom: insets.bottom }]}>
         <View style={styles.brand}>
           <Mascot scale={2} />
           <Text variant="title" language="en" style={styles.appName}>
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
   },
   panel: { alignSelf: 'center', gap: spacing.md, maxWidth: layout.maxFormWidth, padding: layout.gutter, width: '100%' },
+  widePanel: { gap: spacing.lg, paddingVertical: spacing.xxxl },
   brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'center' },
   appName: { fontSize: 36, lineHeight: 44 },
 });

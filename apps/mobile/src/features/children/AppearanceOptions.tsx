@@ -46,6 +46,7 @@ export function AppearanceOptions<Value extends string | boolean>({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.xs },
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1, maxWidth: 64, height: 56, alignItems: 'center', justifyContent: 'center' },
+  options: { flexDirection: 'row', columnGap: '3%' },
+  // A fifth of the row, so that a row with fewer options keeps the same columns.
+  option: { width: '17.6%', height: 56, alignItems: 'center', justifyContent: 'center' },
 });

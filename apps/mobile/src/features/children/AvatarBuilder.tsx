@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Sheet, Text } from '../../components';
 import { Avatar, DEFAULT_APPEARANCE, HAIR_COLORS, SKIN_TONE_COLORS } from '../../sprites';
-import { colors, layout, moodTints, radius, spacing, useIsCompact } from '../../theme';
+import { colors, layout, moodTints, radius, spacing, useIsCompact, useSizeClassValue } from '../../theme';
 import { AppearanceOptions } from './AppearanceOptions';
 
 type Appearance = Schemas['Appearance'];
@@ -19,6 +19,8 @@ interface AvatarBuilderProps {
 export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
   const { t } = useTranslation(['children', 'common']);
   const isCompact = useIsCompact();
+  const summaryScale = useSizeClassValue({ compact: 3, regular: 4, wide: 7 });
+  const previewScale = useSizeClassValue({ compact: 3, regular: 5, wide: 7 });
   const [isOpen, setIsOpen] = useState(false);
   const shownAppearance = appearance ?? DEFAULT_APPEARANCE;
   const updateAppearance = (change: Partial<Appearance>) => onChange({ ...shownAppearance, ...change });
@@ -31,7 +33,7 @@ export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
   return (
     <>
       <Card variant="raised" backgroundColor={moodTints.happy} style={styles.summary}>
-        <Avatar appearance={appearance} scale={isCompact ? 3 : 4} />
+        <Avatar appearance={appearance} scale={summaryScale} />
         <View style={styles.summaryText}>
           <Text variant="caption">{t('appearance.hint')}</Text>
           <Button
@@ -50,7 +52,7 @@ export function AvatarBuilder({ appearance, onChange }: AvatarBuilderProps) {
         footer={<Button label={t('common:done')} onPress={() => closeWith(shownAppearance)} />}
       >
         <View style={styles.preview}>
-          <Avatar appearance={shownAppearance} scale={5} />
+          <Avatar appearance={shownAppearance} scale={previewScale} />
         </View>
         <AppearanceOptions
           label={t('appearance.skinTone')}

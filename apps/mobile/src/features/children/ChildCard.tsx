@@ -4,9 +4,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconButton, Text } from '../../components';
+import { Button, Card, IconButton, Skeleton, Text } from '../../components';
 import { Avatar } from '../../sprites';
-import { moodTints, radius, spacing, useIsCompact } from '../../theme';
+import { moodTints, radius, spacing, useIsCompact, useIsSmallPhone, useIsWide } from '../../theme';
 import { useInterestLabel } from './useInterestLabel';
 
 interface ChildCardProps {
@@ -19,12 +19,14 @@ export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
   const { t } = useTranslation(['children', 'common']);
   const getInterestLabel = useInterestLabel();
   const isCompact = useIsCompact();
+  const isSmallPhone = useIsSmallPhone();
+  const isWide = useIsWide();
   const { name } = child;
   return (
-    <Card variant="raised" style={styles.card}>
-      <View style={[styles.profile, !isCompact && styles.row]}>
+    <Card variant="raised" style={[styles.card, isWide && styles.wideCard]}>
+      <View style={[styles.profile, (!isCompact || isSmallPhone) && styles.row, isWide && styles.fill]}>
         <View style={styles.avatar}>
-          <Avatar appearance={child.appearance} scale={3} />
+          <Avatar appearance={child.appearance} scale={isSmallPhone ? 2 : 3} />
         </View>
         <View style={styles.details}>
           <Text variant="heading">{name}</Text>
@@ -43,7 +45,7 @@ export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
           label={t('newStory')}
           aria-label={t('newStoryLabel', { name })}
           onPress={onNewStory}
-          style={styles.newStory}
+          style={!isWide && styles.fill}
         />
         <IconButton variant="raised" icon={Pencil} label={t('editLabel', { name })} onPress={onEdit} />
       </View>
@@ -51,12 +53,29 @@ export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
   );
 }
 
+export function ChildCardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.profile, styles.row]}>
+        <Skeleton width={76} height={76} />
+        <View style={[styles.profile, styles.fill]}>
+          <Skeleton width="50%" height={20} />
+          <Skeleton width="25%" />
+          <Skeleton width="75%" />
+        </View>
+      </View>
+      <Skeleton height={52} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  wideCard: { flexDirection: 'row', alignItems: 'center' },
   profile: { gap: spacing.md },
   row: { flexDirection: 'row' },
   avatar: { alignSelf: 'flex-start', padding: spacing.sm, borderRadius: radius.md, backgroundColor: moodTints.happy },
   details: { flexShrink: 1, gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  newStory: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryState, Screen, Skeleton } from '../../components';
+import { Button, EmptyState, QueryState, Screen } from '../../components';
 import type { ScreenProps } from '../../routes';
-import { ChildCard } from './ChildCard';
+import { ChildCard, ChildCardSkeleton } from './ChildCard';
 import { useChildren } from './queries';
 
 export function ChildListScreen({ navigation }: ScreenProps<'ChildList'>) {
@@ -17,8 +17,8 @@ export function ChildListScreen({ navigation }: ScreenProps<'ChildList'>) {
         query={query}
         skeleton={
           <>
-            <Skeleton height={176} />
-            <Skeleton height={176} />
+            <ChildCardSkeleton />
+            <ChildCardSkeleton />
           </>
         }
       >

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components';
 import { Avatar } from '../../sprites';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useIsSmallPhone, useIsWide } from '../../theme';
 
 interface ChildPickerProps {
   profiles: Schemas['Child'][];
@@ -16,6 +16,8 @@ interface ChildPickerProps {
 
 export function ChildPicker({ profiles, selectedId, onSelect, onAdd }: ChildPickerProps) {
   const { t } = useTranslation(['children', 'common']);
+  const isSmallPhone = useIsSmallPhone();
+  const isWide = useIsWide();
   return (
     <View role="group" aria-label={t('pickerLabel')} style={styles.row}>
       {profiles.map((child) => (
@@ -25,9 +27,9 @@ export function ChildPicker({ profiles, selectedId, onSelect, onAdd }: ChildPick
           padded={false}
           selected={child.id === selectedId}
           onPress={() => onSelect(child.id)}
-          style={styles.child}
+          style={[styles.child, isSmallPhone && styles.tightChild, isWide && styles.wideChild]}
         >
-          <Avatar appearance={child.appearance} />
+          <Avatar appearance={child.appearance} scale={isWide ? 3 : 2} />
           <View style={styles.details}>
             <Text variant="label" numberOfLines={1}>
               {child.name}
@@ -38,7 +40,13 @@ export function ChildPicker({ profiles, selectedId, onSelect, onAdd }: ChildPick
           </View>
         </Card>
       ))}
-      <Card variant="dashed" aria-label={t('add')} padded={false} onPress={onAdd} style={styles.add}>
+      <Card
+        variant="dashed"
+        aria-label={t('add')}
+        padded={false}
+        onPress={onAdd}
+        style={[styles.add, isSmallPhone && styles.tightAdd]}
+      >
         <Plus size={22} color={colors.text} />
       </Card>
     </View>
@@ -56,6 +64,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
   },
+  tightChild: { paddingRight: spacing.sm },
+  wideChild: { minHeight: 80 },
   details: { flexShrink: 1 },
   add: { width: 58, minHeight: 58, alignItems: 'center', justifyContent: 'center' },
+  tightAdd: { width: 48 },
 });

@@ -1,13 +1,26 @@
 import Mic from 'lucide-react-native/icons/mic';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ClothCover, EmptyState, QueryState, Screen, Skeleton } from '../../components';
+import { ClothCover, COVER_ASPECT_RATIO, EmptyState, QueryState, Screen, Skeleton } from '../../components';
 import { useLanguage } from '../../locales';
 import type { ScreenProps } from '../../routes';
 import { getCollectionFields, suggestFields } from './collection';
 import { CollectionForm } from './CollectionForm';
 import { useEssayCollection, useFinishedEssays } from './queries';
+
+const skeleton = (
+  <>
+    <Skeleton width={132} aspectRatio={COVER_ASPECT_RATIO} />
+    {[60, 60, 84].map((fieldHeight, index) => (
+      <Fragment key={index}>
+        <Skeleton width="40%" height={20} />
+        <Skeleton height={fieldHeight} />
+      </Fragment>
+    ))}
+  </>
+);
 
 export function EssayCollectionFormScreen({ route, navigation }: ScreenProps<'EssayCollectionForm'>) {
   const { t } = useTranslation('essayCollections');
@@ -28,7 +41,6 @@ export function EssayCollectionFormScreen({ route, navigation }: ScreenProps<'Es
     return <CollectionForm collection={collection} essays={essays} initialFields={initialFields} />;
   }
 
-  const skeleton = [176, 60, 60, 200].map((height, index) => <Skeleton key={index} height={height} />);
   return (
     <Screen senior title={t('title')}>
       <QueryState<unknown> query={isAwaitingCollection ? collectionQuery : essaysQuery} skeleton={skeleton}>

@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, Skeleton } from '../../components';
+import { Card, ProseSkeleton, QueryState, Screen } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { A4_PAPER, PdfPreview } from '../pdf';
 import { buildCollectionDocument } from './collectionDocument';
 import { useEssayCollection } from './queries';
+
+const skeleton = (
+  <Card style={{ aspectRatio: A4_PAPER.width / A4_PAPER.height }}>
+    <ProseSkeleton />
+  </Card>
+);
 
 export function EssayCollectionPdfScreen({ route, navigation }: ScreenProps<'EssayCollectionPdf'>) {
   const { t, i18n } = useTranslation('essayCollections');
@@ -15,7 +21,7 @@ export function EssayCollectionPdfScreen({ route, navigation }: ScreenProps<'Ess
   if (collection === undefined) {
     return (
       <Screen senior title={t('title')}>
-        <QueryState query={query} skeleton={<Skeleton aspectRatio={A4_PAPER.width / A4_PAPER.height} />}>
+        <QueryState query={query} skeleton={skeleton}>
           {() => null}
         </QueryState>
       </Screen>

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api';
-import { EmptyState, QueryState, Screen, Skeleton } from '../../components';
+import { EmptyState, ProseSkeleton, QueryState, Screen, Skeleton } from '../../components';
 import { useAppNavigation } from '../../routes';
 import { useFilteredSyncItems, useSyncQueue } from '../../sync';
 import type { Essay } from './essay';
@@ -24,10 +24,7 @@ export function EssayLoader({ essayId, children }: EssayLoaderProps) {
   const skeleton = (
     <>
       <Skeleton height={60} />
-      <Skeleton width="70%" height={32} />
-      {(['100%', '94%', '98%', '60%', '100%', '88%'] as const).map((width, index) => (
-        <Skeleton key={index} width={width} height={20} />
-      ))}
+      <ProseSkeleton />
     </>
   );
   return (

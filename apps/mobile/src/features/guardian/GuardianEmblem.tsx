@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Icon } from '../../components';
 import { Mascot } from '../../sprites';
-import { colors, layout, radius } from '../../theme';
+import { colors, layout, radius, spacing, useSizeClassValue } from '../../theme';
+
+/** In sprite pixels. */
+const FRAME_SIZE = 38;
 
 /** The mascot with a badge that shows what it guards. */
 export function GuardianEmblem({ icon: BadgeIcon }: { icon: Icon }) {
+  const scale = useSizeClassValue({ compact: 2, regular: 3, wide: 5 });
   return (
-    <View aria-hidden style={styles.artFrame}>
-      <Mascot scale={3} />
+    <View aria-hidden style={[styles.artFrame, { height: FRAME_SIZE * scale, width: FRAME_SIZE * scale }]}>
+      <Mascot scale={scale} />
       <View style={styles.badge}>
         <BadgeIcon color={colors.text} size={20} strokeWidth={2.25} />
       </View>
@@ -22,9 +26,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     backgroundColor: colors.primaryTint,
     borderRadius: radius.pill,
-    height: 112,
     justifyContent: 'center',
-    width: 112,
   },
   badge: {
     alignItems: 'center',
@@ -36,7 +38,7 @@ const styles = StyleSheet.create({
     height: 40,
     justifyContent: 'center',
     position: 'absolute',
-    right: -4,
+    right: -spacing.md,
     width: 40,
   },
 });

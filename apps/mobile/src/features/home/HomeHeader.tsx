@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { Mascot } from '../../sprites';
-import { spacing, useIsWide } from '../../theme';
+import { spacing, useIsSmallPhone, useIsWide } from '../../theme';
 import { getPartOfDay } from './partOfDay';
 
 export function HomeHeader() {
   const { t } = useTranslation('home');
   const isWide = useIsWide();
+  const isSmallPhone = useIsSmallPhone();
   const [partOfDay, setPartOfDay] = useState(() => getPartOfDay(new Date()));
   useFocusEffect(useCallback(() => setPartOfDay(getPartOfDay(new Date())), []));
 
@@ -20,7 +21,7 @@ export function HomeHeader() {
         <Text variant="caption" color="textMuted">
           {t(`greeting.${partOfDay}`)}
         </Text>
-        <Text variant="title">{t('title')}</Text>
+        <Text variant={isSmallPhone ? 'heading' : 'title'}>{t('title')}</Text>
       </View>
       <Mascot scale={isWide ? 3 : 2} />
     </View>

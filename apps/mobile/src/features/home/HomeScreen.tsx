@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useIsCompact, useIsWide } from '../../theme';
+import { spacing, useIsCompact, useIsSmallPhone } from '../../theme';
 import { useChildren } from '../children';
 import { UnsentWorkBanner } from '../unsentWork';
 import { HomeHeader } from './HomeHeader';
@@ -19,11 +19,9 @@ export function HomeScreen() {
   // Loaded here, so that New Story opens at once, and offline too.
   useChildren();
   const isCompact = useIsCompact();
-  const isWide = useIsWide();
+  const isSmallPhone = useIsSmallPhone();
   const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
-  const smallTileProps = isStacked
-    ? { aspectRatio: 1.6 }
-    : { aspectRatio: isWide ? 1.6 : 1.4, style: styles.smallTile };
+  const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
 
   return (
     <Screen largeTitle header={null}>
@@ -34,7 +32,7 @@ export function HomeScreen() {
         description={t('kids.description')}
         scene="kidsTile"
         aspectRatio={2}
-        isTextOverlaid={!isCompact}
+        isTextOverlaid={!isCompact || isSmallPhone}
         onPress={() => navigation.navigate('NewStory')}
       />
       <View style={[styles.smallTiles, !isStacked && styles.row]}>

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, ErrorNotice, LoadingState, Section, Text } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing } from '../../theme';
+import { spacing, useIsWide } from '../../theme';
 import { BookShelf, BookShelfSkeleton, useCoverPrefetch, useLibrary } from '../library';
 
 export function RecentBooks() {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   const { data: items, error, refetch } = useLibrary();
   useCoverPrefetch(items);
 
@@ -21,11 +22,16 @@ export function RecentBooks() {
     >
       {items && items.length > 0 && <BookShelf items={items} />}
       {items?.length === 0 && (
-        <Card variant="dashed" style={styles.firstBook}>
+        <Card variant="dashed" style={[styles.firstBook, isWide && styles.wideFirstBook]}>
           <Text color="textMuted" align="center">
             {t('firstBook.message')}
           </Text>
-          <Button label={t('firstBook.action')} icon={Sparkles} onPress={() => navigation.navigate('NewStory')} />
+          <Button
+            label={t('firstBook.action')}
+            icon={Sparkles}
+            onPress={() => navigation.navigate('NewStory')}
+            style={isWide && styles.wideAction}
+          />
         </Card>
       )}
       {!items && <ErrorNotice error={error} onRetry={() => void refetch()} />}
@@ -41,4 +47,6 @@ export function RecentBooks() {
 const styles = StyleSheet.create({
   section: { marginTop: spacing.xs },
   firstBook: { gap: spacing.md },
+  wideFirstBook: { alignItems: 'center', paddingVertical: spacing.xxxl },
+  wideAction: { minWidth: 320 },
 });

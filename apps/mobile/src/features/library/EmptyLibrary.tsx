@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components';
 import { useAppNavigation } from '../../routes';
 import { Scene, type SceneName } from '../../scenes';
-import { spacing, surfaces } from '../../theme';
+import { spacing, surfaces, useIsWide } from '../../theme';
 
 const sampleCovers: { scene: SceneName; rotate: string }[] = [
   { scene: 'grandmother', rotate: '-9deg' },
@@ -16,10 +16,11 @@ const sampleCovers: { scene: SceneName; rotate: string }[] = [
 export function EmptyLibrary() {
   const { t } = useTranslation('library');
   const navigation = useAppNavigation();
+  const isWide = useIsWide();
   return (
     <EmptyState
       art={
-        <View style={styles.fan}>
+        <View style={[styles.fan, { width: isWide ? 440 : 264 }]}>
           {sampleCovers.map(({ scene, rotate }, index) => (
             <View key={scene} style={[styles.book, index === 1 && styles.frontBook, { transform: [{ rotate }] }]}>
               <Scene name={scene} />
@@ -36,6 +37,6 @@ export function EmptyLibrary() {
 
 const styles = StyleSheet.create({
   fan: { alignItems: 'flex-end', flexDirection: 'row', marginBottom: spacing.sm },
-  book: { ...surfaces.raised, height: 116, overflow: 'hidden', width: 96 },
-  frontBook: { height: 144, marginBottom: spacing.xs, marginHorizontal: -spacing.xxl, width: 120, zIndex: 1 },
+  book: { ...surfaces.raised, aspectRatio: 5 / 6, overflow: 'hidden', width: '36%' },
+  frontBook: { marginBottom: spacing.xs, marginHorizontal: '-9%', width: '46%', zIndex: 1 },
 });

@@ -12,6 +12,7 @@ import { TileRow } from './TileRow';
 import { useColumnCount } from './useColumnCount';
 
 const MIN_TILE_WIDTH = 140;
+const WIDE_COLUMN_COUNT = 3;
 
 interface LibraryGridProps {
   query: ReturnType<typeof useLibrary>;
@@ -23,7 +24,7 @@ interface LibraryGridProps {
 
 export function LibraryGrid({ query, items, header, emptyState, onOpenMenu }: LibraryGridProps) {
   const { error, isFetching, refetch, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage } = query;
-  const columnCount = useColumnCount(MIN_TILE_WIDTH);
+  const columnCount = useColumnCount(MIN_TILE_WIDTH, WIDE_COLUMN_COUNT);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlatList<LibraryItem[]>>(null);
   useScrollToTop(listRef);

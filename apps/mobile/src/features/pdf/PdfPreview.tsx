@@ -19,7 +19,7 @@ import {
 import type { Language } from '../../locales';
 import { useAppNavigation } from '../../routes';
 import { Mascot } from '../../sprites';
-import { layout, spacing, surfaces } from '../../theme';
+import { layout, spacing, surfaces, useIsCompact, useIsWide } from '../../theme';
 import { A4_PAPER } from './pdfDocument';
 import { PdfPages } from './PdfPages';
 import { type PdfSource, usePdfFile } from './usePdfFile';
@@ -36,6 +36,8 @@ interface PdfPreviewProps {
 export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreviewProps) {
   const { t } = useTranslation(['pdf', 'common']);
   const navigation = useAppNavigation();
+  const isCompact = useIsCompact();
+  const isWide = useIsWide();
   const isOnline = useIsOnline();
   const file = usePdfFile(source);
   const { title } = source;
@@ -69,8 +71,8 @@ export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreview
             <ButtonRow>
               <Button
                 variant="secondary"
-                // At Senior size the label needs the button's whole width.
-                icon={senior ? undefined : Download}
+                // At Senior size and on a compact screen, the label needs the button's whole width.
+                icon={senior || isCompact ? undefined : Download}
                 label={t('common:saveToDevice')}
                 disabled={isExportDisabled}
                 onPress={() => saveFile({ path: file.data, title })}
@@ -95,8 +97,8 @@ export function PdfPreview({ source, titleLanguage, senior, onEdit }: PdfPreview
       {file.isPending && (
         <View style={styles.state}>
           <LoadingState>
-            <View style={styles.sheet}>
-              <Mascot scale={3} />
+            <View style={[styles.sheet, { width: isWide ? 400 : 240 }]}>
+              <Mascot scale={isWide ? 5 : 3} />
               <Text color="textMuted" align="center">
                 {t('preparing')}
               </Text>
@@ -117,7 +119,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.xl,
-    width: 240,
     aspectRatio: A4_PAPER.width / A4_PAPER.height,
   },
 });

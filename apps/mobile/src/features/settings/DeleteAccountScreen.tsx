@@ -32,7 +32,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   );
 
   return (
-    <Screen title={t('deleteAccount.title')} footer={footer}>
+    <Screen narrow title={t('deleteAccount.title')} footer={footer}>
       <Text variant="title">{t('deleteAccount.heading')}</Text>
       <Text color="textMuted">{t('deleteAccount.introduction')}</Text>
       <RowGroup title={t('deleteAccount.listTitle')}>

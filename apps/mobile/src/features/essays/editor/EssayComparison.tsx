@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMediaPlayback } from '../../../api';
-import { Button, Card, ErrorNotice, Notice, QueryState, Skeleton, Text } from '../../../components';
+import { Button, Card, ErrorNotice, Notice, ProseSkeleton, QueryState, Skeleton, Text } from '../../../components';
 import type { Language } from '../../../locales';
 import { colors, spacing } from '../../../theme';
 import type { Essay } from '../essay';
@@ -18,7 +18,9 @@ export function EssayComparison({ essay }: { essay: Essay }) {
   const skeleton = (
     <>
       <Skeleton height={68} />
-      <Skeleton height={360} />
+      <Card>
+        <ProseSkeleton />
+      </Card>
     </>
   );
 

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../api';
 import { Button, Notice, Text } from '../../../components';
 import type { Language } from '../../../locales';
-import { spacing, surfaces, useIsWide } from '../../../theme';
+import { spacing, surfaces, useIsWide, useSizeClassValue } from '../../../theme';
 import type { Story, StoryPage } from '../story';
 import { pageTextEdit } from '../textEdits';
 import { PagePicture } from './PagePicture';
@@ -48,6 +48,7 @@ export const PageCard = memo(function PageCard({
   const { t } = useTranslation('stories');
   const isOnline = useIsOnline();
   const isWide = useIsWide();
+  const sidePadding = useSizeClassValue<number>({ compact: spacing.lg, regular: spacing.xl, wide: spacing.xxxl });
   const heightRatio = isWide ? WIDE_PICTURE_MAX_HEIGHT_RATIO : PICTURE_MAX_HEIGHT_RATIO;
   const [squareHeight, setSquareHeight] = useState(0);
 
@@ -62,7 +63,7 @@ export const PageCard = memo(function PageCard({
         contentContainerStyle={styles.scrollContent}
       >
         <PagePicture storyId={storyId} page={page} height={isTyping ? 0 : squareHeight} isEditable={isEditable} />
-        <View style={styles.words}>
+        <View style={[styles.words, { paddingHorizontal: sidePadding }]}>
           {isEditable && page.imageStatus === 'failed' && page.imageKey !== null && (
             <Notice tone="warning" message={t('picture.redrawFailed')} />
           )}
@@ -85,7 +86,7 @@ export const PageCard = memo(function PageCard({
           )}
         </View>
         {isEditable && (
-          <View style={styles.tools}>
+          <View style={[styles.tools, { paddingLeft: sidePadding, paddingRight: sidePadding - spacing.md }]}>
             <Text variant="caption" color="textMuted">
               {t('page.editHint')}
             </Text>
@@ -110,7 +111,6 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
@@ -119,7 +119,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: spacing.xl,
-    paddingRight: spacing.sm,
   },
 });

@@ -16,7 +16,8 @@ import { getSwipeTarget } from './swipe';
 /** The neighbors show in this margin. */
 const SIDE_MARGIN = spacing.xxl;
 const PAGE_GAP = spacing.sm;
-const NEIGHBOR_SHRINK = 0.06;
+/** How much narrower a neighbor is than the current page, in points. */
+const NEIGHBOR_SHRINK = 20;
 const TURN_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 
 interface PageCarouselProps {
@@ -36,7 +37,7 @@ export function PageCarousel({
   renderPage,
 }: PageCarouselProps) {
   const [width, setWidth] = useState(0);
-  const stride = Math.max(width - 2 * SIDE_MARGIN + PAGE_GAP, 1);
+  const stride = Math.max(width - 2 * SIDE_MARGIN + PAGE_GAP, NEIGHBOR_SHRINK);
   // In pages: 1.5 is halfway between the second and the third.
   const position = useSharedValue(currentIndex);
 
@@ -94,7 +95,7 @@ function Slide({ index, isCurrent, isMeasured, position, stride, children }: Sli
     const distance = Math.min(Math.abs(offset), 1);
     return {
       opacity: 1 - distance / 2,
-      transform: [{ translateX: offset * stride }, { scale: 1 - distance * NEIGHBOR_SHRINK }],
+      transform: [{ translateX: offset * stride }, { scale: 1 - (distance * NEIGHBOR_SHRINK) / stride }],
     };
   });
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MediaImage, useIsOnline } from '../../../api';
 import { Button, Text, Touchable } from '../../../components';
 import { Mascot } from '../../../sprites';
-import { colors, layout, radius, spacing } from '../../../theme';
+import { colors, layout, radius, spacing, useIsCompact, useIsWide } from '../../../theme';
 import { PaintingPlaceholder } from '../PaintingPlaceholder';
 import { useRedrawPage, useSelectIllustration } from '../queries';
 import { countRemainingRedraws, isImagePending, type StoryPage } from '../story';
@@ -20,9 +20,11 @@ interface PagePictureProps {
 
 export function PagePicture({ storyId, page, height, isEditable }: PagePictureProps) {
   const { t } = useTranslation('stories');
+  const isWide = useIsWide();
+  const hasVersionPicker = isEditable && page.illustrations.length > 1;
   const blankPaper = (
     <View style={styles.blankPaper}>
-      <Mascot scale={3} />
+      <Mascot scale={isWide ? 6 : 3} />
       {page.imageKey === null && isEditable && (
         <Text variant="caption" align="center">
           {t('picture.failed')}
@@ -32,27 +34,29 @@ export function PagePicture({ storyId, page, height, isEditable }: PagePicturePr
   );
 
   return (
-    <View style={[styles.frame, { height }]}>
-      {page.imageKey === null && isImagePending(page) ? (
-        <PaintingPlaceholder iconSize={40}>
-          <Text variant="captionLabel" color="link">
-            {t('picture.painting')}
-          </Text>
-        </PaintingPlaceholder>
-      ) : (
-        <>
-          <MediaImage
-            mediaKey={page.imageKey}
-            alt={t('picture.alt', { number: page.index + 1 })}
-            fallback={
-              <MediaImage mediaKey={page.thumbnailKey} alt="" fallback={blankPaper} style={StyleSheet.absoluteFill} />
-            }
-            style={StyleSheet.absoluteFill}
-          />
-          {isEditable && <RedrawButton storyId={storyId} page={page} />}
-          {isEditable && page.illustrations.length > 1 && <VersionPicker storyId={storyId} page={page} />}
-        </>
-      )}
+    <View style={height === 0 && styles.collapsed}>
+      <View style={[styles.frame, { height }]}>
+        {page.imageKey === null && isImagePending(page) ? (
+          <PaintingPlaceholder iconSize={40}>
+            <Text variant="captionLabel" color="link">
+              {t('picture.painting')}
+            </Text>
+          </PaintingPlaceholder>
+        ) : (
+          <>
+            <MediaImage
+              mediaKey={page.imageKey}
+              alt={t('picture.alt', { number: page.index + 1 })}
+              fallback={
+                <MediaImage mediaKey={page.thumbnailKey} alt="" fallback={blankPaper} style={StyleSheet.absoluteFill} />
+              }
+              style={StyleSheet.absoluteFill}
+            />
+            {isEditable && <RedrawButton storyId={storyId} page={page} />}
+          </>
+        )}
+      </View>
+      {hasVersionPicker && <VersionPicker storyId={storyId} page={page} />}
     </View>
   );
 }
@@ -88,9 +92,11 @@ function RedrawButton({ storyId, page }: { storyId: string; page: StoryPage }) {
 function VersionPicker({ storyId, page }: { storyId: string; page: StoryPage }) {
   const { t } = useTranslation('stories');
   const errorToast = useErrorToast();
+  // On a compact screen the picker would cover much of the picture.
+  const placementStyle = useIsCompact() ? styles.belowPicture : styles.overPicture;
   const select = useSelectIllustration(storyId, page.index);
   return (
-    <View role="radiogroup" aria-label={t('picture.versions')} style={styles.versions}>
+    <View role="radiogroup" aria-label={t('picture.versions')} style={[styles.versions, placementStyle]}>
       {page.illustrations.map(({ imageKey, thumbnailKey }, index) => (
         <Touchable
           key={imageKey}
@@ -109,6 +115,7 @@ function VersionPicker({ storyId, page }: { storyId: string; page: StoryPage }) 
 }
 
 const styles = StyleSheet.create({
+  collapsed: { height: 0, overflow: 'hidden' },
   frame: { borderBottomWidth: layout.outlineWidth, borderColor: colors.outline, overflow: 'hidden' },
   blankPaper: {
     flex: 1,
@@ -119,13 +126,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryTint,
   },
   redraw: { position: 'absolute', top: spacing.md, right: spacing.md, maxWidth: '90%' },
-  versions: {
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  belowPicture: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  overPicture: {
     position: 'absolute',
     bottom: spacing.md,
     left: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.xs,
     maxWidth: '90%',
     padding: spacing.xs,
     borderRadius: radius.md,

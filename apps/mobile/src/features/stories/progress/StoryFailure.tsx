@@ -22,6 +22,7 @@ export function StoryFailure({ story, onRead }: { story: Story; onRead: () => vo
 
   return (
     <Screen
+      narrow
       footer={
         <>
           <ErrorNotice error={retry.error} />

@@ -34,7 +34,7 @@ export function StoryProgress({ story, onOpenPage }: { story: Story; onOpenPage:
       }
     >
       <ProgressRing progress={Math.max(ratio, MIN_SHOWN_RATIO)} label={stepLabel} />
-      <View style={styles.texts}>
+      <View style={isCompact ? styles.compactTexts : styles.texts}>
         <Text variant={isCompact ? 'heading' : 'title'} align="center" language={story.language} numberOfLines={3}>
           {story.title || t('book.starring', { name: story.childName, lng: story.language })}
         </Text>
@@ -49,4 +49,5 @@ export function StoryProgress({ story, onOpenPage }: { story: Story; onOpenPage:
 
 const styles = StyleSheet.create({
   texts: { gap: spacing.sm, paddingHorizontal: spacing.xl, marginBottom: spacing.sm },
+  compactTexts: { marginVertical: -spacing.xs },
 });

@@ -8,7 +8,7 @@ import { Button, EmptyState, ErrorNotice, Screen } from '../../../components';
 import { formatDuration } from '../../../locales';
 import { useAppNavigation } from '../../../routes';
 import { Scene } from '../../../scenes';
-import { surfaces } from '../../../theme';
+import { surfaces, useSizeClassValue } from '../../../theme';
 import { useRetryStory } from '../queries';
 import type { Story } from '../story';
 import { IdeaSummary } from './IdeaSummary';
@@ -25,6 +25,7 @@ export function StoryWaiting({ story, retryAfterSeconds }: StoryWaitingProps) {
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
   const retry = useRetryStory(story.id);
+  const sceneSize = useSizeClassValue({ compact: 104, regular: 200, wide: 320 });
   const [remainingSeconds, setRemainingSeconds] = useState(retryAfterSeconds);
 
   function startStory() {
@@ -47,6 +48,7 @@ export function StoryWaiting({ story, retryAfterSeconds }: StoryWaitingProps) {
 
   return (
     <Screen
+      narrow
       footer={
         <>
           <ErrorNotice error={hasErrorCode(retry.error, 'generation_busy') ? null : retry.error} />
@@ -63,7 +65,7 @@ export function StoryWaiting({ story, retryAfterSeconds }: StoryWaitingProps) {
     >
       <EmptyState
         art={
-          <View style={styles.scene}>
+          <View style={[styles.scene, { width: sceneSize, height: sceneSize }]}>
             <Scene name="moonRabbit" />
           </View>
         }
@@ -79,4 +81,4 @@ export function StoryWaiting({ story, retryAfterSeconds }: StoryWaitingProps) {
   );
 }
 
-const styles = StyleSheet.create({ scene: { ...surfaces.raised, width: 200, height: 200, overflow: 'hidden' } });
+const styles = StyleSheet.create({ scene: { ...surfaces.raised, overflow: 'hidden' } });

@@ -20,11 +20,11 @@ test('guardian verification', async ({ page, t, openApp, pressButton, answerGate
   await capture('pin-gate-unverified');
 
   await pressButton('guardian:invitation.action');
-  await expect(page.getByLabel(t('guardian:gate.birthYear'))).toBeVisible();
+  await expect(page.getByRole('textbox', { name: t('guardian:gate.birthYear') })).toBeVisible();
   await capture('verification-gate');
 
-  await page.getByLabel(t('guardian:gate.birthYear')).fill('2020');
-  await page.getByLabel(/×/).fill('1');
+  await page.getByRole('textbox', { name: t('guardian:gate.birthYear') }).fill('2020');
+  await page.getByRole('textbox', { name: /×/ }).fill('1');
   await pressButton('common:continue');
   await capture('verification-invalid');
 
@@ -83,7 +83,7 @@ test('PIN gate', async ({ page, t, account, openApp, enterPin, pressButton, choo
   await capture('pin-reset-send');
 
   await pressButton('guardian:code.send');
-  await page.getByLabel(t('guardian:code.label')).fill('000000');
+  await page.getByLabel(t('guardian:code.label'), { exact: true }).fill('000000');
   await expect(findText(page, t('errors:invalid_code.message'))).toBeVisible();
   await capture('pin-reset-wrong-code');
 });

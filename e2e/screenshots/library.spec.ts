@@ -38,7 +38,7 @@ test('home and library with books', async ({ page, openApp, account, capture, la
   await page.getByRole('button', { name: t('common:close') }).click();
 
   await page.getByRole('button', { name: t('library:search.open') }).click();
-  await page.getByLabel(t('library:search.label')).fill(family.unmatchedSearchTerm);
+  await page.getByRole('textbox', { name: t('library:search.label') }).fill(family.unmatchedSearchTerm);
   await expect(findText(page, t('library:noMatches.title'))).toBeVisible();
   await capture('library-no-matches');
 

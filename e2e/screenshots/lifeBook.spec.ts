@@ -24,9 +24,9 @@ test('the life book', async ({ page, t, account, language, openBook, pressButton
   await capture('life-book-form');
 
   await pressButton('essayCollections:chapters.remove', { title: titles[1] });
-  await page
-    .getByText(t('essayCollections:chapters.title'), { exact: true })
-    .evaluate((element) => element.scrollIntoView());
+  await findText(page, t('essayCollections:chapters.title'), { exact: true }).evaluate((element) =>
+    element.scrollIntoView(),
+  );
   await capture('life-book-chapters');
 
   const titleField = page.getByRole('textbox', { name: t('essayCollections:fields.title') });

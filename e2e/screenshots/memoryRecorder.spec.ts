@@ -87,7 +87,7 @@ test('a denied microphone and typing', async ({
   await page.getByRole('textbox').fill(transcripts[language].slice(0, 90));
   await capture('recorder-typing');
   await pressButton('essays:typing.save');
-  await expect(page.getByText(t('essays:clip.state.ready'), { exact: true })).toBeVisible();
+  await expect(findText(page, t('essays:clip.state.ready'), { exact: true })).toBeVisible();
   await scrollToLastClip(page);
   await capture('recorder-too-short');
 
@@ -125,7 +125,7 @@ test('recording problems', async ({
   await scrollToLastClip(page);
   await capture('recorder-offline');
   await setOffline(false);
-  await expect(page.getByText(t('essays:clip.state.refused'), { exact: true })).toBeVisible();
+  await expect(findText(page, t('essays:clip.state.refused'), { exact: true })).toBeVisible();
   await scrollToLastClip(page);
   await capture('recorder-refused');
 

@@ -26,7 +26,7 @@ test('photo picker', async ({ page, t, child, createPhoto, openNewStory, pressBu
 
   await savedPhoto.click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByText(t('photos:row.chosen'), { exact: true }).scrollIntoViewIfNeeded();
+  await findText(page, t('photos:row.chosen'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('new-story-photo');
 });
 

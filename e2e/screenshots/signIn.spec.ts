@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { findText } from '../support/text.ts';
 
 test('welcome and sign-in code', async ({ page, openApp, capture, t }) => {
-  const emailField = page.getByLabel(t('auth:email.label'));
+  const emailField = page.getByRole('textbox', { name: t('auth:email.label') });
   const sendButton = page.getByRole('button', { name: t('auth:email.submit') });
   await openApp({ isSignedIn: false });
   await expect(page.getByRole('button', { name: /Google/ })).toBeVisible();

@@ -58,8 +58,8 @@ export const test = base.extend<GuardianFixtures>({
     await provide(async () => {
       const question = await page.getByText(/\d+ × \d+/).innerText();
       const product = (question.match(/\d+/g) ?? []).reduce((result, factor) => result * Number(factor), 1);
-      await page.getByLabel(t('guardian:gate.birthYear')).fill('1988');
-      await page.getByLabel(question).fill(String(product));
+      await page.getByRole('textbox', { name: t('guardian:gate.birthYear') }).fill('1988');
+      await page.getByRole('textbox', { name: /×/ }).fill(String(product));
       await pressButton('common:continue');
     });
   },
@@ -67,7 +67,7 @@ export const test = base.extend<GuardianFixtures>({
   enterMailedCode: async ({ page, t, pressButton, stack, account }, provide) => {
     await provide(async () => {
       await pressButton('guardian:code.send');
-      await page.getByLabel(t('guardian:code.label')).fill(await stack.inbox.takeCode(account.email));
+      await page.getByLabel(t('guardian:code.label'), { exact: true }).fill(await stack.inbox.takeCode(account.email));
     });
   },
 

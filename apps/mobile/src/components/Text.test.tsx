@@ -71,6 +71,12 @@ test('a Japanese heading breaks only between phrases', async () => {
   expect(screen.getByText('月\u2060のウ\u2060サ\u2060ギ')).toBeOnTheScreen();
 });
 
+test('Japanese book text breaks between any two letters', async () => {
+  await renderComponent(<Text variant="book">柿の木がありました。</Text>, { language: 'ja' });
+
+  expect(screen.getByText('柿の木がありました。')).toBeOnTheScreen();
+});
+
 test('a screen reader gets a Japanese heading without its word joiners', async () => {
   await renderComponent(<Text variant="heading">月のウサギ</Text>, { language: 'ja' });
 

@@ -11,6 +11,9 @@ const ParentLanguageContext = createContext<Language | null>(null);
 /** Headings are large already: beyond these factors a single word no longer fits a phone's width. */
 const maxFontScales: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.7 };
 
+/** Longer Japanese text is prose, which fills its lines and breaks between any two letters. */
+const MAX_PHRASE_WRAPPED_LENGTH = 80;
+
 export interface TextProps extends NativeTextProps {
   /** Defaults to `body`. Inside another `Text`, the default is the parent's style. */
   variant?: TextVariant;
@@ -18,16 +21,15 @@ export interface TextProps extends NativeTextProps {
   /** The language of the text itself, where it can differ from the UI's. */
   language?: Language;
   align?: 'center' | 'right';
-  /** Breaks Japanese between phrases, not between any two letters. Defaults to true for headings and centered text. */
-  wrapsByPhrase?: boolean;
 }
 
-function insertWordJoiners(text: string, language: Language, wrapsByPhrase: boolean): string {
+function insertWordJoiners(text: string, language: Language, variant?: TextVariant): string {
   if (isSpacedKana(text)) return preventKanaWordBreaks(text);
-  return language === 'ja' && wrapsByPhrase ? preventPhraseBreaks(text) : text;
+  const isProse = variant === 'book' || text.length > MAX_PHRASE_WRAPPED_LENGTH;
+  return language === 'ja' && !isProse ? preventPhraseBreaks(text) : text;
 }
 
-export function Text({ variant, color, language, align, wrapsByPhrase, style, children, ...textProps }: TextProps) {
+export function Text({ variant, color, language, align, style, children, ...textProps }: TextProps) {
   const parentLanguage = use(ParentLanguageContext);
   const uiLanguage = useLanguage();
   const textLanguage = language ?? parentLanguage ?? uiLanguage;
@@ -37,8 +39,7 @@ export function Text({ variant, color, language, align, wrapsByPhrase, style, ch
   const isHeading = variant === 'title' || variant === 'heading';
   const colorName = color ?? (isNested ? undefined : 'text');
   const wrappableText = typeof children === 'string' && textProps.numberOfLines !== 1 ? children : undefined;
-  const displayText =
-    wrappableText && insertWordJoiners(wrappableText, textLanguage, wrapsByPhrase ?? (isHeading || align === 'center'));
+  const displayText = wrappableText && insertWordJoiners(wrappableText, textLanguage, variant);
 
   return (
     <NativeText

@@ -9,7 +9,9 @@ const LETTER_BEFORE_LETTER = new RegExp(`${LETTER}(?=${LETTER}|\\w)|\\w(?=${LETT
 const PHRASE_END = '[はがにへとでのもやてらたるなく]|しい|ない';
 /** A word that does not start in hiragana, with its honorific prefix, or おはなし, the app's word for a story. */
 const PHRASE_START = `[おご]?[${KANJI}]|[${KATAKANA}\\w]|おはなし`;
-const PHRASE_BOUNDARY = new RegExp(`(?<=を|[${KATAKANA}${KANJI}]は)|(?<=${PHRASE_END})(?=${PHRASE_START})`);
+/** These end a phrase before hiragana too, since they cannot be the middle of a word. */
+const CERTAIN_PHRASE_END = `を|[${KATAKANA}${KANJI}](?:は|には|に(?![はも]))`;
+const PHRASE_BOUNDARY = new RegExp(`(?<=${CERTAIN_PHRASE_END})|(?<=${PHRASE_END})(?=${PHRASE_START})`);
 
 /** Inserts a word joiner between adjacent letters, so that a line breaks only at a space or at punctuation. */
 function joinLetters(text: string): string {

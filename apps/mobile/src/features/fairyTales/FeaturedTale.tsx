@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components';
 import { useLanguage } from '../../locales';
-import { preventKanaWordBreaks } from '../../text';
 import { colors, radius, spacing, useIsCompact } from '../../theme';
 import { useListeningPositions } from '../narration';
 import { fairyTales, findTale } from './catalog';
@@ -45,11 +44,11 @@ export function FeaturedTale({ onOpen }: { onOpen: (taleId: string) => void }) {
           {heading}
         </Text>
         <Text role="none" variant="heading" color="nightText">
-          {preventKanaWordBreaks(title)}
+          {title}
         </Text>
         <View style={styles.footer}>
           <Text variant="caption" color="nightTextMuted" style={styles.detail}>
-            {preventKanaWordBreaks(detail)}
+            {detail}
           </Text>
           <View style={styles.playMark}>
             <Play color={colors.night} fill={colors.night} size={18} />

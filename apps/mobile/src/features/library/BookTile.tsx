@@ -29,7 +29,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
         style={styles.tile}
       >
         <View style={onOpenMenu && styles.captionBesideMenu}>
-          <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={titleLanguage} numberOfLines={2}>
+          <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={titleLanguage} numberOfLines={3}>
             {title}
           </Text>
           {onOpenMenu && (

@@ -49,7 +49,7 @@ export const errors = {
   },
   payload_too_large: { message: '大きすぎて送れません。', hint: '文章を短くするか、小さいファイルをお選びください。' },
   unauthorized: {
-    message: 'ログインの有効期限が切れました。',
+    message: 'ログインが解除されました。',
     hint: 'もう一度ログインしてください。未送信の内容は端末に残っています。',
   },
   not_found: { message: '見つかりませんでした。', hint: 'ほかの端末で削除された可能性があります。' },

@@ -45,7 +45,7 @@ export const library = {
   },
   lifeBook: {
     title: '人生の本を作る',
-    description: '完成したエッセイを一冊にまとめます。',
+    description: 'エッセイを一冊にまとめます。',
   },
   menu: {
     label: '「{{title}}」のメニュー',

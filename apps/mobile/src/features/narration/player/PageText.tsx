@@ -73,7 +73,7 @@ export function PageText({ narrator, isSilent }: { narrator: Narrator; isSilent:
       </View>
       {page.parallelPassage && (
         <Text language={page.parallelPassage.language} color="nightTextMuted">
-          {preventKanaWordBreaks(page.parallelPassage.text)}
+          {page.parallelPassage.text}
         </Text>
       )}
     </ScrollView>

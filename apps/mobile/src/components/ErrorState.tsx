@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDescribeError } from '../api';
+import { joinSentences } from '../text';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
@@ -22,7 +23,7 @@ export function ErrorState({ error, onRetry, title, style }: ErrorProps & { titl
   return (
     <EmptyState
       title={title ?? message}
-      message={title ? `${message} ${hint}` : hint}
+      message={title ? joinSentences(message, hint) : hint}
       action={retryable && onRetry ? { label: t('retry'), icon: RotateCw, onPress: onRetry } : undefined}
       style={style}
     />

@@ -7,6 +7,7 @@ import { hasErrorCode, useDescribeError, useOfflineReason } from '../../api';
 import { Button, CodeField, ErrorNotice, ResendCodeButton, Screen, Text, useToast } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { Mascot } from '../../sprites';
+import { joinSentences } from '../../text';
 import { spacing } from '../../theme';
 import { useSendCode, useVerifyCode } from './queries';
 
@@ -21,7 +22,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const refusal = hasErrorCode(verifyCode.error, 'invalid_code', 'code_expired') && describeError(verifyCode.error);
-  const refusalMessage = refusal ? `${refusal.message} ${refusal.hint}` : undefined;
+  const refusalMessage = refusal ? joinSentences(refusal.message, refusal.hint) : undefined;
 
   const submitCode = (digits: string) => {
     setIsIncomplete(digits.length < limits.codeLength);

@@ -7,6 +7,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import { useDescribeError, useIsOnline } from '../../api';
 import { ConfirmDialog, Touchable, useToast } from '../../components';
+import { joinSentences } from '../../text';
 import { colors, radius } from '../../theme';
 import { useBookDownload, type NarratedBook } from '../narration';
 
@@ -29,7 +30,7 @@ export function DownloadButton({ book }: { book: NarratedBook }) {
     download.mutate(undefined, {
       onSuccess: () => showToast(t('download.finished', { title })),
       onError: (error) =>
-        showToast(`${t('download.failed')} ${describeError(error).message}`, {
+        showToast(joinSentences(t('download.failed'), describeError(error).message), {
           tone: 'danger',
           action: { label: t('common:retry'), onPress: startDownload },
         }),

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, useDescribeError, useOfflineReason } from '../../api';
 import { Button, CodeField, ErrorNotice, ResendCodeButton } from '../../components';
+import { joinSentences } from '../../text';
 import { FormIntro } from './FormIntro';
 import { useSendGuardianCode } from './queries';
 
@@ -60,7 +61,7 @@ export function MailedCodeForm({ title, submission, onSubmit }: MailedCodeFormPr
         label={t('code.label')}
         length={limits.codeLength}
         autoFocus
-        error={refusal ? `${refusal.message} ${refusal.hint}` : undefined}
+        error={refusal ? joinSentences(refusal.message, refusal.hint) : undefined}
         onChangeCode={handleChangeCode}
       />
       <ErrorNotice error={sendCode.error} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, useDescribeError } from '../../api';
 import { useToast } from '../../components';
+import { joinSentences } from '../../text';
 import { useDeleteRecord } from '../deletion';
 import { useGuardianAction, useSyncSessionLock } from '../guardian';
 import type { LibraryItem } from './libraryFilter';
@@ -27,7 +28,7 @@ export function useDeleteItem(): (item: LibraryItem) => void {
       if (isFirstAttempt && hasErrorCode(error, 'unlock_required')) {
         runGuardianAction('unlock', () => void deleteItem(item, false));
       } else {
-        showToast(`${t('delete.failed')} ${describeError(error).message}`, { tone: 'danger' });
+        showToast(joinSentences(t('delete.failed'), describeError(error).message), { tone: 'danger' });
       }
     }
   }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDescribeError, useOfflineReason } from '../../api';
 import { ConfirmDialog, Row, useConfirmation, useToast, type Icon } from '../../components';
+import { joinSentences } from '../../text';
 import { useGuardianAction } from '../guardian';
 
 interface GuardedDeletionRowProps {
@@ -24,7 +25,7 @@ export function GuardedDeletionRow({ kind, icon, onDelete }: GuardedDeletionRowP
       await onDelete();
       showToast(t(`${kind}.done`), { tone: 'success' });
     } catch (error) {
-      showToast(`${t(`${kind}.failed`)} ${describeError(error).message}`, { tone: 'danger' });
+      showToast(joinSentences(t(`${kind}.failed`), describeError(error).message), { tone: 'danger' });
     }
   };
 

@@ -1,5 +1,6 @@
 import { useDescribeError } from '../../../api';
 import { useToast } from '../../../components';
+import { joinSentences } from '../../../text';
 
 /** Returns mutation options that report a failure in a toast, for controls with no room for a notice. */
 export function useErrorToast() {
@@ -8,7 +9,7 @@ export function useErrorToast() {
   return {
     onError(error: unknown) {
       const { message, hint } = describeError(error);
-      showToast(`${message} ${hint}`, { tone: 'danger' });
+      showToast(joinSentences(message, hint), { tone: 'danger' });
     },
   };
 }

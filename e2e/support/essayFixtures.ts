@@ -6,6 +6,7 @@ import transcripts from '../../dev/inference/samples/transcripts.json' with { ty
 import { createChimeWav } from '../../dev/inference/speech.ts';
 import type { PreviewOptions } from '../../dev/preview/options.ts';
 import { test as base } from './storyFixtures.ts';
+import { findText } from './text.ts';
 
 export { expect, transcripts };
 
@@ -46,7 +47,7 @@ export const test = base.extend<EssayFixtures>({
     await provide(async () => {
       await pressButton('essays:recorder.record');
       await pressButton('essays:recorder.stop');
-      await expect(page.getByText(t('essays:recorder.saved'))).toBeVisible();
+      await expect(findText(page, t('essays:recorder.saved'))).toBeVisible();
     });
   },
 

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { languageTags, useLanguage, type Language } from '../locales';
-import { isSpacedKana, preventKanaWordBreaks, preventPhraseBreaks } from '../text';
+import { preventKanaWordBreaks, preventPhraseBreaks } from '../text';
 import { colors, useTextStyle, type ColorName, type TextVariant } from '../theme';
 import { useMaxFontScale } from './FontScaleLimit';
 
@@ -24,9 +24,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 function insertWordJoiners(text: string, language: Language, variant?: TextVariant): string {
-  if (isSpacedKana(text)) return preventKanaWordBreaks(text);
   const isProse = variant === 'book' || text.length > MAX_PHRASE_WRAPPED_LENGTH;
-  return language === 'ja' && !isProse ? preventPhraseBreaks(text) : text;
+  return language === 'ja' && !isProse ? preventPhraseBreaks(text) : preventKanaWordBreaks(text);
 }
 
 export function Text({ variant, color, language, align, style, children, ...textProps }: TextProps) {

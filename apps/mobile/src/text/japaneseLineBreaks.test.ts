@@ -20,11 +20,16 @@ test.each([
   ['新しい', 'エッセイを', '書き直す'],
   ['インターネットに', 'つながります'],
   ['端末には', 'ありません'],
+  ['門のそばの', '柿の木'],
   ['子どもの', 'お名前'],
   ['以前の', '版は', 'まだありません'],
-  ['この', 'おはなしは', '3冊の', '絵本です'],
+  ['このおはなしは', '3冊の', '絵本です'],
 ])('Japanese can break only between phrases: %s, %s', (...phrases) => {
   const joinedPhrases = phrases.map((phrase) => Array.from(phrase).join('\u2060'));
 
   expect(preventPhraseBreaks(phrases.join(''))).toBe(joinedPhrases.join(''));
+});
+
+test('a particle stays with the quoted title before it', () => {
+  expect(preventPhraseBreaks('「月」を')).toBe('「月」\u2060を');
 });

@@ -36,7 +36,7 @@ interface ChildFormProps {
 
 /** A whole screen. */
 export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps) {
-  const { t } = useTranslation('children');
+  const { t } = useTranslation(['children', 'common']);
   const { crypto } = useDevice();
   const offlineReason = useOfflineReason();
   const isCompact = useIsCompact();
@@ -96,7 +96,7 @@ export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps)
         <TextField
           label={t('form.age')}
           defaultValue={initialDraft.age}
-          placeholder={`${limits.childMinAge}–${limits.childMaxAge}`}
+          placeholder={t('common:range', { from: limits.childMinAge, to: limits.childMaxAge })}
           inputMode="numeric"
           error={describeError(shownErrors?.age)}
           onChangeText={(age) => updateDraft({ age })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text, useChangeAnnouncement } from '../../components';
-import { formatDate, useLanguage, type Language } from '../../locales';
+import { formatDate, useLanguage } from '../../locales';
 import { spacing } from '../../theme';
 import type { Period } from './period';
 
@@ -15,15 +15,17 @@ interface PeriodStepperProps {
   onStep: (step: -1 | 1) => void;
 }
 
-function formatPeriod({ unit, from, to }: Period, language: Language): string {
+function usePeriodLabel({ unit, from, to }: Period): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
   if (unit === 'month') return formatDate(from, language, 'month');
   const format = dayjs(to).isBefore(dayjs(), 'year') ? 'shortWithYear' : 'short';
-  return `${formatDate(from, language, format)} – ${formatDate(to, language, format)}`;
+  return t('range', { from: formatDate(from, language, format), to: formatDate(to, language, format) });
 }
 
 export function PeriodStepper({ period, isCurrent, onStep }: PeriodStepperProps) {
   const { t } = useTranslation('moods');
-  const label = formatPeriod(period, useLanguage());
+  const label = usePeriodLabel(period);
   useChangeAnnouncement(label);
   return (
     <View style={styles.stepper}>

@@ -28,6 +28,7 @@ export const common = {
   language: 'Language',
   age: 'Age {{count}}',
   characterCount: '{{used}} of {{limit}} characters',
+  range: '{{from}} – {{to}}',
   listSeparator: ', ',
   tabs: { home: 'Home', library: 'Library', moods: 'Moods', settings: 'Settings' },
   discard: {

@@ -9,7 +9,7 @@ export const children = {
   pickerLabel: 'だれのおはなしですか？',
   empty: {
     title: '主人公はだれですか？',
-    message: 'お子さまを追加すると、絵本の主人公になります。',
+    message: 'お子さまを追加すると、\n絵本の主人公になります。',
   },
   form: {
     editTitle: 'プロフィールを編集',
@@ -74,7 +74,7 @@ export const children = {
   },
   companions: {
     title: 'なかよし',
-    hint: 'おはなしにいっしょに登場する、友だちやペット、おもちゃです。',
+    hint: 'いっしょに登場する友だち、ペット、おもちゃです。',
     add: 'なかよしを追加',
     edit: 'なかよしを編集',
     kindLabel: 'なかよしの種類',
@@ -85,16 +85,16 @@ export const children = {
       toy: 'おもちゃ',
     },
     example: {
-      friend: '水たまりがすきな、くせ毛の子',
-      pet: '片耳が黒い、白い子犬',
-      toy: '青いうさぎのぬいぐるみ',
+      friend: '例：水たまりがすきな、くせ毛の子',
+      pet: '例：片耳が黒い、白い子犬',
+      toy: '例：青いうさぎのぬいぐるみ',
     },
   },
   errors: {
     nameRequired: '名前を入力してください。',
     nameTaken: '同じ名前のなかよしがいます。',
     tooLong: '{{limit}}文字以内で入力してください。',
-    ageRange: '{{min}}〜{{max}}歳で入力してください。',
+    ageRange: '{{min}}〜{{max}}歳が対象です。',
     interestRequired: '1つ以上選んでください。',
     tooManyInterests: '選べるのは{{limit}}つまでです。先に1つ外してください。',
     summary: '上の入力内容を確認してください。',

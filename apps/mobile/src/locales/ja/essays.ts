@@ -5,7 +5,7 @@ export const essays = {
   start: {
     title: '新しいエッセイ',
     heading: '思い出をお話しください',
-    description: 'お話しになった言葉のまま、文章にします。',
+    description: 'ご自身の言葉のまま、\n文章にします。',
     action: '話しはじめる',
     resume: '前回の続きから',
     recovered: '送れなかった内容は、このエッセイに入ります。',

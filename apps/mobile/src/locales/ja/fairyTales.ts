@@ -14,7 +14,7 @@ export const fairyTales = {
   download: {
     start: '「{{title}}」をダウンロード',
     running: '「{{title}}」をダウンロード中',
-    finished: '「{{title}}」をオフラインでも聞けるようになりました。',
+    finished: '「{{title}}」は、オフラインでも聞けます。',
     failed: 'ダウンロードが止まりました。',
     offline: 'ダウンロードにはインターネット接続が必要です。いまは端末の声で聞けます。',
     remove: '「{{title}}」のダウンロードを削除',

@@ -148,7 +148,7 @@ export const stories = {
     update: '翻訳を更新',
     replaceTitle: '編集した翻訳を置き換えますか？',
     replaceMessage: '編集した翻訳のうち、原文が変わったものは翻訳し直されます。',
-    remove: '2つ目の言語を外す',
+    remove: '2つ目の言語を削除',
     removeMessage: '翻訳とその編集内容が削除されます。もとのおはなしは残ります。',
   },
   book: {

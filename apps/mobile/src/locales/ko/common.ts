@@ -30,6 +30,7 @@ export const common = {
   language: '언어',
   age: '{{count}}살',
   characterCount: '{{limit}}자 중 {{used}}자',
+  range: '{{from}} ~ {{to}}',
   listSeparator: ', ',
   tabs: { home: '홈', library: '책장', moods: '기분', settings: '설정' },
   discard: {

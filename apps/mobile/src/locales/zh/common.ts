@@ -30,6 +30,7 @@ export const common = {
   language: '语言',
   age: '{{count}}岁',
   characterCount: '已输入{{used}}字，最多{{limit}}字',
+  range: '{{from}}～{{to}}',
   listSeparator: '、',
   tabs: { home: '首页', library: '书架', moods: '心情', settings: '设置' },
   discard: {

@@ -34,3 +34,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** True when the request got no response from the Dotori server. */
+export function isConnectionError(error: unknown): error is ApiError {
+  return hasErrorCode(error, 'offline', 'unreachable', 'timeout');
+}

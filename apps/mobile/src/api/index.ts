@@ -1,5 +1,5 @@
 export { ApiContext, useApi, useIsOnline, useIsServerUnreachable, useMediaCache, type ApiServices } from './ApiContext';
-export { ApiError, hasErrorCode, type ApiErrorDetails, type AppErrorCode } from './ApiError';
+export { ApiError, hasErrorCode, isConnectionError, type ApiErrorDetails, type AppErrorCode } from './ApiError';
 export type { ApiPath, ApiRequest, ApiResponse, HttpMethod } from './apiTypes';
 export { createApiClient, type ApiClient } from './createApiClient';
 export { connectEventSocket } from './eventSocket';

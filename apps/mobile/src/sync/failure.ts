@@ -1,4 +1,4 @@
-import { hasErrorCode, toApiError, type ApiError } from '../api';
+import { isConnectionError, toApiError, type ApiError } from '../api';
 import type { SyncItem } from './syncItem';
 
 export class TextConflictError extends Error {
@@ -17,7 +17,7 @@ const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 /** True when the same request can succeed later without a change by the user. */
 export function isTransientFailure(error: unknown): error is ApiError {
-  if (hasErrorCode(error, 'offline', 'unreachable', 'timeout')) return true;
+  if (isConnectionError(error)) return true;
   const { status = 0 } = toApiError(error);
   return status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(status);
 }

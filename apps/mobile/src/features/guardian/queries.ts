@@ -1,7 +1,7 @@
 import type { Schemas } from '@dotori/api-types';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode, useApi, type ApiClient, type ApiRequest } from '../../api';
+import { hasErrorCode, isConnectionError, useApi, type ApiClient, type ApiRequest } from '../../api';
 import { useDevice } from '../../device';
 import { useAccountStorage } from '../../session';
 import { useGuardianLock } from './GuardianContext';
@@ -78,7 +78,7 @@ export function useUnlockWithPin() {
         await acceptUnlock(await api.post('/guardian/unlock', { body: { pin } }), pin);
       } catch (error) {
         const isRefused = hasErrorCode(error, 'wrong_pin');
-        const isUnreachable = hasErrorCode(error, 'offline', 'unreachable', 'timeout');
+        const isUnreachable = isConnectionError(error);
         if (isRefused) await offlinePin.recordRefusal(pin);
         if (!isUnreachable || !(await offlinePin.verify(pin))) throw error;
         setUnlockState('offline');

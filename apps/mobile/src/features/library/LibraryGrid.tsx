@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from '../../api';
+import { isConnectionError } from '../../api';
 import { ErrorNotice, LoadingState, QueryState } from '../../components';
 import { layout, spacing } from '../../theme';
 import { BookTile, BookTileSkeleton } from './BookTile';
@@ -34,7 +34,7 @@ export function LibraryGrid({ query, items, header, emptyState, onOpenMenu }: Li
   );
   const skeletonRow = <TileRow columnCount={columnCount} renderTile={() => <BookTileSkeleton />} />;
   // The banner already reports a connection failure.
-  const shownError = items && !hasErrorCode(error, 'offline', 'unreachable', 'timeout') ? error : null;
+  const shownError = items && !isConnectionError(error) ? error : null;
 
   return (
     <FlatList

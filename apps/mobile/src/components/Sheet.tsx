@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radius, spacing, useIsWide } from '../theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
@@ -39,15 +40,21 @@ export function Sheet({ footer, children, ...overlayProps }: SheetProps) {
       <View style={[styles.frame, { paddingTop: insets.top + spacing.xxl }, isWide && styles.wideFrame]}>
         <Animated.View style={[styles.sheet, isWide ? styles.wideSheet : { paddingBottom: insets.bottom }, slideStyle]}>
           <View style={styles.header}>
-            <Text variant="heading" style={styles.title}>
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="heading" style={styles.title}>
+                {title}
+              </Text>
+            </FontScaleLimit>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </View>
           <SheetScrollView {...scrollProps} contentContainerStyle={styles.content}>
             {children}
           </SheetScrollView>
-          {footer ? <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
+              <FontScaleLimit>{footer}</FontScaleLimit>
+            </View>
+          ) : null}
         </Animated.View>
       </View>
     </Overlay>

@@ -82,9 +82,7 @@ impl Config {
             sign_ins_per_ip_per_hour: variables.parse_or("CODE_SENDS_PER_IP_PER_HOUR", 30)?,
             generation_timeout: variables.parse_seconds_or("GENERATION_TIMEOUT_SECONDS", 90)?,
             job_lease_duration,
-            inference: InferenceConfig::from_variables(|name| {
-                variables.get(name).map(String::from)
-            })?,
+            inference: InferenceConfig::from_variables(variables)?,
             mail: MailConfig::from_variables(variables)?,
             oidc: OidcConfig::from_variables(variables)?,
             narration: NarrationConfig::from_variables(variables)?,

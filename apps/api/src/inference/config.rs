@@ -1,15 +1,15 @@
-use std::fmt::Display;
 use std::num::NonZeroU16;
-use std::str::FromStr;
 use std::time::Duration;
 
-use anyhow::{Context, anyhow, ensure};
+use anyhow::{Context, ensure};
 use secrecy::SecretString;
 use serde_json::{Map, Value};
 use url::Url;
 
+use crate::config::Variables;
+
 const DEFAULT_TEXT_CHARACTERS_PER_SECOND: usize = 160;
-const DEFAULT_IMAGE_TIMEOUT: Duration = Duration::from_secs(120);
+const DEFAULT_IMAGE_TIMEOUT_SECONDS: u32 = 120;
 const DEFAULT_IMAGE_SIZE: &str = "1024x1024";
 /// With the endpoint's backoff, the retries span 16 to 32 s.
 const DEFAULT_MAX_RETRIES: usize = 6;
@@ -42,29 +42,22 @@ pub struct EndpointConfig {
 }
 
 impl InferenceConfig {
-    pub fn from_variables(get_variable: impl Fn(&str) -> Option<String>) -> anyhow::Result<Self> {
-        let variables = Variables(&get_variable);
-        let read_required = |capability, default_concurrency| {
-            variables
-                .read_endpoint(capability, default_concurrency, None)?
+    pub fn from_variables(variables: &Variables) -> anyhow::Result<Self> {
+        let read_required = |capability, default_concurrency, fallback: Option<&EndpointConfig>| {
+            read_endpoint(variables, capability, default_concurrency, fallback)?
                 .with_context(|| format!("{capability}_BASE_URL is required"))
         };
-        let text = read_required("TEXT", 6)?;
+        let text = read_required("TEXT", 6, None)?;
         Ok(Self {
-            safety: variables
-                .read_endpoint("SAFETY", 2, Some(&text))?
-                .context("SAFETY_BASE_URL is required")?,
-            image: read_required("IMAGE", 2)?,
-            transcription: read_required("TRANSCRIPTION", 4)?,
-            speech: variables.read_endpoint("SPEECH", 2, None)?,
-            image_size: variables
-                .parse("IMAGE", "SIZE")?
-                .unwrap_or_else(|| DEFAULT_IMAGE_SIZE.to_owned()),
+            safety: read_required("SAFETY", 2, Some(&text))?,
+            image: read_required("IMAGE", 2, None)?,
+            transcription: read_required("TRANSCRIPTION", 4, None)?,
+            speech: read_endpoint(variables, "SPEECH", 2, None)?,
+            image_size: variables.parse_or("IMAGE_SIZE", DEFAULT_IMAGE_SIZE.to_owned())?,
             image_timeout: variables
-                .parse("IMAGE", "TIMEOUT_SECONDS")?
-                .map_or(DEFAULT_IMAGE_TIMEOUT, Duration::from_secs),
+                .parse_seconds_or("IMAGE_TIMEOUT_SECONDS", DEFAULT_IMAGE_TIMEOUT_SECONDS)?,
             text_characters_per_second: variables
-                .parse::<NonZeroU16>("TEXT", "CHARACTERS_PER_SECOND")?
+                .parse_optional::<NonZeroU16>("TEXT_CHARACTERS_PER_SECOND")?
                 .map_or(DEFAULT_TEXT_CHARACTERS_PER_SECOND, |value| {
                     value.get().into()
                 }),
@@ -73,62 +66,47 @@ impl InferenceConfig {
     }
 }
 
-struct Variables<'a>(&'a dyn Fn(&str) -> Option<String>);
-
-impl Variables<'_> {
-    /// Returns `None` for a variable that is unset or blank.
-    fn parse<T>(&self, capability: &str, setting: &str) -> anyhow::Result<Option<T>>
-    where
-        T: FromStr<Err: Display>,
-    {
-        let name = format!("{capability}_{setting}");
-        self.0(&name)
-            .filter(|value| !value.trim().is_empty())
-            .map(|value| value.trim().parse())
-            .transpose()
-            .map_err(|error| anyhow!("{name} is invalid: {error}"))
-    }
-
-    /// `fallback` applies only while the capability has no `BASE_URL` of its own, so that one
-    /// server's key is never sent to another.
-    fn read_endpoint(
-        &self,
-        capability: &'static str,
-        default_concurrency: usize,
-        fallback: Option<&EndpointConfig>,
-    ) -> anyhow::Result<Option<EndpointConfig>> {
-        let (base_url, fallback) = match (self.parse::<Url>(capability, "BASE_URL")?, fallback) {
-            (Some(base_url), _) => (base_url, None),
-            (None, Some(fallback)) => (fallback.base_url.clone(), Some(fallback)),
-            (None, None) => return Ok(None),
-        };
-        ensure!(
-            matches!(base_url.scheme(), "http" | "https"),
-            "{capability}_BASE_URL must start with http:// or https://"
-        );
-        Ok(Some(EndpointConfig {
-            capability,
-            base_url,
-            model: self
-                .parse(capability, "MODEL")?
-                .or_else(|| fallback?.model.clone()),
-            api_key: self
-                .parse::<String>(capability, "API_KEY")?
-                .map(SecretString::from)
-                .or_else(|| fallback?.api_key.clone()),
-            concurrency: self
-                .parse::<NonZeroU16>(capability, "CONCURRENCY")?
-                .map_or(default_concurrency, |value| value.get().into()),
-            max_retries: self
-                .parse(capability, "MAX_RETRIES")?
-                .or(fallback.map(|config| config.max_retries))
-                .unwrap_or(DEFAULT_MAX_RETRIES),
-            extra_body: self
-                .parse(capability, "EXTRA_BODY")?
-                .or(fallback.map(|config| config.extra_body.clone()))
-                .unwrap_or_default(),
-        }))
-    }
+/// `fallback` applies only while the capability has no `BASE_URL` of its own, so that one
+/// server's key is never sent to another.
+fn read_endpoint(
+    variables: &Variables,
+    capability: &'static str,
+    default_concurrency: usize,
+    fallback: Option<&EndpointConfig>,
+) -> anyhow::Result<Option<EndpointConfig>> {
+    let build_name = |setting| format!("{capability}_{setting}");
+    let own_base_url = variables.parse_optional::<Url>(&build_name("BASE_URL"))?;
+    let (base_url, fallback) = match (own_base_url, fallback) {
+        (Some(base_url), _) => (base_url, None),
+        (None, Some(fallback)) => (fallback.base_url.clone(), Some(fallback)),
+        (None, None) => return Ok(None),
+    };
+    ensure!(
+        matches!(base_url.scheme(), "http" | "https"),
+        "{capability}_BASE_URL must start with http:// or https://"
+    );
+    Ok(Some(EndpointConfig {
+        capability,
+        base_url,
+        model: variables
+            .parse_optional(&build_name("MODEL"))?
+            .or_else(|| fallback?.model.clone()),
+        api_key: variables
+            .get(&build_name("API_KEY"))
+            .map(SecretString::from)
+            .or_else(|| fallback?.api_key.clone()),
+        concurrency: variables
+            .parse_optional::<NonZeroU16>(&build_name("CONCURRENCY"))?
+            .map_or(default_concurrency, |value| value.get().into()),
+        max_retries: variables
+            .parse_optional(&build_name("MAX_RETRIES"))?
+            .or(fallback.map(|config| config.max_retries))
+            .unwrap_or(DEFAULT_MAX_RETRIES),
+        extra_body: variables
+            .parse_optional(&build_name("EXTRA_BODY"))?
+            .or(fallback.map(|config| config.extra_body.clone()))
+            .unwrap_or_default(),
+    }))
 }
 
 #[cfg(test)]
@@ -144,7 +122,7 @@ mod tests {
             ("TRANSCRIPTION_BASE_URL", "http://127.0.0.1:3/v1"),
         ]);
         variables.extend(overrides.iter().copied());
-        InferenceConfig::from_variables(|name| variables.get(name).map(ToString::to_string))
+        InferenceConfig::from_variables(&variables.into_iter().collect())
     }
 
     #[test]

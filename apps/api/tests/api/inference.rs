@@ -21,7 +21,7 @@ fn start_inference(overrides: &[(&str, &str)]) -> (InferenceServer, Inference) {
             .iter()
             .map(|&(name, value)| (name.into(), value.into())),
     );
-    let config = InferenceConfig::from_variables(|name| variables.get(name).cloned());
+    let config = InferenceConfig::from_variables(&variables.into_iter().collect());
     let inference = Inference::new(&config.expect("the variables are valid"));
     (server, inference.expect("the client builds"))
 }

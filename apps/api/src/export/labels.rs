@@ -26,7 +26,7 @@ pub fn get_labels(language: Language) -> &'static Labels {
     match language {
         Language::Ko => &Labels {
             language: Language::Ko,
-            title: "우리 가족의 책장",
+            title: "우리 집 책장",
             introduction: "Dotori에서 만든 글과 그림, 목소리를 모두 담았어요. 인터넷이나 앱이 없어도 열 수 있어요.",
             stories: "그림책",
             essays: "에세이",
@@ -34,7 +34,7 @@ pub fn get_labels(language: Language) -> &'static Labels {
             photos: "사진",
             family_data: "아이 프로필과 기분 기록",
             empty_library: "아직 만든 책이 없어요.",
-            missing_files: "찾을 수 없어 담지 못한 파일",
+            missing_files: "찾지 못해 빠진 파일",
             untitled: "제목 없음",
             back: "책장으로",
             open_pdf: "PDF 열기",
@@ -46,8 +46,8 @@ pub fn get_labels(language: Language) -> &'static Labels {
         },
         Language::En => &Labels {
             language: Language::En,
-            title: "Our family’s Library",
-            introduction: "Every word, picture and voice you made with Dotori. It all opens with no app and no internet.",
+            title: "Our family library",
+            introduction: "Every word, picture and recording you made with Dotori. You can open it all without the app or the internet.",
             stories: "Picture books",
             essays: "Essays",
             essay_collections: "Life books",
@@ -56,7 +56,7 @@ pub fn get_labels(language: Language) -> &'static Labels {
             empty_library: "There are no books yet.",
             missing_files: "Files that could not be found",
             untitled: "Untitled",
-            back: "Back to the Library",
+            back: "Back to the library",
             open_pdf: "Open PDF",
             open_text: "Open as text",
             idea: "That day’s idea",
@@ -81,7 +81,7 @@ pub fn get_labels(language: Language) -> &'static Labels {
             open_text: "打开文本文件",
             idea: "那天的点子",
             other_illustrations: "其他插画",
-            recordings: "讲述原文",
+            recordings: "录音和原话",
             earlier_versions: "以前的版本",
         },
         Language::Ja => &Labels {

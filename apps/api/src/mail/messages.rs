@@ -17,7 +17,7 @@ impl Mail {
             Language::En => (
                 "Your Dotori sign-in code",
                 "Enter this code in the Dotori app:",
-                "It works for 10 minutes. If you didn’t ask for it, you can ignore this e-mail.",
+                "It expires in 10 minutes. If you didn’t ask for it, you can ignore this e-mail.",
             ),
             Language::Zh => (
                 "Dotori 登录验证码",
@@ -40,13 +40,13 @@ impl Mail {
         let (subject, introduction, closing) = match language {
             Language::Ko => (
                 "Dotori 보호자 인증번호",
-                "PIN을 새로 정하거나, 데이터를 내보내거나, 계정을 삭제하려면 아래 인증번호를 입력해 주세요.",
+                "새 PIN 설정, 모두 내보내기, 계정 삭제를 계속하려면 아래 인증번호를 입력해 주세요.",
                 "인증번호는 10분 동안 쓸 수 있어요. 요청하신 적이 없다면 아무에게도 알려 주지 마세요.",
             ),
             Language::En => (
                 "Your Dotori guardian code",
                 "Enter this code to set a new PIN, export your data or delete your account:",
-                "It works for 10 minutes. If you didn’t ask for it, don’t share it with anyone.",
+                "It expires in 10 minutes. If you didn’t ask for it, don’t share it with anyone.",
             ),
             Language::Zh => (
                 "Dotori 监护人验证码",
@@ -55,8 +55,8 @@ impl Mail {
             ),
             Language::Ja => (
                 "Dotoriの保護者用確認コード",
-                "暗証番号の再設定、データの書き出し、アカウントの削除には、次のコードを入力してください。",
-                "コードの有効期限は10分です。お心当たりがない場合は、だれにも教えないでください。",
+                "暗証番号の再設定、データの書き出し、アカウントの削除を続けるには、次のコードを入力してください。",
+                "コードの有効期限は10分です。コードはだれにも教えないでください。お心当たりがない場合は、このメールを破棄してください。",
             ),
         };
         Self {
@@ -69,12 +69,12 @@ impl Mail {
         let (subject, confirmation, revocation) = match language {
             Language::Ko => (
                 "Dotori 사진 사용에 동의하셨어요",
-                "그림 속 주인공을 아이나 보호자와 닮게 그리는 데 사진을 쓰도록 동의하셨어요. 사진은 이 용도로만 써요.",
+                "사진 사용에 동의하셨어요. 사진은 그림 속 인물을 아이나 보호자와 닮게 그리는 데에만 써요.",
                 "동의는 앱의 설정에서 언제든 철회할 수 있어요. 철회하면 사진은 24시간 안에 삭제되고, 이미 그린 그림은 그대로 남아요.",
             ),
             Language::En => (
                 "You allowed photos in Dotori",
-                "You agreed that Dotori may use the photos you add to draw characters that look like your child or you. They are used for nothing else.",
+                "You agreed that Dotori may use the photos you add to draw characters who look like your child or you. They are used for nothing else.",
                 "You can withdraw your consent at any time in the app’s Settings. The photos are then deleted within 24 hours, and finished illustrations stay in your books.",
             ),
             Language::Zh => (
@@ -83,8 +83,8 @@ impl Mail {
                 "您可以随时在应用的“设置”中撤回授权。撤回后，照片会在24小时内删除，已画好的插画会保留。",
             ),
             Language::Ja => (
-                "Dotoriでの写真の利用に同意いただきました",
-                "お子さまや保護者の方に似た登場人物を描くために、写真を使うことに同意いただきました。写真をほかの目的に使うことはありません。",
+                "Dotoriでの写真の利用にご同意いただきました",
+                "お子さまや保護者の方に似た登場人物を描くために、写真を使うことにご同意いただきました。写真をほかの目的に使うことはありません。",
                 "同意はアプリの「設定」からいつでも取り消せます。取り消すと写真は24時間以内に削除されます。すでに描かれた絵はそのまま残ります。",
             ),
         };

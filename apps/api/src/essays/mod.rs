@@ -19,7 +19,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use self::clips::{SuggestFollowUpQuestions, TranscribeClip};
 pub use self::model::{EssayRow, EssayStatus};
-pub use self::refinement::{RefineEssay, fail_overdue_essays};
+pub use self::refinement::{RefineEssay, count_pending_characters, fail_overdue_essays};
 pub use self::repository::find_essay;
 pub use self::routes::parse_storyteller_name;
 pub use self::versions::list_versions;

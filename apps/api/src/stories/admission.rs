@@ -11,6 +11,7 @@ use super::writing::WriteStory;
 use crate::config::Config;
 use crate::database::take_advisory_lock;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::essays;
 use crate::jobs::{self, Job};
 use crate::rate_limit::{DAY, RateLimit};
 
@@ -34,10 +35,12 @@ pub fn admit_story(
     take_advisory_lock(connection, "story_admission")?;
     // With several replicas, more jobs run at once than one process allows.
     let slot_count = jobs::count_running::<WriteStory>(connection)?.max(capacity) as usize;
-    let backlog_character_count: usize = repository::list_generation_progress(connection)?
+    let story_character_count: usize = repository::list_generation_progress(connection)?
         .into_iter()
         .map(|(child_age, page_count)| estimate_character_count(child_age, page_count as usize))
         .sum();
+    let backlog_character_count =
+        story_character_count + essays::count_pending_characters(connection)?;
     let character_count =
         backlog_character_count / slot_count + estimate_character_count(story.premise.child.age, 0);
     let duration =

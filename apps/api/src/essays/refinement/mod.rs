@@ -14,4 +14,6 @@ pub use self::job::RefineEssay;
 pub use self::pairs::SentencePair;
 pub use self::routes::configure;
 pub use self::run::fail_overdue_essays;
-pub use self::section_store::{EssayProgress, delete_sections, find_progress};
+pub use self::section_store::{
+    EssayProgress, count_pending_characters, delete_sections, find_progress,
+};

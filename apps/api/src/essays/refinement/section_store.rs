@@ -1,6 +1,8 @@
 //! The stored sections of a run, which let a retry or another replica resume it.
 
+use diesel::dsl::sql;
 use diesel::prelude::*;
+use diesel::sql_types::BigInt;
 use serde::Serialize;
 use serde_json::Value;
 use utoipa::ToSchema;
@@ -9,7 +11,7 @@ use uuid::Uuid;
 use super::pairs::SentencePair;
 use super::sectioning::SourceSentence;
 use crate::error::ApiResult;
-use crate::schema::essay_sections;
+use crate::schema::{essay_sections, essays};
 
 pub struct Section {
     pub position: i32,
@@ -89,6 +91,19 @@ pub fn delete_sections(connection: &mut PgConnection, essay_id: Uuid) -> ApiResu
     diesel::delete(essay_sections::table.filter(essay_sections::essay_id.eq(essay_id)))
         .execute(connection)?;
     Ok(())
+}
+
+/// Counts the characters that the running essays of all accounts have yet to refine.
+pub fn count_pending_characters(connection: &mut PgConnection) -> ApiResult<usize> {
+    let character_count: i64 = essay_sections::table
+        .inner_join(essays::table)
+        .filter(essays::generation_deadline.is_not_null())
+        .filter(essay_sections::sentence_pairs.is_null())
+        .select(sql::<BigInt>(
+            "coalesce(sum(char_length(jsonb_path_query_array(sentences, '$[*].text')::text)), 0)",
+        ))
+        .get_result(connection)?;
+    Ok(character_count as usize)
 }
 
 pub fn find_progress(

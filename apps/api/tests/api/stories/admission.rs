@@ -3,6 +3,7 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::fixtures::*;
+use crate::essays::fixtures::{TestEssay, remove_fillers};
 use crate::inference_server::Gate;
 
 /// One stream at a time, at a speed that fits one story into the deadline.
@@ -77,6 +78,27 @@ async fn the_queue_takes_as_many_stories_as_fit_the_deadline() {
             .count(),
         4
     );
+}
+
+#[actix_web::test]
+async fn a_running_essay_counts_toward_the_wait() {
+    let family = Family::spawn_with(&[("TEXT_CONCURRENCY", "1")]).await;
+    family.app.script_essay_models();
+    // About 60 s of text, beside 21 s for each story.
+    let essay = TestEssay::start_with_words(&family.user, 2_000).await;
+    let gate = hold_writer(&family);
+    family
+        .app
+        .inference
+        .respond("essay_section", move |request| {
+            remove_fillers(request).after(&gate)
+        });
+    essay.generate().await.expect_status(200);
+    family.start_story(json!({})).await;
+
+    let response = family.post_story(json!({})).await;
+
+    response.assert_error(503, "generation_busy");
 }
 
 #[actix_web::test]

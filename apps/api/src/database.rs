@@ -16,6 +16,7 @@ use tokio::time::timeout;
 
 use crate::cpu_pool::run_with_permit;
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::notifications;
 
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 const CONNECTION_TIMEOUT: Duration = Duration::from_secs(5);
@@ -83,7 +84,9 @@ impl Database {
             })?
             .map_err(ApiError::internal)?;
         let pool = self.pool.clone();
-        let task = run_with_permit(permit, move || queries(&mut *pool.get()?));
+        let task = run_with_permit(permit, move || {
+            notifications::run_and_send_deferred(&mut *pool.get()?, queries)
+        });
         timeout(self.timeout, task).await.map_err(|_| {
             ApiError::new(
                 ErrorCode::ServiceUnavailable,

@@ -1,11 +1,12 @@
 //! Messages between replicas, over PostgreSQL's `LISTEN` and `NOTIFY`.
 //! They only shorten delays: every receiver can also find the same facts in the tables.
 
+use std::cell::RefCell;
 use std::thread;
 use std::time::{Duration, Instant};
 
 use diesel::prelude::*;
-use diesel::sql_types::Text;
+use diesel::sql_types::{Array, Text};
 use secrecy::{ExposeSecret, SecretString};
 use serde::{Deserialize, Serialize};
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
@@ -23,6 +24,12 @@ const PING_INTERVAL: Duration = Duration::from_secs(15);
 const RECONNECT_DELAY: Duration = Duration::from_millis(500);
 
 define_sql_function!(fn pg_notify(channel: Text, payload: Text));
+define_sql_function!(fn unnest(values: Array<Text>) -> Text);
+
+thread_local! {
+    /// The payloads that the `Database` call on this thread has deferred.
+    static DEFERRED_PAYLOADS: RefCell<Vec<String>> = const { RefCell::new(Vec::new()) };
+}
 
 #[derive(Deserialize, Serialize)]
 #[serde(rename_all = "snake_case")]
@@ -48,6 +55,33 @@ pub fn send(connection: &mut PgConnection, notification: &Notification) -> ApiRe
     let payload = serde_json::to_string(notification)?;
     diesel::select(pg_notify(CHANNEL, payload)).execute(connection)?;
     Ok(())
+}
+
+/// Sends `notification` once the current `Database` call has succeeded. Use it for frequent
+/// notifications that only prompt a read: a crash can lose one, and a savepoint does not undo it.
+///
+/// A transaction that notifies holds a server-wide lock until its commit is on disk, so with [`send`]
+/// all replicas together would commit one such transaction per disk flush.
+pub fn defer(notification: &Notification) -> ApiResult<()> {
+    let payload = serde_json::to_string(notification)?;
+    DEFERRED_PAYLOADS.with_borrow_mut(|payloads| payloads.push(payload));
+    Ok(())
+}
+
+/// Runs `queries`, then sends what they have deferred in a statement that needs no disk flush.
+pub(crate) fn run_and_send_deferred<T>(
+    connection: &mut PgConnection,
+    queries: impl FnOnce(&mut PgConnection) -> ApiResult<T>,
+) -> ApiResult<T> {
+    let result = queries(connection);
+    let payloads = DEFERRED_PAYLOADS.take();
+    if result.is_ok()
+        && !payloads.is_empty()
+        && let Err(error) = diesel::select(pg_notify(CHANNEL, unnest(payloads))).execute(connection)
+    {
+        tracing::warn!(%error, "cannot send deferred notifications");
+    }
+    result
 }
 
 /// Listens on a dedicated connection and thread until the receiver is dropped.

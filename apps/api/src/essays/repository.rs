@@ -47,12 +47,11 @@ pub fn record_change(connection: &mut PgConnection, essay: &EssayRow) -> ApiResu
     diesel::update(essays::table.find(essay.id))
         .set(essays::updated_at.eq(get_current_time()))
         .execute(connection)?;
-    publish_change(connection, essay)
+    publish_change(essay)
 }
 
-pub fn publish_change(connection: &mut PgConnection, essay: &EssayRow) -> ApiResult<()> {
+pub fn publish_change(essay: &EssayRow) -> ApiResult<()> {
     events::publish(
-        connection,
         essay.user_id,
         RecordEvent {
             kind: RecordKind::Essay,

@@ -263,7 +263,7 @@ async fn delete_essay(
         if editing::has_recordings(connection, &essay)? {
             user.require_unlock_if_pin_set()?;
         }
-        publish_change(connection, &essay)?;
+        publish_change(&essay)?;
         editing::remove_essay(connection, &essay)
     });
     deletion.await?;

@@ -38,11 +38,13 @@ pub enum UserSignal {
     Interrupted,
 }
 
-/// Tells the user's devices about `event` when the current transaction commits.
-pub fn publish(connection: &mut PgConnection, user_id: Uuid, event: RecordEvent) -> ApiResult<()> {
-    send_signal(connection, user_id, UserSignal::RecordChanged(event))
+/// Tells the user's devices about `event` once the current `Database` call has succeeded.
+pub fn publish(user_id: Uuid, event: RecordEvent) -> ApiResult<()> {
+    let signal = UserSignal::RecordChanged(event);
+    notifications::defer(&Notification::User { user_id, signal })
 }
 
+/// Delivers `signal` if and only if the current transaction commits.
 pub fn send_signal(
     connection: &mut PgConnection,
     user_id: Uuid,

@@ -84,12 +84,9 @@ pub fn enqueue<J: Job>(
             jobs::priority_at.eq(options.priority_at),
         ))
         .execute(connection)?;
-    notifications::send(
-        connection,
-        &Notification::JobEnqueued {
-            kind: J::KIND.into(),
-        },
-    )
+    notifications::defer(&Notification::JobEnqueued {
+        kind: J::KIND.into(),
+    })
 }
 
 /// Deletes the jobs that list `subject_id`, and aborts those that are running.
@@ -253,7 +250,7 @@ pub(super) fn release_job(connection: &mut PgConnection, lease: Lease) -> ApiRes
         .get_result(connection)
         .optional()?;
     match released_kind {
-        Some(kind) => notifications::send(connection, &Notification::JobEnqueued { kind }),
+        Some(kind) => notifications::defer(&Notification::JobEnqueued { kind }),
         None => Ok(()),
     }
 }

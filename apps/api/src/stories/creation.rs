@@ -90,7 +90,7 @@ pub fn create_story(
             deferral: None,
         }),
         Err(error) if error.code == ErrorCode::GenerationBusy => {
-            announce_story(connection, key)?;
+            announce_story(key)?;
             Ok(Creation {
                 story: draft,
                 deferral: Some(error),

@@ -31,7 +31,7 @@ pub fn update_story(
     } else {
         repository::save_story(connection, &story)?;
     }
-    announce_story(connection, key)?;
+    announce_story(key)?;
     Ok(story)
 }
 
@@ -52,9 +52,8 @@ pub async fn commit_job_result(
     state.database.transaction(commit).await.map(drop)
 }
 
-pub fn announce_story(connection: &mut PgConnection, key: StoryKey) -> ApiResult<()> {
+pub fn announce_story(key: StoryKey) -> ApiResult<()> {
     events::publish(
-        connection,
         key.user_id,
         RecordEvent {
             kind: RecordKind::Story,

@@ -1,4 +1,4 @@
-use diesel::Connection;
+use diesel::PgConnection;
 use dotori_api::error::{ApiError, ApiResult};
 use dotori_api::events::{self, RecordEvent, RecordKind};
 use serde_json::{Value, json};
@@ -7,17 +7,14 @@ use uuid::Uuid;
 use crate::harness::{TestApp, TestClient};
 
 /// Returns the message that the user's sockets should receive.
-fn publish_event(app: &TestApp, user: &TestClient) -> Value {
-    let id = Uuid::new_v4();
-    events::publish(
-        &mut app.database.connect(),
-        user.id,
-        RecordEvent {
-            kind: RecordKind::Story,
-            id,
-        },
-    )
-    .unwrap();
+async fn publish_event(app: &TestApp, user: &TestClient) -> Value {
+    let (user_id, id) = (user.id, Uuid::new_v4());
+    let event = RecordEvent {
+        kind: RecordKind::Story,
+        id,
+    };
+    let publish = move |_: &mut PgConnection| events::publish(user_id, event);
+    app.state.database.transaction(publish).await.unwrap();
     json!({ "kind": "story", "id": id })
 }
 
@@ -29,7 +26,7 @@ async fn an_event_reaches_the_sockets_on_every_replica() {
     let mut first_socket = user.connect_events().await;
     let mut second_socket = replica.adopt(&user).connect_events().await;
 
-    let expected = publish_event(&app, &user);
+    let expected = publish_event(&app, &user).await;
 
     assert_eq!(first_socket.receive().await, expected);
     assert_eq!(second_socket.receive().await, expected);
@@ -41,8 +38,8 @@ async fn the_event_of_another_account_is_not_delivered() {
     let user = app.sign_in().await;
     let mut socket = user.connect_events().await;
 
-    publish_event(&app, &app.sign_in().await);
-    let own_event = publish_event(&app, &user);
+    publish_event(&app, &app.sign_in().await).await;
+    let own_event = publish_event(&app, &user).await;
 
     assert_eq!(socket.receive().await, own_event);
 }
@@ -53,19 +50,21 @@ async fn the_event_of_a_rolled_back_transaction_is_not_delivered() {
     let user = app.sign_in().await;
     let mut socket = user.connect_events().await;
 
-    let rollback: ApiResult<()> = app.database.connect().transaction(|connection| {
-        events::publish(
-            connection,
-            user.id,
-            RecordEvent {
-                kind: RecordKind::Essay,
-                id: Uuid::new_v4(),
-            },
-        )?;
+    let user_id = user.id;
+    let publish_and_fail = move |_: &mut PgConnection| -> ApiResult<()> {
+        let event = RecordEvent {
+            kind: RecordKind::Essay,
+            id: Uuid::new_v4(),
+        };
+        events::publish(user_id, event)?;
         Err(ApiError::internal("rollback"))
-    });
-    rollback.unwrap_err();
-    let committed_event = publish_event(&app, &user);
+    };
+    app.state
+        .database
+        .transaction(publish_and_fail)
+        .await
+        .unwrap_err();
+    let committed_event = publish_event(&app, &user).await;
 
     assert_eq!(socket.receive().await, committed_event);
 }
@@ -92,7 +91,7 @@ async fn signing_out_closes_only_the_socket_of_that_session() {
         .post("/auth/sign-out", json!({}))
         .await
         .expect_status(204);
-    let event = publish_event(&app, &phone);
+    let event = publish_event(&app, &phone).await;
 
     assert_eq!(phone_socket.receive_or_close().await, None);
     assert_eq!(tablet_socket.receive().await, event);
@@ -111,6 +110,6 @@ async fn after_losing_the_database_the_server_closes_sockets_and_delivers_again(
 
     assert_eq!(old_socket.receive_or_close().await, None);
     let mut new_socket = user.connect_events().await;
-    let event = publish_event(&app, &user);
+    let event = publish_event(&app, &user).await;
     assert_eq!(new_socket.receive().await, event);
 }

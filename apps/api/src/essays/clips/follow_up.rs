@@ -90,7 +90,7 @@ impl Job for SuggestFollowUpQuestions {
                 diesel::update(memory_clips::table.find(job.clip_id))
                     .set(memory_clips::follow_up_questions.eq(json!(questions)))
                     .execute(connection)?;
-                publish_change(connection, &essay)
+                publish_change(&essay)
             })
             .await
     }

@@ -109,7 +109,7 @@ impl RefineEssay {
         let position = section.position;
         let result = self.commit(state, lease, move |connection, essay| {
             store_pairs(connection, essay.id, position, &pairs)?;
-            publish_change(connection, essay)
+            publish_change(essay)
         });
         result.await.map_err(RunError::Infrastructure)
     }

@@ -79,7 +79,7 @@ test('editing an essay', async ({
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('essay-loading');
   response.resolve();
-  await expect(findText(page, t('errors:unreachable.message'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('common:retry') })).toBeVisible();
   await capture('essay-error');
   await page.unroute(essayUrl);
   await pressButton('common:retry');
@@ -123,7 +123,9 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await interceptRequests(page, `/essays/${id}/comparison`);
     await openBook(title);
     await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
-    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(
+      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
+    ).toBeVisible();
     await capture(`essay-comparison-${state}`);
   });
 }

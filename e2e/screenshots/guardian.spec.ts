@@ -53,7 +53,9 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await openApp();
     await openSetting('settings:guardian.verify');
     await expect(page.getByRole('img', { name: t('guardian:verification.step', { step: 1, total: 3 }) })).toBeVisible();
-    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(
+      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
+    ).toBeVisible();
     await capture(`verification-${state}`);
   });
 }

@@ -64,7 +64,9 @@ for (const [state, interceptRequests] of Object.entries({ loading: stallRequests
     await interceptRequests(page, '/photos');
     await openApp();
     await openSetting('settings:guardian.photos');
-    await expect(state === 'error' ? findText(page, t('common:retry')) : page.getByRole('progressbar')).toBeVisible();
+    await expect(
+      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
+    ).toBeVisible();
     await capture(`photos-${state}`);
   });
 }

@@ -34,6 +34,9 @@ test('editor', async ({ page, t, story, inference, capture, openBook, pressButto
 
   releaseReply();
   await expect(findText(page, t('stories:change.rewrite.done'))).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: t('stories:picture.version', { number: 3 }) }).locator('img'),
+  ).toBeVisible();
   await capture('story-editor-changed');
 
   await pressButton('stories:editor.finish');

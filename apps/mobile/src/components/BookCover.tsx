@@ -41,7 +41,7 @@ export function PictureCover({ imageKey, ...coverProps }: CoverProps & { imageKe
 /** An essay or a life book: cloth with a stamped title. */
 export function ClothCover({ title, language, ...coverProps }: CoverProps & { title: string; language: Language }) {
   const [width, setWidth] = useState(0);
-  const fontRatio = countCharacters(title) > SHORT_TITLE_MAX_LENGTH ? 0.09 : 0.115;
+  const fontRatio = getTitleFontRatio(title, language);
   const fontSize = Math.min(Math.max(Math.round(width * fontRatio), 8), 28);
   return (
     <BookBinding {...coverProps}>
@@ -87,6 +87,12 @@ export function BookBinding({
       {badge ? <Badge label={badge} tone={badgeTone} style={styles.badge} /> : null}
     </View>
   );
+}
+
+/** Returns the font size as a fraction of the cover's width. CJK characters are wider than Latin letters. */
+function getTitleFontRatio(title: string, language: Language): number {
+  if (countCharacters(title) > SHORT_TITLE_MAX_LENGTH) return 0.09;
+  return language === 'en' ? 0.115 : 0.1;
 }
 
 function pickBySeed<Item>(items: readonly [Item, ...Item[]], seed: string): Item {

@@ -11,22 +11,25 @@ const MAX_TEXT_WIDTH = 320;
 const FRAME_SIZE = 36;
 
 interface EmptyStateProps {
+  /** Shown without its final period, so that a sentence such as an error message can be the heading. */
   title: string;
   message?: string;
   art?: ReactNode;
+  /** Whether something failed, in which case the mascot does not smile. */
+  failed?: boolean;
   action?: ButtonProps;
   style?: StyleProp<ViewStyle>;
 }
 
-export function EmptyState({ title, message, art, action, style }: EmptyStateProps) {
+export function EmptyState({ title, message, art, failed = false, action, style }: EmptyStateProps) {
   const { textScale } = useSizeMode();
   const isCompact = useIsCompact();
   return (
     <View style={[styles.container, isCompact && styles.compactContainer, style]}>
-      {art ?? <FramedMascot />}
+      {art ?? <FramedMascot worried={failed} />}
       <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * textScale }]}>
         <Text variant="heading" align="center">
-          {title}
+          {title.replace(/[.。]$/, '')}
         </Text>
         {message ? (
           <Text color="textMuted" align="center">
@@ -39,11 +42,11 @@ export function EmptyState({ title, message, art, action, style }: EmptyStatePro
   );
 }
 
-function FramedMascot() {
+function FramedMascot({ worried }: { worried: boolean }) {
   const scale = useSizeClassValue({ compact: 3, regular: 4, wide: 6 });
   return (
     <View style={[styles.artFrame, { height: FRAME_SIZE * scale, width: FRAME_SIZE * scale }]}>
-      <Mascot scale={scale} />
+      <Mascot scale={scale} worried={worried} />
     </View>
   );
 }

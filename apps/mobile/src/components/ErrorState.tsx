@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDescribeError } from '../api';
-import { joinSentences } from '../text';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
@@ -22,8 +21,9 @@ export function ErrorState({ error, onRetry, title, style }: ErrorProps & { titl
   useAnnouncement(title ?? message);
   return (
     <EmptyState
+      failed
       title={title ?? message}
-      message={title ? joinSentences(message, hint) : hint}
+      message={title ? `${message}\n${hint}` : hint}
       action={retryable && onRetry ? { label: t('retry'), icon: RotateCw, onPress: onRetry } : undefined}
       style={style}
     />

@@ -9,6 +9,10 @@ test.each([
   expect(formatDate('2027-01-08', language, 'long')).toBe(expected);
 });
 
+test('an English time uses the 12-hour clock', () => {
+  expect(formatDate(new Date(2027, 0, 8, 16, 5), 'en', 'shortWithTime')).toMatch(/^Jan 8, 4:05\sPM$/);
+});
+
 test('a time just after local midnight belongs to the new date', () => {
   expect(toLocalDate(new Date(2027, 0, 4, 0, 5))).toBe('2027-01-04');
 });

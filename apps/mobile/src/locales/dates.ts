@@ -5,6 +5,7 @@ import { languageTags, type Language } from './languages';
 const dateFormats = {
   short: { month: 'short', day: 'numeric' },
   shortWithYear: { year: 'numeric', month: 'short', day: 'numeric' },
+  shortWithTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   long: { year: 'numeric', month: 'long', day: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayInitial: { weekday: 'narrow' },
@@ -13,7 +14,7 @@ const dateFormats = {
 
 /** Formats in the device time zone. A `YYYY-MM-DD` string is a local date, which `new Date()` would read as UTC. */
 export function formatDate(date: string | Date, language: Language, format: keyof typeof dateFormats): string {
-  return dayjs(date).toDate().toLocaleDateString(languageTags[language], dateFormats[format]);
+  return dayjs(date).toDate().toLocaleString(languageTags[language], dateFormats[format]);
 }
 
 /** Formats a duration as `m:ss`. */

@@ -2,14 +2,18 @@ import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { overlayGrid } from './grid';
-import { MASCOT, MASCOT_CLOSED_EYES, MASCOT_PALETTE } from './grids/mascot';
+import { MASCOT, MASCOT_CLOSED_EYES, MASCOT_PALETTE, MASCOT_WORRIED_FACE } from './grids/mascot';
 import { PixelSprite } from './PixelSprite';
 
-const BLINKING_MASCOT = overlayGrid(MASCOT, MASCOT_CLOSED_EYES);
+const happyGrids = { open: MASCOT, closed: overlayGrid(MASCOT, MASCOT_CLOSED_EYES) };
+const worriedGrids = {
+  open: overlayGrid(happyGrids.open, MASCOT_WORRIED_FACE),
+  closed: overlayGrid(happyGrids.closed, MASCOT_WORRIED_FACE),
+};
 const EYES_OPEN_MS = 3800;
 const EYES_CLOSED_MS = 140;
 
-export function Mascot({ scale = 2 }: { scale?: number }) {
+export function Mascot({ scale = 2, worried = false }: { scale?: number; worried?: boolean }) {
   const isMotionReduced = useReducedMotion();
   const [isBlinking, setIsBlinking] = useState(false);
 
@@ -19,5 +23,6 @@ export function Mascot({ scale = 2 }: { scale?: number }) {
     return () => clearTimeout(timer);
   }, [isBlinking, isMotionReduced]);
 
-  return <PixelSprite grid={isBlinking ? BLINKING_MASCOT : MASCOT} palette={MASCOT_PALETTE} scale={scale} />;
+  const grids = worried ? worriedGrids : happyGrids;
+  return <PixelSprite grid={isBlinking ? grids.closed : grids.open} palette={MASCOT_PALETTE} scale={scale} />;
 }

@@ -34,7 +34,7 @@ export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
             {t('common:age', { count: child.age })}
           </Text>
           <Text variant="caption" color="textMuted">
-            {child.interests.map(getInterestLabel).join(' · ')}
+            {child.interests.map(getInterestLabel).join('\u00A0· ')}
           </Text>
         </View>
       </View>

@@ -12,6 +12,7 @@ import {
   ErrorNotice,
   FieldError,
   Screen,
+  Text,
   TextField,
 } from '../../components';
 import { useDevice } from '../../device';
@@ -103,17 +104,20 @@ export function ChildForm({ child, title, submitLabel, onDone }: ChildFormProps)
           style={!isCompact && styles.ageField}
         />
       </View>
-      <ChipGroup label={t('form.gender')} role="radiogroup">
-        {genderValues.map((gender) => (
-          <Chip
-            key={gender}
-            role="radio"
-            label={t(`gender.${gender}`)}
-            selected={gender === draft.gender}
-            onPress={() => updateDraft({ gender })}
-          />
-        ))}
-      </ChipGroup>
+      <View style={styles.genderField}>
+        <Text variant="label">{t('form.gender')}</Text>
+        <ChipGroup label={t('form.gender')} role="radiogroup">
+          {genderValues.map((gender) => (
+            <Chip
+              key={gender}
+              role="radio"
+              label={t(`gender.${gender}`)}
+              selected={gender === draft.gender}
+              onPress={() => updateDraft({ gender })}
+            />
+          ))}
+        </ChipGroup>
+      </View>
       <InterestPicker
         interests={draft.interests}
         typedText={typedInterest}
@@ -133,4 +137,5 @@ const styles = StyleSheet.create({
   fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   nameField: { flex: 2 },
   ageField: { flex: 1 },
+  genderField: { gap: spacing.sm },
 });

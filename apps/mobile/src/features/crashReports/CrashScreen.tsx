@@ -13,6 +13,7 @@ export function CrashScreen({ onRestart }: { onRestart: () => void }) {
   return (
     <Screen header={null} offlineBanner={false}>
       <EmptyState
+        failed
         title={t('title')}
         message={t('message')}
         action={{ label: t('restart'), icon: RotateCw, onPress: onRestart }}

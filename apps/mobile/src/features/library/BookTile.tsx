@@ -18,7 +18,7 @@ interface BookTileProps {
 export function BookTile({ item, onOpenMenu }: BookTileProps) {
   const { t } = useTranslation('library');
   const navigation = useAppNavigation();
-  const { title, titleLanguage, subtitle, badge } = useItemLabels(item);
+  const { title, subtitle, badge } = useItemLabels(item);
   const coverProps = { seed: item.id, badge, badgeTone: item.status === 'failed' ? ('danger' as const) : undefined };
 
   return (
@@ -29,7 +29,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
         style={styles.tile}
       >
         <View style={onOpenMenu && styles.captionBesideMenu}>
-          <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={titleLanguage} numberOfLines={3}>
+          <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={item.language} numberOfLines={3}>
             {title}
           </Text>
           {onOpenMenu && (
@@ -41,7 +41,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
         {item.type === 'story' ? (
           <PictureCover imageKey={item.coverKey} {...coverProps} />
         ) : (
-          <ClothCover title={title} language={titleLanguage} {...coverProps} />
+          <ClothCover title={title} language={item.language} {...coverProps} />
         )}
       </Touchable>
       {onOpenMenu && (

@@ -18,8 +18,9 @@ export function useItemLabels(item: LibraryItem) {
 
   const finishedBadge = item.type === 'essay_collection' ? t('badge.lifeBook') : undefined;
   return {
-    title: item.title || t(item.type === 'story' ? 'untitled.story' : 'untitled.essay', { name: item.personName }),
-    titleLanguage: item.title ? item.language : uiLanguage,
+    title:
+      item.title ||
+      t(item.type === 'story' ? 'untitled.story' : 'untitled.essay', { name: item.personName, lng: item.language }),
     subtitle: `${item.personName} · ${formatUpdateDate()}`,
     badge: item.status === 'finished' ? finishedBadge : t(`badge.${item.status}`),
   };

@@ -26,6 +26,7 @@ export function PdfPages({ path, title }: PdfPagesProps) {
       {openExternally.isError && <Notice tone="danger" message={t('noViewer')} />}
       {hasViewerFailed ? (
         <EmptyState
+          failed
           title={t('viewerFailed.title')}
           message={t('viewerFailed.message')}
           action={{ label: t('openExternally'), icon: ExternalLink, onPress: () => openExternally.mutate() }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDescribeError } from '../../api';
 import { useToast } from '../../components';
+import { joinSentences } from '../../text';
 import { useRecoverPhoto } from './addPhoto';
 
 /** When an account opens, adds the photo that the user was taking when Android ended the app. */
@@ -18,7 +19,7 @@ export function PhotoRecovery() {
       if (status === 'added') showToast(t('recovery.done'), { tone: 'success' });
       if (status === 'unreadable') showToast(t('unreadable.title'), { tone: 'danger' });
     } catch (error) {
-      showToast(`${t('recovery.failed')} ${describeError(error).message}`, { tone: 'danger' });
+      showToast(joinSentences(t('recovery.failed'), describeError(error).message), { tone: 'danger' });
     }
   });
 

@@ -94,7 +94,7 @@ export const children = {
     nameRequired: '이름을 입력해 주세요.',
     nameTaken: '같은 이름의 단짝이 있어요.',
     tooLong: '{{limit}}자 이내로 입력해 주세요.',
-    ageRange: '{{min}}살부터 {{max}}살까지 입력할 수 있어요.',
+    ageRange: '{{min}}~{{max}}살만 가능해요.',
     interestRequired: '하나 이상 골라 주세요.',
     tooManyInterests: '{{limit}}개까지 고를 수 있어요. 하나를 먼저 빼 주세요.',
     summary: '위에 표시된 항목을 확인해 주세요.',

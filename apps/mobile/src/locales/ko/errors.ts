@@ -9,11 +9,11 @@ export const errors = {
   },
   offline: {
     message: '인터넷에 연결되어 있지 않아요.',
-    hint: '만든 내용은 그대로 있어요. 인터넷에 연결한 뒤 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n인터넷에 연결한 뒤 다시 시도해 주세요.',
   },
   unreachable: {
     message: '지금은 Dotori에 연결할 수 없어요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
   timeout: { message: '응답이 너무 늦어지고 있어요.', hint: '만든 내용은 그대로 있어요. 다시 시도해 주세요.' },
   device_storage_full: {
@@ -23,20 +23,20 @@ export const errors = {
   unexpected: { message: '문제가 생겼어요.', hint: '만든 내용은 그대로 있어요. 다시 시도해 주세요.' },
   internal_error: {
     message: '저희 쪽에 문제가 생겼어요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
   service_unavailable: {
     message: '지금은 Dotori를 이용할 수 없어요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
   generation_busy: {
     message: '지금 만들고 있는 책이 많아요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
   mail_unavailable: { message: '이메일을 보내지 못했어요.', hint: '주소를 확인하고 잠시 후 다시 시도해 주세요.' },
   storage_unavailable: {
     message: '지금은 파일을 보관할 수 없어요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
   speech_unavailable: { message: '이야기꾼 목소리를 불러오지 못했어요.', hint: '휴대폰 목소리로 대신 들을 수 있어요.' },
   job_cancelled: { message: '작업이 취소됐어요.', hint: '만든 내용은 그대로 있어요. 다시 시도해 주세요.' },
@@ -106,6 +106,6 @@ export const errors = {
   },
   transcription_pending: {
     message: '아직 녹음을 글로 옮기고 있어요.',
-    hint: '만든 내용은 그대로 있어요. 잠시 후 다시 시도해 주세요.',
+    hint: '만든 내용은 그대로 있어요.\n잠시 후 다시 시도해 주세요.',
   },
 } satisfies typeof source;

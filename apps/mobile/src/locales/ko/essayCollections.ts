@@ -34,8 +34,8 @@ export const essayCollections = {
   create: '책으로 엮기',
   update: '저장하기',
   empty: {
-    title: '인생책은 에세이 한 편에서 시작해요',
-    message: '완성한 에세이를 모아 한 권으로 엮어 드려요.',
+    title: '에세이 한 편으로 시작해요',
+    message: '완성한 에세이를 모아\n인생책으로 엮어 드려요.',
     action: '추억 들려주기',
   },
   pdf: {

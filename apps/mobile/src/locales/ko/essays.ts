@@ -67,7 +67,7 @@ export const essays = {
       },
       diskFull: {
         title: '휴대폰에 녹음할 공간이 없어요.',
-        message: '사진이나 동영상을 조금 지우거나, 글로 써 주세요.',
+        message: '사진이나 동영상을 조금 지워 주세요. 글로 쓰셔도 돼요.',
       },
       failed: {
         title: '녹음하지 못했어요.',
@@ -134,10 +134,10 @@ export const essays = {
     action: '다음 에세이 시작',
   },
   write: {
-    action: '에세이 쓰기',
+    action: '에세이 만들기',
     empty: '먼저 녹음하거나 글로 써 주세요.',
     tooShort: '조금만 더 들려주세요 · {{wordCount}}/{{minimum}}단어',
-    offline: '에세이는 인터넷에 연결되면 쓸 수 있어요.',
+    offline: '인터넷에 연결하면 에세이를 만들 수 있어요.',
   },
   unreadyClips: {
     title_one: '이야기 {{count}}개가 아직 준비되지 않았어요',
@@ -150,8 +150,8 @@ export const essays = {
       message: '글로 옮기지 못한 이야기는 에세이에 담을 수 없어요. 다시 시도하거나 직접 써 주세요.',
       action: '돌아가기',
     },
-    leaveOut_one: '빼고 쓰기',
-    leaveOut_other: '빼고 쓰기',
+    leaveOut_one: '빼고 만들기',
+    leaveOut_other: '빼고 만들기',
     ready: '이야기가 모두 준비됐어요',
   },
   generating: {
@@ -196,11 +196,11 @@ export const essays = {
     transcriptChanged: '이야기가 바뀌었어요. ‘다시 다듬기’를 누르면 반영되고, 지금 글은 이전 글로 보관돼요.',
     recordMore: {
       action: '더 들려주기',
-      description: '이야기를 더하거나 녹음을 다시 들어요',
+      description: '녹음을 더하거나 다시 들어요',
     },
   },
   comparison: {
-    ownWords: '{{percentage}}%가 직접 하신 말씀이에요.',
+    ownWords: '직접 하신 말씀이 {{percentage}}%예요.',
     explanation: '바뀐 말은 아래에 표시했어요.',
     added: '더한 말',
     removed: '뺀 말',
@@ -208,7 +208,7 @@ export const essays = {
   },
   versions: {
     title: '이전 글',
-    description: '예전 글로 되돌려요',
+    description: '다듬기 전의 글로 되돌려요',
     explanation: '되돌려도 지금 글은 여기에 보관돼요.',
     edited: '직접 고친 글',
     refined: '다듬은 그대로',

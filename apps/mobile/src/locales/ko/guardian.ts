@@ -3,7 +3,7 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: '보호자만 볼 수 있어요',
-    message: '기분 리포트와 사진 사용 동의는 보호자 PIN으로 잠가 둬요.',
+    message: '기분 리포트와 사진 사용 동의는\n보호자 PIN으로 잠가 둬요.',
     action: '보호자 확인하기',
   },
   verification: { title: '보호자 확인', step: '{{total}}단계 중 {{step}}단계' },
@@ -32,7 +32,7 @@ export const guardian = {
   consent: {
     screenTitle: '사진 사용 동의',
     title: '우리 가족을 닮은 주인공',
-    message: '동의하시면 아이나 보호자의 사진을 참고해 그림을 그려요. 동의는 선택이에요.',
+    message: '아이나 보호자의 사진을 참고해 그림을 그려요.\n동의는 선택 사항이에요.',
     purpose: {
       title: '우리 책에만 써요',
       detail: '사진은 Dotori의 AI가 주인공을 그릴 수 있도록 업로드되고, 다른 데는 쓰지 않아요.',
@@ -56,11 +56,11 @@ export const guardian = {
     forgotten: 'PIN을 잊으셨나요?',
     lockedFor: '{{time}} 후에 다시 입력할 수 있어요.',
   },
-  reset: { action: '새 PIN 정하기', message: '이메일로 받은 인증번호로 확인해요.', codeTitle: '본인 확인' },
+  reset: { action: '새 PIN 정하기', message: '정한 뒤에 이메일로 본인 확인을 해요.', codeTitle: '본인 확인' },
   code: {
-    message: '로그인에 쓰는 이메일로 6자리 인증번호를 보내 드려요.',
+    message: '로그인에 쓰는 이메일로\n6자리 인증번호를 보내 드려요.',
     send: '인증번호 받기',
-    sent: '방금 보내 드린 이메일의 6자리 인증번호를 입력해 주세요.',
+    sent: '이메일로 받은 인증번호를 입력해 주세요.',
     label: '6자리 인증번호',
   },
   change: {

@@ -7,7 +7,7 @@ export const stories = {
     moodQuestion: '{{name, koreanVocative}}, 오늘 기분이 어때?',
     moodRequired: '먼저 기분을 골라 주세요.',
     idea: '오늘의 상상',
-    ideaPlaceholder: '예: 달에 가고 싶은 공룡. 비워 두면 Dotori가 대신 상상해요',
+    ideaPlaceholder: '예: 달에 가고 싶은 공룡\n비워 두면 Dotori가 대신 상상해요',
     guests: '누가 함께할까요?',
     guestLimit: '한 이야기에 {{limit}}명까지 함께할 수 있어요.',
     style: '그림체',
@@ -35,8 +35,8 @@ export const stories = {
   },
   waiting: {
     title: '지금은 만드는 사람이 많아요',
-    countdown: '적어 주신 상상은 저장해 두었어요. {{time}} 후에 다시 시작할게요.',
-    draft: '적어 주신 상상은 저장해 두었어요. 언제든 시작할 수 있어요.',
+    countdown: '적어 주신 상상은 저장해 두었어요.\n{{time}} 후에 다시 시작할게요.',
+    draft: '적어 주신 상상은 저장해 두었어요.\n언제든 시작할 수 있어요.',
     tale: '옛이야기 들으며 기다리기',
     tryNow: '지금 시작',
   },
@@ -63,7 +63,7 @@ export const stories = {
     unwritten: '이 페이지는 곧 나와요…',
     textLabel: '{{number}}쪽 글',
     textPlaceholder: '이 페이지의 글을 직접 써 보세요',
-    editHint: '눌러서 고치기',
+    editHint: '글을 눌러 고치기',
     savedOnPhone: '이 휴대폰에 저장됨',
   },
   picture: {
@@ -88,7 +88,7 @@ export const stories = {
       done: '상상을 담아 이어 썼어요',
     },
     rewrite: {
-      action: '고쳐 쓰기',
+      action: 'AI로 다시 쓰기',
       label: '어떻게 바꿀까요?',
       placeholder: '더 웃기게, 눈도 내리게 해 줘',
       hint: '이 페이지만 바뀌어요. 되돌릴 수도 있어요.',
@@ -110,7 +110,7 @@ export const stories = {
     offlineReason: '고친 글은 저장돼요. 새로 쓰거나 그리려면 인터넷이 필요해요.',
   },
   menu: {
-    title: '이 책',
+    title: '책 메뉴',
     duplicate: '사본 만들어 고치기',
     duplicated: '사본을 열었어요',
     finishedHint: '완성한 책은 그대로 보관돼요. 고치려면 사본을 만들어 주세요.',
@@ -125,7 +125,7 @@ export const stories = {
   },
   finish: {
     title: '책 완성하기',
-    message: '완성하면 글과 그림을 더는 고칠 수 없고, PDF가 만들어져요.',
+    message: '완성하면 PDF가 만들어지고, 글과 그림은 더 고칠 수 없어요.',
     confirm: '완성하고 PDF 만들기',
     confirmAnyway: '이대로 완성하기',
     warning: {
@@ -138,7 +138,7 @@ export const stories = {
   translation: {
     add: '두 번째 언어 추가',
     title: '두 번째 언어',
-    message: '모든 페이지에 두 언어가 함께 실려, 온 가족이 한 책을 읽을 수 있어요.',
+    message: '페이지마다 두 언어가 나란히 실려서 온 가족이 함께 읽을 수 있어요.',
     translate: '책 번역하기',
     pending: '번역하고 있어요…',
     failed: '번역을 마치지 못했어요',
@@ -148,7 +148,7 @@ export const stories = {
     update: '번역 새로 하기',
     replaceTitle: '직접 고친 번역을 바꿀까요?',
     replaceMessage: '직접 고친 번역 중 원문이 바뀐 것은 새로 번역돼요.',
-    remove: '두 번째 언어 빼기',
+    remove: '두 번째 언어 지우기',
     removeMessage: '번역과 직접 고친 내용이 삭제돼요. 원래 이야기는 그대로 남아요.',
   },
   book: {

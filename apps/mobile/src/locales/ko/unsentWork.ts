@@ -22,7 +22,7 @@ export const unsentWork = {
   fileName: 'Dotori에서 보관한 내용',
   conflict: {
     title: '다른 기기에서도 이 글을 고쳤어요.',
-    message: '두 글 모두 남아 있어요. 어느 쪽을 남길지 골라 주세요.',
+    message: '두 글 모두 그대로 있어요.',
     choose: '남길 글 고르기',
     local: {
       title: '이 휴대폰에서 쓴 글',
@@ -42,6 +42,6 @@ export const unsentWork = {
   discard: {
     action: '버리기',
     title: '이 내용을 버릴까요?',
-    message: '이 휴대폰에만 있어서 되돌릴 수 없어요.',
+    message: '이 휴대폰에만 있는 내용이라 버리면 되찾을 수 없어요.',
   },
 } satisfies typeof source;

@@ -43,7 +43,7 @@ export const children = {
   },
   appearance: {
     change: '设计形象',
-    hint: '不用照片，插画也会照着这个形象来画。',
+    hint: '不用照片，也能照这个样子画。',
     clear: '交给画家决定',
     skinTone: '肤色',
     hairColor: '发色',
@@ -94,7 +94,7 @@ export const children = {
     nameRequired: '请输入名字。',
     nameTaken: '已经有同名的小伙伴了。',
     tooLong: '请不要超过{{limit}}个字。',
-    ageRange: '年龄需在{{min}}到{{max}}岁之间。',
+    ageRange: '限{{min}}～{{max}}岁。',
     interestRequired: '请至少选一个。',
     tooManyInterests: '最多选{{limit}}个，请先去掉一个。',
     summary: '请检查上面标出的内容。',

@@ -42,7 +42,7 @@ export const common = {
   offline: {
     title: '当前离线。',
     message: '您的书都还在。',
-    reason: '联网后即可使用。',
+    reason: '请联网后再操作。',
     unreachableTitle: '暂时连不上 Dotori。',
     reconnect: '重新连接',
     unavailableTitle: '还没有保存到这部手机',

@@ -99,7 +99,7 @@ export const essays = {
     play: '播放第{{number}}段',
     pause: '暂停第{{number}}段',
     state: {
-      unsent: '已存在手机里',
+      unsent: '已保存到手机',
       refused: '未能上传',
       transcribing: '正在转成文字…',
       failed: '未能转成文字',
@@ -178,7 +178,7 @@ export const essays = {
       comparison: '对照原话',
     },
     hint: '点一下文字就能修改，会自动保存。',
-    savedOffline: '您的修改已存在手机里。',
+    savedOffline: '您的修改已保存到手机。',
     titleField: {
       label: '标题',
       required: '请给文章起个标题。',

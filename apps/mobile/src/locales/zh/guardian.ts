@@ -58,7 +58,7 @@ export const guardian = {
     label: '6位验证码',
   },
   change: {
-    title: '修改密码',
+    title: '修改监护人密码',
     currentTitle: '请输入当前密码',
     currentMessage: '验证后即可设置新密码。',
     newTitle: '设置新密码',

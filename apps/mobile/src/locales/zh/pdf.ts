@@ -2,7 +2,7 @@ import type { pdf as source } from '../en/pdf';
 
 export const pdf = {
   preparing: '正在装订成册…',
-  failed: 'PDF 还没准备好',
+  failed: 'PDF 没能生成',
   previewLabel: 'PDF 预览：{{title}}',
   position: '第{{number}}页，共{{total}}页',
   exportFailed: '导出没有成功。PDF 还在，请再试一次。',

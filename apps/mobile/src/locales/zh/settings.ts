@@ -11,7 +11,7 @@ export const settings = {
     title: '监护人',
     verify: '监护人验证',
     verifyDescription: '为心情报告和照片授权设置密码',
-    changePin: '修改密码',
+    changePin: '修改监护人密码',
     photos: '照片与授权',
     consentGiven: '已授权',
     consentNotGiven: '未授权',
@@ -53,10 +53,10 @@ export const settings = {
   },
   licenses: {
     title: '开源许可',
-    introduction: 'Dotori 使用了以下开源库和字体，感谢每一位作者。',
+    introduction: 'Dotori 使用了以下开源库和字体，在此向每一位作者致谢。',
   },
   privacy: {
-    title: '隐私',
+    title: '隐私说明',
     heading: '家里的故事，只属于家人',
     introduction: 'Dotori 没有广告，不做追踪，也没有公开主页。以下是我们保存的内容及原因。',
     storage: {

@@ -7,7 +7,7 @@ export const stories = {
     moodQuestion: '{{name}}今天心情怎么样？',
     moodRequired: '请先选一个心情。',
     idea: '今天的点子',
-    ideaPlaceholder: '比如：想去月亮上看看的恐龙。不填就交给 Dotori 来想',
+    ideaPlaceholder: '比如：想去月亮上看看的恐龙\n不填就交给 Dotori 来想',
     guests: '还有谁一起？',
     guestLimit: '每个故事最多{{limit}}位小伙伴。',
     style: '画风',
@@ -23,7 +23,7 @@ export const stories = {
   },
   fromEssay: {
     title: '做成绘本',
-    message: '把{{name}}的回忆讲给孩子听，原文保持不变。',
+    message: '把{{name}}的回忆讲给孩子听。\n原文保持不变。',
     credit: '根据{{name}}讲述的回忆改编',
     openEssay: '阅读原文',
   },
@@ -48,7 +48,7 @@ export const stories = {
     reason: {
       timeout: '这次花的时间太长了。',
       model_unavailable: '暂时无法生成故事。',
-      model_refused: '这个要求暂时写不出来。',
+      model_refused: '这次的内容没能写出来。',
       invalid_output: '写出来的内容不太对。',
       unsafe_content: '有些内容不适合孩子，我们没有采用。',
       safety_unavailable: '暂时无法确认内容是否适合孩子。',
@@ -64,7 +64,7 @@ export const stories = {
     textLabel: '第{{number}}页的文字',
     textPlaceholder: '用自己的话写这一页',
     editHint: '点文字即可修改',
-    savedOnPhone: '已存在手机里',
+    savedOnPhone: '已保存到手机',
   },
   picture: {
     alt: '第{{number}}页的插画',
@@ -110,7 +110,7 @@ export const stories = {
     offlineReason: '修改会保留，续写和重画需要联网。',
   },
   menu: {
-    title: '这本绘本',
+    title: '绘本选项',
     duplicate: '复制一份来修改',
     duplicated: '已打开副本',
     finishedHint: '完成的绘本不能再改，想修改请复制一份。',

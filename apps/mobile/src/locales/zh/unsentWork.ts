@@ -22,7 +22,7 @@ export const unsentWork = {
   fileName: 'Dotori 保存的内容',
   conflict: {
     title: '这段文字在其他设备上也被修改过。',
-    message: '两个版本都还在，请选择要保留的一个。',
+    message: '两个版本都还在。',
     choose: '选择版本',
     local: {
       title: '这部手机上的版本',

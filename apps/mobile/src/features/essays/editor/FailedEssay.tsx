@@ -37,7 +37,7 @@ export function FailedEssay({ essay }: { essay: Essay }) {
         </>
       }
     >
-      <EmptyState title={t('failure.title')} message={t(getFailureMessageKey(essay.failureReason))} />
+      <EmptyState failed title={t('failure.title')} message={t(getFailureMessageKey(essay.failureReason))} />
       {writing.dialog}
     </Screen>
   );

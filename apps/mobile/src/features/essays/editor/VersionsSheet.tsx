@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -50,7 +49,7 @@ function VersionList({ essay, onRestored }: { essay: Essay; onRestored: () => vo
             {items.map(({ id, title, body, isEdited, createdAt }) => (
               <Card key={id} style={styles.version}>
                 <Text variant="captionLabel" color="textMuted">
-                  {`${formatDate(createdAt, uiLanguage, 'short')} ${dayjs(createdAt).format('H:mm')} · `}
+                  {`${formatDate(createdAt, uiLanguage, 'shortWithTime')} · `}
                   {t(isEdited ? 'versions.edited' : 'versions.refined')}
                 </Text>
                 <Text variant="heading" language={essay.language}>

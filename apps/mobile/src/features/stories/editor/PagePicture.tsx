@@ -22,10 +22,11 @@ export function PagePicture({ storyId, page, height, isEditable }: PagePicturePr
   const { t } = useTranslation('stories');
   const isWide = useIsWide();
   const hasVersionPicker = isEditable && page.illustrations.length > 1;
+  const hasFailed = page.imageKey === null && isEditable;
   const blankPaper = (
     <View style={styles.blankPaper}>
-      <Mascot scale={isWide ? 6 : 3} />
-      {page.imageKey === null && isEditable && (
+      <Mascot scale={isWide ? 6 : 3} worried={hasFailed} />
+      {hasFailed && (
         <Text variant="caption" align="center">
           {t('picture.failed')}
         </Text>

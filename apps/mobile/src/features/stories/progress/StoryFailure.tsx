@@ -38,6 +38,7 @@ export function StoryFailure({ story, onRead }: { story: Story; onRead: () => vo
       }
     >
       <EmptyState
+        failed
         title={t('failure.title')}
         message={`${t(`failure.reason.${story.failureReason ?? 'internal'}`)}\n${t('failure.kept')}`}
       />

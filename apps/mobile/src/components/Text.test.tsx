@@ -77,6 +77,17 @@ test('Japanese book text breaks between any two letters', async () => {
   expect(screen.getByText('柿の木がありました。')).toBeOnTheScreen();
 });
 
+test('a span of Japanese wraps as its paragraph does', async () => {
+  await renderComponent(
+    <Text variant="book">
+      門のそばに<Text color="link">柿の木</Text>
+    </Text>,
+    { language: 'ja' },
+  );
+
+  expect(screen.getByText('門のそばに柿の木')).toBeOnTheScreen();
+});
+
 test('a screen reader gets a Japanese heading without its word joiners', async () => {
   await renderComponent(<Text variant="heading">月のウサギ</Text>, { language: 'ja' });
 

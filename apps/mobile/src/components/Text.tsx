@@ -37,7 +37,9 @@ export function Text({ variant, color, language, align, style, children, ...text
   const isNested = parentLanguage !== null;
   const isHeading = variant === 'title' || variant === 'heading';
   const colorName = color ?? (isNested ? undefined : 'text');
-  const wrappableText = typeof children === 'string' && textProps.numberOfLines !== 1 ? children : undefined;
+  // A span takes no word joiners, or its paragraph would wrap anew whenever a highlight moves.
+  const wrappableText =
+    typeof children === 'string' && !isNested && textProps.numberOfLines !== 1 ? children : undefined;
   const displayText = wrappableText && insertWordJoiners(wrappableText, textLanguage, variant);
 
   return (

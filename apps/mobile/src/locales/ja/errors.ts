@@ -9,11 +9,11 @@ export const errors = {
   },
   offline: {
     message: 'インターネットにつながっていません。',
-    hint: '作ったものは残っています。接続してから、もう一度お試しください。',
+    hint: '作ったものは残っています。\n接続してから、もう一度お試しください。',
   },
   unreachable: {
-    message: 'いまはDotoriにつながりません。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    message: 'Dotoriにつながりません。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
   timeout: { message: '応答に時間がかかっています。', hint: '作ったものは残っています。もう一度お試しください。' },
   device_storage_full: {
@@ -23,15 +23,15 @@ export const errors = {
   unexpected: { message: '問題が起きました。', hint: '作ったものは残っています。もう一度お試しください。' },
   internal_error: {
     message: 'Dotori側で問題が起きました。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
   service_unavailable: {
     message: 'いまはDotoriをご利用いただけません。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
   generation_busy: {
     message: 'ただいま、たくさんの本を作っています。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
   mail_unavailable: {
     message: 'メールを送れませんでした。',
@@ -39,7 +39,7 @@ export const errors = {
   },
   storage_unavailable: {
     message: 'いまはファイルを保存できません。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
   speech_unavailable: { message: '読み手につながりません。', hint: '端末の声で聞くことができます。' },
   job_cancelled: { message: '作成が取り消されました。', hint: '作ったものは残っています。もう一度お試しください。' },
@@ -130,6 +130,6 @@ export const errors = {
   },
   transcription_pending: {
     message: '録音を文字に起こしているところです。',
-    hint: '作ったものは残っています。少し待ってからお試しください。',
+    hint: '作ったものは残っています。\n少し待ってからお試しください。',
   },
 } satisfies typeof source;

@@ -13,7 +13,7 @@ export const essayCollections = {
     dedication: 'メッセージ（任意）',
     language: '表紙と目次の言語',
   },
-  dedicationExample: '孫たちへ',
+  dedicationExample: '例：孫たちへ',
   chapters: {
     title: '章の順番',
     empty: '下の一覧からエッセイを加えてください。',
@@ -34,8 +34,8 @@ export const essayCollections = {
   create: '本にする',
   update: '保存する',
   empty: {
-    title: '人生の本は、ひとつのエッセイから',
-    message: '完成したエッセイが、本の一章になります。',
+    title: '人生の本は、\nひとつのエッセイから',
+    message: '完成したエッセイが、\n本の一章になります。',
     action: '思い出を話す',
   },
   pdf: {

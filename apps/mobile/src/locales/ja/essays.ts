@@ -159,12 +159,12 @@ export const essays = {
     reading: 'お話を読んでいます',
     section: 'パート{{number}} / {{total}}',
     promise: '言葉はそのままに、少し整えるだけです。',
-    canLeave: '画面を離れても大丈夫です。できあがると本だなに入ります。',
+    canLeave: '画面を離れても大丈夫です。\nできあがると本だなに入ります。',
   },
   failure: {
     title: 'エッセイを作れませんでした',
     timeout: '時間がかかりすぎてしまいました。お話はすべて残っています。',
-    unavailable: 'いまはエッセイを作れません。お話はすべて残っています。',
+    unavailable: 'いまは書き手につながりません。お話はすべて残っています。',
     unusable: '文章がうまくまとまりませんでした。お話はすべて残っています。',
     openRecorder: '録音に戻る',
     refineTitle: '整え直せませんでした。',
@@ -177,7 +177,7 @@ export const essays = {
       essay: 'エッセイ',
       comparison: 'お話と比べる',
     },
-    hint: '文章を押すと直せます。自動で保存されます。',
+    hint: '文章を押すと直せます。保存は自動です。',
     savedOffline: '直した内容は端末に保存されています。',
     titleField: {
       label: '題名',
@@ -223,7 +223,7 @@ export const essays = {
     action: '完成',
     title: 'エッセイを完成させますか？',
     complete: {
-      message: '印刷や共有ができるPDFにします。あとで直すときは、コピーを作れます。',
+      message: 'PDFにして、印刷や共有ができます。あとで直すときは、コピーを作れます。',
       confirm: '完成させてPDFを作る',
     },
     incomplete: {

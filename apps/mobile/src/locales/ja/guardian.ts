@@ -3,7 +3,7 @@ import type { guardian as source } from '../en/guardian';
 export const guardian = {
   invitation: {
     title: 'ここからは保護者の方専用です',
-    message: '暗証番号で、きもちのレポートと写真への同意を守ります。',
+    message: 'きもちのレポートと写真の設定を、\n暗証番号で保護します。',
     action: '保護者確認をする',
   },
   verification: { title: '保護者確認', step: 'ステップ{{step}} / {{total}}' },
@@ -22,7 +22,7 @@ export const guardian = {
   },
   newPin: {
     title: '暗証番号を決めてください',
-    message: 'お子さまに推測されにくい4桁の数字にしてください。',
+    message: 'お子さまに推測されにくい\n4桁の数字にしてください。',
     label: '新しい暗証番号',
     repeatTitle: 'もう一度入力してください',
     repeatMessage: '確認のため、同じ4桁を入力してください。',

@@ -25,8 +25,8 @@ function trackUnhandledRejections(onUnhandled: (reason: unknown) => void): void 
 export function createCrashReporter(): CrashReporter {
   if (Constants.expoConfig?.extra?.isFirebaseEnabled !== true) return DISABLED_REPORTER;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws in a build without Firebase.
-  const { getCrashlytics, recordError, setUserId } =
-    require('@react-native-firebase/crashlytics') as typeof Crashlytics;
+  const sdk = require('@react-native-firebase/crashlytics') as typeof Crashlytics;
+  const { getCrashlytics, recordError, setUserId } = sdk;
   const crashlytics = getCrashlytics();
 
   // `getCrashlytics` has installed a handler that uploads the error's message, so this one must wrap it.

@@ -152,4 +152,14 @@ describe('without a speech server', () => {
 
     await waitFor(() => expect(device.speechSynthesizer.isSpeaking).toBe(true));
   });
+
+  test('says so again when the voice is still missing after Retry', async () => {
+    const { user } = await renderPlayer(createVoicelessDevice());
+    const firstHint = await screen.findByText(/download a voice for English/);
+
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(firstHint).not.toBeOnTheScreen();
+    expect(await screen.findByText(/download a voice for English/)).toBeOnTheScreen();
+  });
 });

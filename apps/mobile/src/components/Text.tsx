@@ -12,7 +12,7 @@ const ParentLanguageContext = createContext<Language | null>(null);
 const maxFontScales: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.7 };
 
 /** Longer Japanese text is prose, which fills its lines and breaks between any two letters. */
-const MAX_PHRASE_WRAPPED_LENGTH = 80;
+const MAX_PHRASE_WRAPPED_LENGTH = 60;
 
 export interface TextProps extends NativeTextProps {
   /** Defaults to `body`. Inside another `Text`, the default is the parent's style. */

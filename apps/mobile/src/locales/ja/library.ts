@@ -19,7 +19,7 @@ export const library = {
   badge: {
     draft: '下書き',
     ready: '下書き',
-    recording: '録音の途中',
+    recording: '録音途中',
     generating: '作成中…',
     failed: 'やり直し',
     lifeBook: '人生の本',

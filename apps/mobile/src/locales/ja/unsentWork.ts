@@ -2,7 +2,7 @@ import type { unsentWork as source } from '../en/unsentWork';
 
 export const unsentWork = {
   title: '未送信の内容',
-  introduction: 'どれも端末に残っています。ひとつずつ、どうするかお選びください。',
+  introduction: 'どれも端末に残っています。\nどうするかをお選びください。',
   banner: {
     title_one: '送れなかった内容が{{count}}件あります。',
     title_other: '送れなかった内容が{{count}}件あります。',

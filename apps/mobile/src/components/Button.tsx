@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, layout, radius, spacing, useSizeMode, type ColorName } from '../theme';
+import { colors, layout, radius, spacing, useIsSmallPhone, useSizeMode, type ColorName } from '../theme';
 import { useButtonRowItemStyle } from './ButtonRow';
 import type { Icon } from './Icon';
 import { keycapStyles } from './keycap';
@@ -40,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { touchTarget, isSenior } = useSizeMode();
+  const isSmallPhone = useIsSmallPhone();
   const rowItemStyle = useButtonRowItemStyle();
   const isDisabled = disabled || Boolean(disabledReason);
   const isText = variant === 'text';
@@ -67,7 +68,7 @@ export function Button({
           { backgroundColor: variants[variant].backgroundColor, minHeight: touchTarget },
           isKeycap && [keycapStyles.resting, { minHeight: touchTarget + spacing.xs }],
           isPill && [styles.pill, { minHeight: touchTarget - spacing.sm }],
-          isText && styles.text,
+          (isText || (isKeycap && isSmallPhone)) && styles.tight,
           isDisabled && !isText && keycapStyles.disabled,
           pressed && (isKeycap ? keycapStyles.pressed : styles.pressed),
         ]}
@@ -93,7 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   pill: { borderColor: colors.outline, borderRadius: radius.pill, borderWidth: layout.outlineWidth },
-  text: { paddingHorizontal: spacing.sm },
+  tight: { paddingHorizontal: spacing.sm },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type Role, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, spacing, surfaces } from '../theme';
+import { colors, spacing, surfaces, useIsWide } from '../theme';
 
 interface CardProps {
   variant?: keyof typeof surfaces;
@@ -29,12 +29,13 @@ export function Card({
   style,
   children,
 }: CardProps) {
+  const padding = useIsWide() ? spacing.xxl : spacing.lg;
   const surface = surfaces[selected ? 'raised' : variant];
   const cardStyle = [
     surface,
     { backgroundColor: backgroundColor ?? (selected ? colors.primaryTint : colors.surface) },
     // The padding absorbs the outline, so that selecting a card does not move its content.
-    padded ? { padding: spacing.lg - surface.borderWidth } : styles.clipped,
+    padded ? { padding: padding - surface.borderWidth } : styles.clipped,
     style,
   ];
 

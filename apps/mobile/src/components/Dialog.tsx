@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layout, radius, spacing, surfaces } from '../theme';
+import { layout, radius, spacing, surfaces, useIsWide } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -17,10 +17,11 @@ interface DialogProps extends OverlayProps {
 
 export function Dialog({ message, actions, children, ...overlayProps }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
     <Overlay {...overlayProps}>
       <View style={[styles.frame, { marginBottom: insets.bottom, marginTop: insets.top }]}>
-        <View style={styles.dialog}>
+        <View style={[styles.dialog, isWide && styles.wideDialog]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text variant="heading">{overlayProps.title}</Text>
             {message ? <Text color="textMuted">{message}</Text> : null}
@@ -71,6 +72,7 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', flex: 1, justifyContent: 'center', padding: layout.gutter, pointerEvents: 'box-none' },
   dialog: { ...surfaces.raised, borderRadius: radius.lg, flexShrink: 1, maxWidth: 400, width: '100%' },
+  wideDialog: { maxWidth: 460, padding: spacing.sm },
   content: { gap: spacing.md, padding: spacing.xl },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

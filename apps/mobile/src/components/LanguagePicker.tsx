@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { languages as allLanguages, languageNames, type Language } from '../locales';
-import { layout, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Chip, ChipGroup } from './Chip';
 
 interface LanguagePickerProps {
@@ -28,7 +28,7 @@ export function LanguagePicker({ value, onChange, label, languages = allLanguage
     />
   );
   return (
-    <ChipGroup role="radiogroup" label={label ?? t('language')} style={styles.group}>
+    <ChipGroup role="radiogroup" label={label ?? t('language')}>
       {[languages.slice(0, 2), languages.slice(2)].map((pair) => (
         <View key={pair.join()} style={[styles.pair, { flexGrow: pair.length }]}>
           {pair.map(renderChip)}
@@ -39,7 +39,6 @@ export function LanguagePicker({ value, onChange, label, languages = allLanguage
 }
 
 const styles = StyleSheet.create({
-  group: { maxWidth: layout.maxFormWidth },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, maxWidth: '100%' },
   chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

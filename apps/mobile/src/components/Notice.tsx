@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, spacing, tones, useSizeMode, type Tone } from '../theme';
+import { colors, radius, spacing, tones, useIsWide, useSizeMode, type Tone } from '../theme';
 import { Button } from './Button';
 import type { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,15 +33,16 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { isSenior } = useSizeMode();
+  const isWide = useIsWide();
   const { text: color, background } = tones[tone];
   const ToneIcon = icon ?? toneIcons[tone];
   useAnnouncement(announced ? (title ?? message) : null);
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
-      <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={styles.body}>
+    <View style={[styles.notice, isWide && styles.wideNotice, { backgroundColor: colors[background] }, style]}>
+      <View accessible role={tone === 'danger' ? 'alert' : 'status'} style={[styles.body, isWide && styles.fill]}>
         <ToneIcon color={colors[color]} size={isSenior ? 24 : 20} />
-        <View style={styles.texts}>
+        <View style={styles.fill}>
           {title ? (
             <Text variant="captionLabel" color={color}>
               {title}
@@ -52,14 +53,15 @@ export function Notice({
           </Text>
         </View>
       </View>
-      {action && <Button variant="secondary" size="small" {...action} style={styles.action} />}
+      {action && <Button variant="secondary" size="small" {...action} style={!isWide && styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.md, gap: spacing.sm, padding: spacing.md },
+  wideNotice: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
   body: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
   action: { alignSelf: 'flex-start', marginLeft: spacing.xxxl },
 });

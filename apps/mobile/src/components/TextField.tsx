@@ -160,6 +160,7 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }) {
       variant={used > limit ? 'captionLabel' : 'caption'}
       color={used > limit ? 'danger' : 'textMuted'}
       aria-label={t('characterCount', { used, limit })}
+      style={styles.counter}
     >
       {`${used} / ${limit}`}
     </Text>
@@ -174,6 +175,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   input: { color: colors.text, flex: 1, minWidth: 0, outlineStyle: 'solid', outlineWidth: 0, padding: 0 },
   cover: { backgroundColor: colors.surface, flex: 1, pointerEvents: 'none' },
+  counter: { flexShrink: 0 },
   extras: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   extrasBelow: { justifyContent: 'space-between', paddingBottom: spacing.md },
 });

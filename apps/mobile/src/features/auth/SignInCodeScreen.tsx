@@ -8,7 +8,7 @@ import { Button, CodeField, ErrorNotice, ResendCodeButton, Screen, Text, useToas
 import type { ScreenProps } from '../../routes';
 import { Mascot } from '../../sprites';
 import { joinSentences } from '../../text';
-import { spacing } from '../../theme';
+import { spacing, useSizeClassValue } from '../../theme';
 import { useSendCode, useVerifyCode } from './queries';
 
 export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>) {
@@ -16,6 +16,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
   const { t } = useTranslation('auth');
   const offlineReason = useOfflineReason();
   const describeError = useDescribeError();
+  const mascotScale = useSizeClassValue({ compact: 2, regular: 3, wide: 6 });
   const showToast = useToast();
   const sendCode = useSendCode();
   const verifyCode = useVerifyCode(email);
@@ -59,7 +60,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
       }
     >
       <View style={styles.intro}>
-        <Mascot scale={3} />
+        <Mascot scale={mascotScale} />
         <Text variant="title" align="center">
           {t('code.title')}
         </Text>

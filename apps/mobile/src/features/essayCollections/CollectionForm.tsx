@@ -19,7 +19,7 @@ import {
   TextSizeButton,
 } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useIsCompact } from '../../theme';
+import { spacing, useIsCompact, useIsSmallPhone, useSizeClassValue } from '../../theme';
 import { ChapterPicker } from './ChapterPicker';
 import {
   findFieldErrors,
@@ -44,6 +44,8 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
   const isCompact = useIsCompact();
+  const isSmallPhone = useIsSmallPhone();
+  const coverWidth = useSizeClassValue({ compact: 100, regular: 132, wide: 200 });
   const save = useSaveEssayCollection(collection);
   const [editedFields, setEditedFields] = useState(initialFields);
   const [hasChanges, setHasChanges] = useState(false);
@@ -108,8 +110,13 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
       }
     >
       <View style={styles.preview}>
-        <ClothCover title={fields.title} language={fields.language} seed={collection?.id ?? ''} style={styles.cover} />
-        <View style={[styles.summary, isCompact && styles.compactSummary]}>
+        <ClothCover
+          title={fields.title}
+          language={fields.language}
+          seed={collection?.id ?? ''}
+          style={{ width: coverWidth }}
+        />
+        <View style={[styles.summary, isCompact && !isSmallPhone && styles.stackedSummary]}>
           <Text variant="heading">{t('chapterCount', { count: chapters.length })}</Text>
           <Text variant="caption" color="textMuted">
             {t('description')}
@@ -139,8 +146,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xl },
-  cover: { width: 132 },
   summary: { flexBasis: 160, flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  compactSummary: { flexBasis: '100%' },
+  stackedSummary: { flexBasis: '100%' },
   group: { gap: spacing.sm },
 });

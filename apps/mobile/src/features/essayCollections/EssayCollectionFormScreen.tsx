@@ -1,11 +1,11 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ClothCover, COVER_ASPECT_RATIO, EmptyState, QueryState, Screen, Skeleton } from '../../components';
 import { useLanguage } from '../../locales';
 import type { ScreenProps } from '../../routes';
+import { useIsWide } from '../../theme';
 import { getCollectionFields, suggestFields } from './collection';
 import { CollectionForm } from './CollectionForm';
 import { useEssayCollection, useFinishedEssays } from './queries';
@@ -25,6 +25,7 @@ const skeleton = (
 export function EssayCollectionFormScreen({ route, navigation }: ScreenProps<'EssayCollectionForm'>) {
   const { t } = useTranslation('essayCollections');
   const uiLanguage = useLanguage();
+  const isWide = useIsWide();
   const collectionId = route.params?.collectionId;
   const collectionQuery = useEssayCollection(collectionId);
   const essaysQuery = useFinishedEssays();
@@ -46,7 +47,14 @@ export function EssayCollectionFormScreen({ route, navigation }: ScreenProps<'Es
       <QueryState<unknown> query={isAwaitingCollection ? collectionQuery : essaysQuery} skeleton={skeleton}>
         {() => (
           <EmptyState
-            art={<ClothCover title={t('defaultTitle')} language={uiLanguage} seed="" style={styles.cover} />}
+            art={
+              <ClothCover
+                title={t('defaultTitle')}
+                language={uiLanguage}
+                seed=""
+                style={{ width: isWide ? 240 : 160 }}
+              />
+            }
             title={t('empty.title')}
             message={t('empty.message')}
             action={{ label: t('empty.action'), icon: Mic, onPress: () => navigation.replace('NewEssay') }}
@@ -56,7 +64,3 @@ export function EssayCollectionFormScreen({ route, navigation }: ScreenProps<'Es
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { width: 160 },
-});

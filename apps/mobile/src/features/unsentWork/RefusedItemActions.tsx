@@ -9,7 +9,7 @@ import { useDevice, type FilePath } from '../../device';
 import { useAppNavigation } from '../../routes';
 import { useAccountStorage } from '../../session';
 import { useSyncQueue, type SyncItem } from '../../sync';
-import { spacing } from '../../theme';
+import { spacing, useIsCompact } from '../../theme';
 import { isRecoverable } from './syncIssues';
 
 export function RefusedItemActions({ item }: { item: SyncItem }) {
@@ -36,21 +36,29 @@ export function RefusedItemActions({ item }: { item: SyncItem }) {
     if (content?.type === 'audio') await mediaCache.remove(content.mediaKey);
   }
 
+  // Wrapped rows fill the width, so that no button is left on a ragged last row.
+  const buttonProps = { size: 'small', style: useIsCompact() && styles.growing } as const;
+
   return (
     <>
       <View style={styles.actions}>
         {isRecoverable(item) && (
           <Button
-            size="small"
+            {...buttonProps}
             label={t('keepInNewEssay')}
             onPress={() => navigation.push('NewEssay', { recoveredRecordId: item.record.id })}
           />
         )}
         {item.status === 'rejected' && (
-          <Button variant="secondary" size="small" label={t('sendAgain')} onPress={() => queue.retry(item.id)} />
+          <Button variant="secondary" {...buttonProps} label={t('sendAgain')} onPress={() => queue.retry(item.id)} />
         )}
-        <Button variant="secondary" size="small" label={t('common:share')} onPress={() => share.mutate()} />
-        <Button variant="secondary" size="small" label={t('discard.action')} onPress={() => setIsConfirming(true)} />
+        <Button variant="secondary" {...buttonProps} label={t('common:share')} onPress={() => share.mutate()} />
+        <Button
+          variant="secondary"
+          {...buttonProps}
+          label={t('discard.action')}
+          onPress={() => setIsConfirming(true)}
+        />
       </View>
       <ErrorNotice error={share.error} />
       <ConfirmDialog
@@ -68,4 +76,5 @@ export function RefusedItemActions({ item }: { item: SyncItem }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  growing: { flexGrow: 1 },
 });

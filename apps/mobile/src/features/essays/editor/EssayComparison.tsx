@@ -11,6 +11,7 @@ import { colors, spacing } from '../../../theme';
 import type { Essay } from '../essay';
 import { useEssayComparison } from '../queries';
 import { findStartingClipIds, getOwnWordsPercentage } from './comparison';
+import { EssayPageCard } from './EssayPageCard';
 
 export function EssayComparison({ essay }: { essay: Essay }) {
   const { t } = useTranslation('essays');
@@ -35,7 +36,7 @@ export function EssayComparison({ essay }: { essay: Essay }) {
               title={t('comparison.ownWords', { percentage: getOwnWordsPercentage(sourceOverlapRatio) })}
               message={t('comparison.explanation')}
             />
-            <Card variant="raised" style={styles.page}>
+            <EssayPageCard>
               <Text variant="heading" language={essay.language}>
                 {essay.title}
               </Text>
@@ -52,7 +53,7 @@ export function EssayComparison({ essay }: { essay: Essay }) {
                   )}
                 </View>
               ))}
-            </Card>
+            </EssayPageCard>
           </>
         );
       }}
@@ -116,7 +117,6 @@ function HearItButton({ audioKey, number }: { audioKey: string; number: number }
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: spacing.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   added: { backgroundColor: colors.successTint, textDecorationLine: 'underline' },
   removed: { backgroundColor: colors.dangerTint, textDecorationLine: 'line-through' },

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api';
-import { Card, Text, TextField, useAnnouncement } from '../../../components';
+import { Text, TextField, useAnnouncement } from '../../../components';
 import type { Language } from '../../../locales';
 import type { SyncedText } from '../../../sync';
-import { spacing } from '../../../theme';
+import { EssayPageCard } from './EssayPageCard';
 import { findTextError } from './textRules';
 
 interface EssayTextFieldsProps {
@@ -23,7 +22,7 @@ export function EssayTextFields({ title, body, language }: EssayTextFieldsProps)
   useAnnouncement(isWaiting ? t('editor.savedOffline') : null);
 
   return (
-    <Card variant="raised" style={styles.page}>
+    <EssayPageCard>
       <Text variant="caption" color={isWaiting ? 'warning' : 'textMuted'}>
         {t(isWaiting ? 'editor.savedOffline' : 'editor.hint')}
       </Text>
@@ -57,10 +56,6 @@ export function EssayTextFields({ title, body, language }: EssayTextFieldsProps)
         scrollEnabled={false}
         minHeight={240}
       />
-    </Card>
+    </EssayPageCard>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: spacing.md },
-});

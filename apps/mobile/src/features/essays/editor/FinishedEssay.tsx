@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ErrorNotice, Screen, Text, TextSizeButton, useToast } from '../../../components';
+import { Button, ErrorNotice, Screen, Text, TextSizeButton, useToast } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { colors, spacing } from '../../../theme';
 import { splitParagraphs, type Essay } from '../essay';
 import { useDuplicateEssay } from '../queries';
 import { EssayComparison } from './EssayComparison';
+import { EssayPageCard } from './EssayPageCard';
 import { EssayTabs, type EssayTab } from './EssayTabs';
 import { EssayToolbar, type EssayAction } from './EssayToolbar';
 import { PictureBookList } from './PictureBookList';
@@ -79,7 +80,7 @@ export function FinishedEssay({ essay }: { essay: Essay }) {
 
 function EssayPage({ essay: { title, storytellerName, body, language } }: { essay: Essay }) {
   return (
-    <Card variant="raised" style={styles.page}>
+    <EssayPageCard>
       <View style={styles.heading}>
         <Text variant="title" language={language} align="center">
           {title}
@@ -94,12 +95,11 @@ function EssayPage({ essay: { title, storytellerName, body, language } }: { essa
           {paragraph}
         </Text>
       ))}
-    </Card>
+    </EssayPageCard>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: spacing.lg },
-  heading: { gap: spacing.sm, paddingTop: spacing.md },
+  heading: { gap: spacing.sm, paddingBottom: spacing.xs, paddingTop: spacing.md },
   rule: { alignSelf: 'center', backgroundColor: colors.accent, height: 2, marginTop: spacing.sm, width: 48 },
 });

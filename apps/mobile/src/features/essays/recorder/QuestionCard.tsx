@@ -7,7 +7,7 @@ import { Button, Card, Sheet, Text, TextField, useAnnouncement } from '../../../
 import type { Language } from '../../../locales';
 import { Mascot } from '../../../sprites';
 import { countCharacters, normalizeText } from '../../../text';
-import { colors, spacing, useIsCompact } from '../../../theme';
+import { colors, spacing, useIsCompact, useIsWide } from '../../../theme';
 
 interface QuestionCardProps {
   question: string;
@@ -23,6 +23,7 @@ interface QuestionCardProps {
 export function QuestionCard({ question, language, isLocked, onSkip, onChoose, children }: QuestionCardProps) {
   const { t } = useTranslation('essays');
   const isCompact = useIsCompact();
+  const isWide = useIsWide();
   const [isWriting, setIsWriting] = useState(false);
   const [ownQuestion, setOwnQuestion] = useState('');
   const length = countCharacters(ownQuestion);
@@ -44,14 +45,14 @@ export function QuestionCard({ question, language, isLocked, onSkip, onChoose, c
 
   return (
     <View>
-      <Card variant="raised" backgroundColor={colors.successTint} style={styles.card}>
-        {!isCompact && <Mascot scale={2} />}
-        <Text variant="heading" language={language} style={styles.question}>
+      <Card variant="raised" backgroundColor={colors.successTint} style={[styles.card, isWide && styles.wideCard]}>
+        {!isCompact && <Mascot scale={isWide ? 4 : 2} />}
+        <Text variant={isWide ? 'title' : 'heading'} language={language} style={styles.question}>
           {question}
         </Text>
       </Card>
       {!isCompact && actions}
-      <View style={isCompact && styles.compactAnswer}>{children}</View>
+      <View style={[isCompact && styles.compactAnswer, isWide && styles.wideAnswer]}>{children}</View>
       {isCompact && actions}
       <Sheet
         visible={isWriting}
@@ -82,7 +83,9 @@ export function QuestionCard({ question, language, isLocked, onSkip, onChoose, c
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, minHeight: 96 },
+  wideCard: { gap: spacing.xxl },
   question: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  wideAnswer: { marginVertical: spacing.xxl },
   compactAnswer: { marginTop: spacing.lg },
 });

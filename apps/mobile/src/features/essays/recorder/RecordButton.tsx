@@ -31,9 +31,9 @@ export function RecordButton({ isRecording, disabled, onPress }: RecordButtonPro
         ]}
       >
         {isRecording ? (
-          <View style={styles.stopMark} />
+          <View style={[styles.stopMark, { width: size * 0.29 }]} />
         ) : (
-          <Mic color={colors.onPrimary} size={Math.round(size * 0.39)} />
+          <Mic color={colors.onPrimary} size={size * 0.39} />
         )}
       </Pressable>
     </View>
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   },
   pressed: { boxShadow: 'none', transform: [{ translateY: SHADOW_DEPTH }] },
   disabled: { opacity: 0.6 },
-  stopMark: { backgroundColor: colors.onPrimary, borderRadius: radius.sm, height: 36, width: 36 },
+  stopMark: { backgroundColor: colors.onPrimary, borderRadius: radius.sm, aspectRatio: 1 },
 });

@@ -1,14 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInputInstance, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import { Button, Card, ErrorNotice, Notice, Screen, Text, TextSizeButton } from '../../../components';
 import { useLanguage } from '../../../locales';
 import type { ScreenProps } from '../../../routes';
 import { Scene } from '../../../scenes';
 import { recordLanguagePreference, usePreference } from '../../../session';
-import { spacing, useIsCompact, useSizeClassValue } from '../../../theme';
+import { spacing, useIsCompact, useIsSmallPhone, useIsWide } from '../../../theme';
 import { EssayDetailsFields } from './EssayDetailsFields';
 import { ResumableEssayList } from './ResumableEssayList';
 import { useEssayDetailsForm } from './useEssayDetailsForm';
@@ -62,17 +62,15 @@ export function NewEssayScreen({ route, navigation }: ScreenProps<'NewEssay'>) {
 function Introduction() {
   const { t } = useTranslation('essays');
   const isCompact = useIsCompact();
-  const artStyle = useSizeClassValue<ViewStyle>({
-    compact: styles.compactArt,
-    regular: styles.art,
-    wide: styles.wideArt,
-  });
+  const isSmallPhone = useIsSmallPhone();
+  const isWide = useIsWide();
+  const isStacked = isCompact && !isSmallPhone;
   return (
-    <Card variant="raised" padded={false} style={!isCompact && styles.row}>
-      <View style={artStyle}>
+    <Card variant="raised" padded={false} style={!isStacked && styles.row}>
+      <View style={isStacked ? styles.stackedArt : [styles.art, isWide && styles.wideArt]}>
         <Scene name="grandmother" />
       </View>
-      <View style={[styles.texts, !isCompact && styles.fill]}>
+      <View style={[styles.texts, !isStacked && styles.fill, isWide && styles.wideTexts]}>
         <Text variant="heading">{t('start.heading')}</Text>
         <Text variant="caption" color="textMuted">
           {t('start.description')}
@@ -84,9 +82,10 @@ function Introduction() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  art: { minHeight: 128, width: 120 },
-  compactArt: { aspectRatio: 2 },
+  art: { minHeight: 128, width: '34%' },
+  stackedArt: { aspectRatio: 2 },
   wideArt: { minHeight: 220, width: 280 },
   texts: { gap: spacing.xs, justifyContent: 'center', padding: spacing.md },
+  wideTexts: { padding: spacing.xxl },
   fill: { flex: 1 },
 });

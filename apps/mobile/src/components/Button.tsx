@@ -1,7 +1,8 @@
 import { ActivityIndicator, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, layout, radius, spacing, useIsSmallPhone, useSizeMode, type ColorName } from '../theme';
+import { colors, layout, spacing, useIsSmallPhone, useSizeMode, type ColorName } from '../theme';
 import { useButtonRowItemStyle } from './ButtonRow';
+import { LIMITED_FONT_SCALE, useFontScale } from './FontScaleLimit';
 import type { Icon } from './Icon';
 import { keycapStyles } from './keycap';
 import { Text } from './Text';
@@ -41,6 +42,8 @@ export function Button({
 }: ButtonProps) {
   const { touchTarget, isSenior } = useSizeMode();
   const isSmallPhone = useIsSmallPhone();
+  // With very large text, the label needs the button's whole width.
+  const hasRoomForIcon = useFontScale() <= LIMITED_FONT_SCALE;
   const rowItemStyle = useButtonRowItemStyle();
   const isDisabled = disabled || Boolean(disabledReason);
   const isText = variant === 'text';
@@ -67,14 +70,16 @@ export function Button({
           styles.button,
           { backgroundColor: variants[variant].backgroundColor, minHeight: touchTarget },
           isKeycap && [keycapStyles.resting, { minHeight: touchTarget + spacing.xs }],
-          isPill && [styles.pill, { minHeight: touchTarget - spacing.sm }],
+          isPill && [styles.pill, { borderRadius: touchTarget / 2, minHeight: touchTarget - spacing.sm }],
           (isText || (isKeycap && isSmallPhone)) && styles.tight,
           isDisabled && !isText && keycapStyles.disabled,
           pressed && (isKeycap ? keycapStyles.pressed : styles.pressed),
         ]}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-        {!loading && LeadingIcon && <LeadingIcon color={colors[labelColor]} size={isPill && !isSenior ? 16 : 20} />}
+        {!loading && hasRoomForIcon && LeadingIcon && (
+          <LeadingIcon color={colors[labelColor]} size={isPill && !isSenior ? 16 : 20} />
+        )}
         <Text variant={isPill ? 'captionLabel' : 'label'} color={labelColor} align="center" style={styles.label}>
           {label}
         </Text>
@@ -93,7 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  pill: { borderColor: colors.outline, borderRadius: radius.pill, borderWidth: layout.outlineWidth },
+  pill: { borderColor: colors.outline, borderWidth: layout.outlineWidth },
   tight: { paddingHorizontal: spacing.sm },
   pressed: { opacity: 0.6 },
   label: { flexShrink: 1 },

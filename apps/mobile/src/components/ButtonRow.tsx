@@ -2,13 +2,12 @@ import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing, useSizeMode } from '../theme';
-import { useMaxFontScale } from './FontScaleLimit';
 
 const ItemStyleContext = createContext<ViewStyle | null>(null);
 
 /** Lays buttons out side by side at equal widths, and wraps them when the text size leaves no room. */
 export function ButtonRow({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, useMaxFontScale() ?? Infinity);
+  const { fontScale } = useWindowDimensions();
   const { isSenior, textScale } = useSizeMode();
   const minButtonWidth = (isSenior ? 132 : 112) * textScale * fontScale;
   return (

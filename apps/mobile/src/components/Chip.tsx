@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { languageTags, type Language } from '../locales';
 import { colors, radius, spacing, useIsSmallPhone, useSizeMode } from '../theme';
+import { useCaptionIconSize } from './FontScaleLimit';
 import type { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,6 +39,7 @@ export function Chip({
 }: ChipProps) {
   const { touchTarget, isSenior } = useSizeMode();
   const isSmallPhone = useIsSmallPhone();
+  const iconSize = useCaptionIconSize();
   const color = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function Chip({
       ]}
     >
       {leading}
-      {LeadingIcon && <LeadingIcon color={colors[color]} size={16} />}
+      {LeadingIcon && <LeadingIcon color={colors[color]} size={iconSize} />}
       <Text
         variant={isSenior ? 'label' : 'captionLabel'}
         color={color}
@@ -68,7 +70,7 @@ export function Chip({
       >
         {label}
       </Text>
-      {TrailingIcon && <TrailingIcon color={colors[color]} size={16} />}
+      {TrailingIcon && <TrailingIcon color={colors[color]} size={iconSize} />}
     </Touchable>
   );
 }
@@ -100,6 +102,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     justifyContent: 'center',
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
   },
   tight: { paddingHorizontal: spacing.sm },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline, useIsServerUnreachable } from '../api';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useIsCompact } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useChangeAnnouncement } from './useAnnouncement';
@@ -15,6 +15,8 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isServerUnreachable = useIsServerUnreachable();
+  const isCompact = useIsCompact();
+  const hasRoomForMessage = !(isOnline && isCompact);
   const isVisible = !isOnline || isServerUnreachable;
   const title = isOnline ? t('offline.unreachableTitle') : t('offline.title');
   useChangeAnnouncement(isVisible ? title : null);
@@ -25,7 +27,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       <View accessible role="status" style={styles.status}>
         <CloudOff color={colors.warning} size={18} />
         <Text variant="caption" color="warning" style={styles.message}>
-          <Text variant="captionLabel">{title}</Text> {t('offline.message')}
+          <Text variant="captionLabel">{title}</Text> {hasRoomForMessage && t('offline.message')}
         </Text>
       </View>
       {isOnline && (

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, layout, radius, spacing, useSizeMode } from '../theme';
+import { LIMITED_FONT_SCALE } from './FontScaleLimit';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +28,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
             onPress={() => onChange(option.value)}
             style={[styles.segment, { minHeight: touchTarget }, isSelected && styles.selected]}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+            >
               {option.label}
             </Text>
           </Touchable>

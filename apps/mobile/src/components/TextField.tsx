@@ -15,6 +15,7 @@ import type { Language } from '../locales';
 import { countCharacters, isSpacedKana } from '../text';
 import { colors, spacing, surfaces, useSizeMode, useTextStyle, type TextVariant } from '../theme';
 import { FieldError } from './FieldError';
+import { FontScaleLimit } from './FontScaleLimit';
 import type { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -84,8 +85,10 @@ export function TextField({
 
   const extras = (characterLimit !== undefined || accessory) && (
     <View style={[styles.extras, multiline && styles.extrasBelow]}>
-      {characterLimit === undefined ? <View /> : <CharacterCounter text={text} limit={characterLimit} />}
-      {accessory}
+      <FontScaleLimit>
+        {characterLimit === undefined ? <View /> : <CharacterCounter text={text} limit={characterLimit} />}
+        {accessory}
+      </FontScaleLimit>
     </View>
   );
 

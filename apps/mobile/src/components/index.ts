@@ -10,7 +10,7 @@ export { DiscardChangesDialog } from './DiscardChangesDialog';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice, ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';
-export { FontScaleLimit } from './FontScaleLimit';
+export { FontScaleLimit, useCaptionIconSize, useFontScale } from './FontScaleLimit';
 export type { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { LanguagePicker } from './LanguagePicker';

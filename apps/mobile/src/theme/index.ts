@@ -5,6 +5,7 @@ export {
   radius,
   spacing,
   surfaces,
+  useHasLargeText,
   useIsCompact,
   useIsSmallPhone,
   useIsWide,

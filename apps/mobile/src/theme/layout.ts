@@ -28,6 +28,12 @@ export const surfaces = StyleSheet.create({
 
 const COMPACT_WIDTH = 340;
 const WIDE_WIDTH = 600;
+const LARGE_FONT_SCALE = 1.4;
+
+/** True when the system text is too large for half of a phone's width, or to share a row with decoration. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+}
 
 /** True on a narrow phone or with large system text, where items that share a row should stack. */
 export function useIsCompact(): boolean {

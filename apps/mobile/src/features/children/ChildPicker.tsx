@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     minHeight: 58,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   tightChild: { paddingRight: spacing.sm },
   wideChild: { minHeight: 80 },

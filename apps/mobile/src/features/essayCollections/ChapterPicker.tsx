@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconButton, Row, RowGroup, Section, Text } from '../../components';
+import { Card, FontScaleLimit, IconButton, Row, RowGroup, Section, Text } from '../../components';
 import { colors, spacing } from '../../theme';
 import { moveItem } from '../essays';
 import type { FinishedEssay } from './collection';
@@ -35,9 +35,11 @@ export function ChapterPicker({ essays, chapters, onChange }: ChapterPickerProps
         return (
           <Card key={id} padded={false}>
             <View style={styles.header}>
-              <Text variant="captionLabel" color="link" style={styles.number}>
-                {t('chapterNumber', { number: index + 1 })}
-              </Text>
+              <FontScaleLimit>
+                <Text variant="captionLabel" color="link" style={styles.number}>
+                  {t('chapterNumber', { number: index + 1 })}
+                </Text>
+              </FontScaleLimit>
               <IconButton
                 icon={ArrowUp}
                 label={t('chapters.moveUp', { title })}

@@ -1,23 +1,19 @@
 import Speech from 'lucide-react-native/icons/speech';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Screen, Section } from '../../components';
 import { useLanguage } from '../../locales';
 import type { ScreenProps } from '../../routes';
-import { spacing, useIsWide } from '../../theme';
+import { spacing, useHasLargeText, useIsWide } from '../../theme';
 import { listTales, traditionOrders } from './catalog';
 import { FeaturedTale } from './FeaturedTale';
 import { TaleCard } from './TaleCard';
 
-/** Beyond this text scale a title no longer fits half of a phone's width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
-
 export function FairyTalesScreen({ navigation }: ScreenProps<'FairyTales'>) {
   const { t } = useTranslation(['fairyTales', 'narration']);
   const language = useLanguage();
-  const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const hasPairedSections = useIsWide() && !isStacked;
   const openTale = (taleId: string) => navigation.navigate('FairyTalePlayer', { taleId });
 

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useIsCompact, useIsSmallPhone } from '../../theme';
+import { spacing, useHasLargeText, useIsCompact, useIsSmallPhone } from '../../theme';
 import { useChildren } from '../children';
 import { UnsentWorkBanner } from '../unsentWork';
 import { HomeHeader } from './HomeHeader';
 import { ModeTile } from './ModeTile';
 import { RecentBooks } from './RecentBooks';
-
-/** From this font scale, a tile's text no longer fits half the screen. */
-const STACKED_FONT_SCALE = 1.4;
 
 export function HomeScreen() {
   const { t } = useTranslation('home');
@@ -20,7 +17,7 @@ export function HomeScreen() {
   useChildren();
   const isCompact = useIsCompact();
   const isSmallPhone = useIsSmallPhone();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
 
   return (

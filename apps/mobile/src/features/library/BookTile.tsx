@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClothCover, COVER_ASPECT_RATIO, IconButton, PictureCover, Skeleton, Text, Touchable } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { openItem } from './itemRoutes';
 import type { LibraryItem } from './libraryFilter';
 import { useItemLabels } from './useItemLabels';
@@ -19,6 +19,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
   const { t } = useTranslation('library');
   const navigation = useAppNavigation();
   const { title, subtitle, badge } = useItemLabels(item);
+  const lineCount = useHasLargeText() ? 4 : 2;
   const coverProps = { seed: item.id, badge, badgeTone: item.status === 'failed' ? ('danger' as const) : undefined };
 
   return (
@@ -33,7 +34,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
             {title}
           </Text>
           {onOpenMenu && (
-            <Text variant="caption" color="textMuted" numberOfLines={2}>
+            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
               {subtitle}
             </Text>
           )}

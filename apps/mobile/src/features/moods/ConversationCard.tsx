@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
 import { Mascot } from '../../sprites';
-import { colors, radius, spacing } from '../../theme';
+import { colors, radius, spacing, useHasLargeText } from '../../theme';
 import type { Mood } from './report';
 
 /** A question for the guardian to ask the child about the period's top mood. */
 export function ConversationCard({ mood }: { mood: Mood }) {
   const { t } = useTranslation('moods');
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.card}>
-      <Mascot scale={2} />
+      {!hasLargeText && <Mascot scale={2} />}
       <View style={styles.texts}>
         <Text role="heading" variant="captionLabel" color="link">
           {t('question.title')}

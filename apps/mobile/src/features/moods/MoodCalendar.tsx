@@ -60,7 +60,7 @@ function Day({ date, moods }: { date: string; moods: Mood[] }) {
   if (!lastMood) {
     return (
       <View aria-hidden style={styles.emptyDay}>
-        <Text variant="caption" color="textMuted" allowFontScaling={false}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {dayjs(date).date()}
         </Text>
       </View>

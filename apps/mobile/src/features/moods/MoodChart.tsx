@@ -24,7 +24,7 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
     frontColor: count > 0 ? moodColors[mood] : colors.hairline,
     barBorderWidth: count > 0 ? layout.outlineWidth : 0,
     topLabelComponent: () => (
-      <Text variant="label" color={count > 0 ? 'text' : 'textMuted'} allowFontScaling={false}>
+      <Text variant="label" color={count > 0 ? 'text' : 'textMuted'} maxFontSizeMultiplier={1.15}>
         {count}
       </Text>
     ),

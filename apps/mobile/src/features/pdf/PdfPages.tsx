@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, IconButton, Notice, Text } from '../../components';
+import { EmptyState, FontScaleLimit, IconButton, Notice, Text } from '../../components';
 import { type FilePath, useDevice } from '../../device';
 import { colors, layout, spacing } from '../../theme';
 
@@ -42,9 +42,11 @@ export function PdfPages({ path, title }: PdfPagesProps) {
             />
           </View>
           <View style={styles.toolbar}>
-            <Text variant="captionLabel" color="textMuted">
-              {position && t('position', { number: position.pageIndex + 1, total: position.pageCount })}
-            </Text>
+            <FontScaleLimit>
+              <Text variant="captionLabel" color="textMuted">
+                {position && t('position', { number: position.pageIndex + 1, total: position.pageCount })}
+              </Text>
+            </FontScaleLimit>
             <IconButton icon={ExternalLink} label={t('openExternally')} onPress={() => openExternally.mutate()} />
           </View>
         </>

@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components';
 import { formatDate, useLanguage } from '../../locales';
 import { Mascot } from '../../sprites';
-import { colors, spacing } from '../../theme';
+import { colors, spacing, useHasLargeText } from '../../theme';
 import { useAccountProfile } from './queries';
 
 export function AccountCard() {
   const { t } = useTranslation('settings');
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const profile = useAccountProfile().data;
   return (
     <Card variant="raised" backgroundColor={colors.primaryTint} style={styles.card}>
-      <Mascot scale={2} />
+      {!hasLargeText && <Mascot scale={2} />}
       <View style={styles.texts}>
-        <Text variant="label" language={profile?.email ? 'en' : undefined} numberOfLines={2}>
+        <Text variant="label" language={profile?.email ? 'en' : undefined}>
           {profile?.email ?? t('account.unnamed')}
         </Text>
         {profile && (

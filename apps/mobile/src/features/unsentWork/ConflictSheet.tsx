@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Card, Sheet, Text } from '../../components';
+import { Button, Card, Sheet, Text, useFontScale } from '../../components';
 import type { Language } from '../../locales';
 import { keepLocalText, useSyncQueue, type SyncItem } from '../../sync';
 import { spacing } from '../../theme';
@@ -17,6 +17,7 @@ interface ConflictSheetProps {
 export function ConflictSheet({ item, language, visible, onClose }: ConflictSheetProps) {
   const { t } = useTranslation('unsentWork');
   const queue = useSyncQueue();
+  const maxTextHeight = 180 * useFontScale();
   const content = queue.getContent(item);
   const [localText, remoteText] = skipCommonStart(content?.type === 'text' ? content.text : '', item.remoteText ?? '');
   const versions = [
@@ -31,7 +32,7 @@ export function ConflictSheet({ item, language, visible, onClose }: ConflictShee
           <Text variant="captionLabel" color="textMuted">
             {t(`conflict.${name}.title`)}
           </Text>
-          <ScrollView nestedScrollEnabled tabIndex={0} style={styles.text}>
+          <ScrollView nestedScrollEnabled tabIndex={0} style={{ maxHeight: maxTextHeight }}>
             <Text language={language}>{text || t('emptyText')}</Text>
           </ScrollView>
           <Button variant="secondary" label={t(`conflict.${name}.keep`)} onPress={keep} />
@@ -43,5 +44,4 @@ export function ConflictSheet({ item, language, visible, onClose }: ConflictShee
 
 const styles = StyleSheet.create({
   version: { gap: spacing.md },
-  text: { maxHeight: 180 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOfflineReason } from '../../../api';
-import { Button, Row, RowGroup, Sheet, type Icon } from '../../../components';
+import { Button, FontScaleLimit, Row, RowGroup, Sheet, type Icon } from '../../../components';
 import { useAppNavigation } from '../../../routes';
 import { useSyncQueue } from '../../../sync';
 import { spacing } from '../../../theme';
@@ -45,8 +45,10 @@ export function EssayToolbar({ essayId, actions }: { essayId: string; actions: E
 
   return (
     <View style={styles.toolbar}>
-      <Button variant="text" icon={Volume2} label={t('editor.readAloud')} onPress={readAloud} />
-      <Button variant="text" icon={Ellipsis} label={t('common:more')} onPress={() => setIsOpen(true)} />
+      <FontScaleLimit>
+        <Button variant="text" icon={Volume2} label={t('editor.readAloud')} onPress={readAloud} />
+        <Button variant="text" icon={Ellipsis} label={t('common:more')} onPress={() => setIsOpen(true)} />
+      </FontScaleLimit>
       <Sheet visible={isOpen} title={t('editor.title')} onClose={() => setIsOpen(false)} onHidden={runChosenAction}>
         <RowGroup>
           {actions.map((action) => (

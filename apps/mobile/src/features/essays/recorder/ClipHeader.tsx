@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMediaPlayback } from '../../../api';
-import { ErrorNotice, IconButton, Text, useChangeAnnouncement } from '../../../components';
+import { ErrorNotice, IconButton, Text, useCaptionIconSize, useChangeAnnouncement } from '../../../components';
 import { formatDuration } from '../../../locales';
 import { colors, radius, spacing, useSizeMode } from '../../../theme';
 import type { Clip } from '../clips';
@@ -67,6 +67,7 @@ function RecordedClipHeader({ audioKey, ...props }: ClipHeaderProps & { audioKey
 function ClipTitle({ clip, number }: ClipHeaderProps) {
   const { t } = useTranslation('essays');
   const { icon: StateIcon, color } = stateMarks[clip.state];
+  const iconSize = useCaptionIconSize();
   const title = t('clip.title', { number });
   const stateLabel = t(`clip.state.${clip.state}`);
   useChangeAnnouncement(`${title}, ${stateLabel}`);
@@ -74,7 +75,7 @@ function ClipTitle({ clip, number }: ClipHeaderProps) {
     <View accessible style={styles.titles}>
       <Text variant="label">{clip.durationSec > 0 ? `${title} · ${formatDuration(clip.durationSec)}` : title}</Text>
       <View style={styles.state}>
-        <StateIcon color={colors[color]} size={16} />
+        <StateIcon color={colors[color]} size={iconSize} />
         <Text variant="caption" color={color} style={styles.stateText}>
           {stateLabel}
         </Text>

@@ -11,7 +11,6 @@ import type { Narrator } from '../playback/narrator';
 
 /** Stored audio loads within the delay, so the status does not flash between pages, also under reduced motion. */
 const DELAYED_FADE = FadeIn.delay(400).reduceMotion(ReduceMotion.Never);
-const MAX_TEXT_SCALE = 1.15;
 
 export interface ModeProps {
   narrator: Narrator;
@@ -31,20 +30,14 @@ export function ModeBar({ narrator, isSilent, onChangeSilent }: ModeProps) {
       {(isLoading || isDeviceVoice) && (
         <Animated.View entering={DELAYED_FADE} style={styles.status}>
           {isLoading && <ActivityIndicator aria-hidden color={colors.nightTextMuted} size="small" />}
-          <Text
-            variant="caption"
-            color="nightTextMuted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-            style={styles.statusText}
-          >
+          <Text variant="caption" color="nightTextMuted" numberOfLines={2} style={styles.statusText}>
             {t(isLoading ? 'player.preparingVoice' : 'player.deviceVoice')}
           </Text>
         </Animated.View>
       )}
       <Touchable hitSlop={spacing.sm} onPress={() => onChangeSilent(!isSilent)} style={styles.toggle}>
         <ModeIcon color={colors.nightText} size={16} />
-        <Text variant="captionLabel" color="nightText" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <Text variant="captionLabel" color="nightText">
           {t(isSilent ? 'player.readToMe' : 'player.readByMyself')}
         </Text>
       </Touchable>

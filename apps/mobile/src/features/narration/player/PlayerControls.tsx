@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Touchable, useChangeAnnouncement } from '../../../components';
+import { FontScaleLimit, Touchable, useChangeAnnouncement } from '../../../components';
 import { colors, layout, radius, spacing, useIsCompact } from '../../../theme';
 import { selectBook } from '../playback/narratorState';
 import { controlStyles } from './controlStyles';
@@ -28,7 +28,9 @@ export function PlayerControls(props: ModeProps) {
 
   return (
     <View style={[styles.controls, isCompact && styles.compact]}>
-      <ModeBar {...props} />
+      <FontScaleLimit>
+        <ModeBar {...props} />
+      </FontScaleLimit>
       <PageProgress pageIndex={pageIndex} pageCount={pageCount} />
       <View style={styles.buttons}>
         {!isSilent && <SpeedButton />}

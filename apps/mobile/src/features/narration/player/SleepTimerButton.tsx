@@ -7,7 +7,7 @@ import { OptionSheet, Text, Touchable, useCountdown } from '../../../components'
 import { colors } from '../../../theme';
 import type { Narrator } from '../playback/narrator';
 import { selectNextBook } from '../playback/narratorState';
-import { controlStyles } from './controlStyles';
+import { controlStyles, MAX_LABEL_FONT_SCALE } from './controlStyles';
 
 const DURATIONS_MINUTES = [5, 10, 15, 30];
 
@@ -31,7 +31,7 @@ export function SleepTimerButton({ narrator }: { narrator: Narrator }) {
           size={22}
         />
         {sleepTimer && (
-          <Text variant="captionLabel" color="highlight" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <Text variant="captionLabel" color="highlight" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {t('sleepTimer.remaining', { minutes: remainingMinutes })}
           </Text>
         )}

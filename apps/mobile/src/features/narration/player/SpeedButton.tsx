@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet, Text, Touchable } from '../../../components';
 import { usePreference } from '../../../session';
 import { ratePreference } from '../playback/useNarrator';
-import { controlStyles } from './controlStyles';
+import { controlStyles, MAX_LABEL_FONT_SCALE } from './controlStyles';
 
 const SPEEDS = [
   { rate: 0.75, name: 'slow' },
@@ -28,7 +28,12 @@ export function SpeedButton() {
         onPress={() => setIsSheetVisible(true)}
         style={controlStyles.button}
       >
-        <Text variant="label" color={rate === 1 ? 'nightText' : 'highlight'} language="en" maxFontSizeMultiplier={1.15}>
+        <Text
+          variant="label"
+          color={rate === 1 ? 'nightText' : 'highlight'}
+          language="en"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {formatRate(rate)}
         </Text>
       </Touchable>

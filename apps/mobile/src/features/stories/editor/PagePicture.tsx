@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaImage, useIsOnline } from '../../../api';
-import { Button, Text, Touchable } from '../../../components';
+import { Button, FontScaleLimit, Text, Touchable } from '../../../components';
 import { Mascot } from '../../../sprites';
 import { colors, layout, radius, spacing, useIsCompact, useIsWide } from '../../../theme';
 import { PaintingPlaceholder } from '../PaintingPlaceholder';
@@ -53,7 +53,11 @@ export function PagePicture({ storyId, page, height, isEditable }: PagePicturePr
               }
               style={StyleSheet.absoluteFill}
             />
-            {isEditable && <RedrawButton storyId={storyId} page={page} />}
+            {isEditable && (
+              <FontScaleLimit>
+                <RedrawButton storyId={storyId} page={page} />
+              </FontScaleLimit>
+            )}
           </>
         )}
       </View>

@@ -1,12 +1,12 @@
 import { moodValues, type Schemas } from '@dotori/api-types';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Section, Text } from '../../../components';
 import { useDevice } from '../../../device';
 import { MoodFace } from '../../../sprites';
-import { colors, moodTints, radius, spacing, useIsWide } from '../../../theme';
+import { colors, moodTints, radius, spacing, useHasLargeText, useIsWide } from '../../../theme';
 
 type Mood = Schemas['Mood'];
 
@@ -19,7 +19,7 @@ interface MoodPickerProps {
 export function MoodPicker({ childName, selectedMood, onSelect }: MoodPickerProps) {
   const { t } = useTranslation(['stories', 'common']);
   const { haptics } = useDevice();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const isWide = useIsWide();
   const question = t('form.moodQuestion', { name: childName });
 
@@ -40,7 +40,7 @@ export function MoodPicker({ childName, selectedMood, onSelect }: MoodPickerProp
               padded={false}
               backgroundColor={isSelected ? moodTints[mood] : undefined}
               onPress={() => selectMood(mood)}
-              style={[styles.tile, isWide && styles.wideTile, { flexBasis: fontScale > 1.4 ? '45%' : '30%' }]}
+              style={[styles.tile, isWide && styles.wideTile, { flexBasis: hasLargeText ? '45%' : '30%' }]}
             >
               <MoodFace mood={mood} scale={isWide ? 5 : 3} />
               <Text variant="captionLabel" align="center">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ClothCover, QueryState, Screen, Text } from '../../../components';
 import type { ScreenProps } from '../../../routes';
-import { colors, spacing } from '../../../theme';
+import { colors, spacing, useHasLargeText } from '../../../theme';
 import { useEssay } from '../../essays';
 import { storyFormSkeleton, StoryFormLoader } from './StoryFormLoader';
 
@@ -28,9 +28,12 @@ export function StoryFromEssayScreen({ route }: ScreenProps<'StoryFromEssay'>) {
 
 function EssaySummary({ essay }: { essay: Schemas['Essay'] }) {
   const { t } = useTranslation('stories');
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="raised" backgroundColor={colors.successTint} style={styles.card}>
-      <ClothCover title={essay.title} language={essay.language} seed={essay.id} style={styles.cover} />
+      {!hasLargeText && (
+        <ClothCover title={essay.title} language={essay.language} seed={essay.id} style={styles.cover} />
+      )}
       <View style={styles.texts}>
         <Text variant="heading" language={essay.language} numberOfLines={2}>
           {essay.title}

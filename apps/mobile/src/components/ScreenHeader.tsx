@@ -68,7 +68,7 @@ export function ScreenHeader({ title, titleLanguage, largeTitle, headerRight, ni
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', minHeight: 56, paddingHorizontal: spacing.xs },
   largeBar: { gap: spacing.md, marginTop: spacing.xs, paddingHorizontal: layout.gutter },
-  largeTitle: { flexGrow: 1 },
+  largeTitle: { flexGrow: 1, flexShrink: 0 },
   titleArea: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   spacer: { flexShrink: 1000 },
   title: { flexShrink: 1 },

@@ -35,7 +35,7 @@ export const essayCollections = {
   update: '保存',
   empty: {
     title: '人生之书，从一篇文章开始',
-    message: '每完成一篇文章，就能成为书中的一章。',
+    message: '完成的每篇文章，\n都可以成为书中的一章。',
     action: '讲一段往事',
   },
   pdf: {

@@ -76,14 +76,14 @@ export const essays = {
     },
     leave: {
       title: '还在录音',
-      message: '现在离开，已经讲的内容会保存下来。',
+      message: '现在离开，讲过的内容会保存。',
       confirmLabel: '保存并离开',
       cancelLabel: '继续录音',
     },
   },
   microphoneDenied: {
     title: '麦克风没有打开',
-    message: '要录下您的声音，请在手机设置里允许 Dotori 使用麦克风。',
+    message: '要录下您的声音，请在手机设置里\n允许 Dotori 使用麦克风。',
     type: '改用打字',
   },
   typing: {
@@ -156,16 +156,16 @@ export const essays = {
   },
   generating: {
     title: '正在写您的文章',
-    reading: '正在读您的话',
+    reading: '正在阅读您讲的内容',
     section: '第{{number}}部分，共{{total}}部分',
     promise: '我们只稍作整理，话还是您的话。',
     canLeave: '您可以先离开，写好后会放在书架上。',
   },
   failure: {
     title: '文章还没有写成',
-    timeout: '这次花的时间太长了。您讲的内容都还在。',
-    unavailable: '我们这边暂时写不了，不是您的问题。您讲的内容都还在。',
-    unusable: '草稿没有通过检查，我们没有采用。您讲的内容都还在。',
+    timeout: '这次花的时间太长了。\n您讲的内容都还在。',
+    unavailable: '是我们这边出了点问题。\n您讲的内容都还在。',
+    unusable: '草稿没有通过检查。\n您讲的内容都还在。',
     openRecorder: '回到录音',
     refineTitle: '这次没能重新润色。',
     refineMessage: '您的文章还是原样。',
@@ -216,7 +216,7 @@ export const essays = {
     restored: '已恢复以前的版本。',
     empty: {
       title: '还没有以前的版本',
-      message: '每次重新润色，之前的文字都会保存在这里。',
+      message: '每次重新润色，\n之前的文字都会保存在这里。',
     },
   },
   finish: {

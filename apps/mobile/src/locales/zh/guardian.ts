@@ -9,7 +9,7 @@ export const guardian = {
   verification: { title: '监护人验证', step: '第{{step}}步，共{{total}}步' },
   gate: {
     title: '请问是家长吗？',
-    message: '照片和心情报告仅限家长或监护人使用，请先回答两个问题。',
+    message: '照片和心情报告仅限家长或监护人使用，\n请先回答两个问题。',
     birthYear: '您的出生年份',
     birthYearPlaceholder: '4位数字',
     question: '{{multiplicand}} × {{multiplier}} 等于多少？',
@@ -32,7 +32,7 @@ export const guardian = {
   consent: {
     screenTitle: '照片使用授权',
     title: '让角色长得像家人',
-    message: '经您同意后，可以参考孩子或家长的照片来画插画。是否同意由您决定。',
+    message: '插画可以参考孩子或家长的照片来画，\n是否同意由您决定。',
     purpose: { title: '只用于您家的绘本', detail: '照片上传后仅供 Dotori 的 AI 绘制角色，不作他用。' },
     privacy: { title: '仅您的账号可见', detail: '其他用户无法看到，位置信息不会保存。' },
     deletion: { title: '可以随时撤回', detail: '在“设置”中撤回后，所有照片会在24小时内删除，已画好的插画会保留。' },

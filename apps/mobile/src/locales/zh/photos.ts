@@ -25,7 +25,7 @@ export const photos = {
     message: '经监护人同意后，角色可以画得像家人。',
     action: '同意使用照片',
   },
-  empty: { title: '还没有照片', message: '创作故事时添加的照片会保存在这里，下次还能用。', action: '创作故事' },
+  empty: { title: '还没有照片', message: '创作故事时添加的照片会保存在这里，\n下次还能用。', action: '创作故事' },
   retention: '照片删除后会立即消失，文件将在24小时内彻底清除。',
   deleteOne: { label: '删除{{name}}的照片', title: '删除这张照片？', message: '根据它画好的插画会保留在绘本里。' },
   deleteAll: {

@@ -11,7 +11,7 @@ export const unsentWork = {
   },
   empty: {
     title: '没有需要处理的内容',
-    message: '离线时创作的内容会在联网后自动上传。',
+    message: '离线时创作的内容，\n联网后会自动上传。',
   },
   storyText: '绘本中的文字',
   essayText: '文章中的文字',
@@ -35,7 +35,7 @@ export const unsentWork = {
   },
   orphaned: {
     title: '原内容已在其他设备上删除。',
-    message: '您在这里添加的内容仍保存在手机里。',
+    message: '您添加的内容还在手机里。',
   },
   keepInNewEssay: '存入新文章',
   sendAgain: '重新上传',

@@ -136,5 +136,5 @@ test('shows an error for an unknown tale', async () => {
 
   await renderPlayer(createFakeDevice(), 'unknown');
 
-  expect(screen.getByText(resources.en.errors.not_found.message)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This is no longer here' })).toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ export const children = {
   },
   appearance: {
     change: '見た目を選ぶ',
-    hint: '写真がなくても、この見た目に似せて絵を描きます。',
+    hint: '写真がなくても、\nこの姿に似せて描きます。',
     clear: 'おまかせにする',
     skinTone: '肌の色',
     hairColor: '髪の色',

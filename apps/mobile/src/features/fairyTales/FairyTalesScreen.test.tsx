@@ -11,7 +11,7 @@ import {
   restoreSpeech,
 } from '../../../test/narration';
 import { getCurrentRoute, renderScreen } from '../../../test/render';
-import { resources, type Language } from '../../locales';
+import type { Language } from '../../locales';
 import { FairyTalePlayerScreen } from './FairyTalePlayerScreen';
 import { FairyTalesScreen } from './FairyTalesScreen';
 import moonRabbit from './tales/moon-rabbit.json';

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, ErrorNotice, useFileExport } from '../../components';
 import type { ExportRequest } from '../../device';
+import { useIsCompact } from '../../theme';
 
 export function ArchiveActions({ archive }: { archive: ExportRequest }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { shareFile, saveFile, pendingMethod, error } = useFileExport();
 
   return (
@@ -21,7 +23,7 @@ export function ArchiveActions({ archive }: { archive: ExportRequest }) {
           onPress={() => shareFile(archive)}
         />
         <Button
-          icon={Download}
+          icon={isCompact ? undefined : Download}
           label={t('saveToDevice')}
           loading={pendingMethod === 'save'}
           onPress={() => saveFile(archive)}

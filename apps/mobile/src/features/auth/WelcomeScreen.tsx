@@ -21,7 +21,8 @@ const MIN_SCENE_HEIGHT_RATIO = 0.36;
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const isWide = useIsWide();
   const language = useLanguage();
   const [, setLanguage] = usePreference(uiLanguagePreference);
@@ -32,13 +33,26 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       bottomOffset={KEYBOARD_CLEARANCE}
       bounces={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isLandscape && styles.row]}
     >
       <ScreenStatusBar style="light" />
-      <View style={[styles.hero, { minHeight: insets.top + height * MIN_SCENE_HEIGHT_RATIO }]}>
+      <View
+        style={[
+          styles.hero,
+          isLandscape ? styles.sideHero : styles.topHero,
+          { minHeight: insets.top + height * MIN_SCENE_HEIGHT_RATIO },
+        ]}
+      >
         <Scene name="moonDinosaur" align="bottom" />
       </View>
-      <View style={[styles.panel, isWide && styles.widePanel, { marginBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.panel,
+          isWide && styles.widePanel,
+          isLandscape && styles.sidePanel,
+          { marginBottom: insets.bottom },
+        ]}
+      >
         <View style={styles.brand}>
           <Mascot scale={2} />
           <Text variant="title" language="en" style={styles.appName}>
@@ -59,14 +73,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: {
-    backgroundColor: colors.night,
-    borderBottomColor: colors.outline,
-    borderBottomWidth: layout.outlineWidth,
-    flexGrow: 1,
-  },
+  row: { flexDirection: 'row' },
+  hero: { backgroundColor: colors.night, borderColor: colors.outline, flexGrow: 1 },
+  topHero: { borderBottomWidth: layout.outlineWidth },
+  sideHero: { borderRightWidth: layout.outlineWidth },
   panel: { alignSelf: 'center', gap: spacing.md, maxWidth: layout.maxFormWidth, padding: layout.gutter, width: '100%' },
   widePanel: { gap: spacing.lg, paddingVertical: spacing.xxxl },
+  sidePanel: { paddingHorizontal: spacing.xxxl, width: '40%' },
   brand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, justifyContent: 'center' },
   appName: { fontSize: 36, lineHeight: 44 },
 });

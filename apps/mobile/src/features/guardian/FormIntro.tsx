@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components';
-import { spacing } from '../../theme';
+import { spacing, useSizeMode } from '../../theme';
+
+const MAX_WIDTH = 340;
 
 export function FormIntro({ title, message }: { title?: string; message: string }) {
+  const { textScale } = useSizeMode();
   return (
-    <View style={styles.intro}>
+    <View style={[styles.intro, { maxWidth: MAX_WIDTH * textScale }]}>
       {title !== undefined && (
         <Text variant="heading" align="center">
           {title}
@@ -19,5 +22,5 @@ export function FormIntro({ title, message }: { title?: string; message: string 
 }
 
 const styles = StyleSheet.create({
-  intro: { alignSelf: 'center', gap: spacing.sm, maxWidth: 340 },
+  intro: { alignSelf: 'center', gap: spacing.sm },
 });

@@ -6,15 +6,17 @@ import { colors, layout, radius, spacing, useSizeClassValue } from '../../theme'
 
 /** In sprite pixels. */
 const FRAME_SIZE = 38;
+const BADGE_SIZE = 14;
 
 /** The mascot with a badge that shows what it guards. */
 export function GuardianEmblem({ icon: BadgeIcon }: { icon: Icon }) {
   const scale = useSizeClassValue({ compact: 2, regular: 3, wide: 5 });
+  const badgeSize = BADGE_SIZE * scale;
   return (
     <View aria-hidden style={[styles.artFrame, { height: FRAME_SIZE * scale, width: FRAME_SIZE * scale }]}>
       <Mascot scale={scale} />
-      <View style={styles.badge}>
-        <BadgeIcon color={colors.text} size={20} strokeWidth={2.25} />
+      <View style={[styles.badge, { height: badgeSize, width: badgeSize }]}>
+        <BadgeIcon color={colors.text} size={badgeSize / 2} strokeWidth={2.25} />
       </View>
     </View>
   );
@@ -35,10 +37,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: layout.outlineWidth,
     bottom: 0,
-    height: 40,
     justifyContent: 'center',
     position: 'absolute',
-    right: -spacing.md,
-    width: 40,
+    right: -spacing.xs,
   },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../api';
 import { Button, ErrorNotice, QueryState, Screen } from '../../components';
+import { useIsCompact } from '../../theme';
 import { FormIntro } from './FormIntro';
 import { FormSkeleton } from './FormSkeleton';
 import { GateFields } from './GateFields';
@@ -18,6 +19,7 @@ import { useVerificationForm, VERIFICATION_STEPS } from './useVerificationForm';
 export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
   const { t } = useTranslation(['guardian', 'common']);
   const offlineReason = useOfflineReason();
+  const isCompact = useIsCompact();
   const form = useVerificationForm();
   const { step, isVerified } = form;
 
@@ -54,7 +56,7 @@ export function VerificationWizard({ onVerified }: { onVerified: () => void }) {
         <QueryState query={form.challenge} skeleton={<FormSkeleton />}>
           {(challenge) => (
             <>
-              <GuardianEmblem icon={ShieldCheck} />
+              {!isCompact && <GuardianEmblem icon={ShieldCheck} />}
               <FormIntro title={t('gate.title')} message={t('gate.message')} />
               <GateFields
                 challenge={challenge}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClothCover, COVER_ASPECT_RATIO, IconButton, PictureCover, Skeleton, Text, Touchable } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useHasLargeText } from '../../theme';
+import { spacing, useHasLargeText, useIsSmallPhone } from '../../theme';
 import { openItem } from './itemRoutes';
 import type { LibraryItem } from './libraryFilter';
 import { useItemLabels } from './useItemLabels';
@@ -20,6 +20,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
   const navigation = useAppNavigation();
   const { title, subtitle, badge } = useItemLabels(item);
   const lineCount = useHasLargeText() ? 4 : 2;
+  const isSmallPhone = useIsSmallPhone();
   const coverProps = { seed: item.id, badge, badgeTone: item.status === 'failed' ? ('danger' as const) : undefined };
 
   return (
@@ -30,7 +31,11 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
         style={styles.tile}
       >
         <View style={onOpenMenu && styles.captionBesideMenu}>
-          <Text variant={onOpenMenu ? 'label' : 'captionLabel'} language={item.language} numberOfLines={3}>
+          <Text
+            variant={onOpenMenu && !isSmallPhone ? 'label' : 'captionLabel'}
+            language={item.language}
+            numberOfLines={3}
+          >
             {title}
           </Text>
           {onOpenMenu && (

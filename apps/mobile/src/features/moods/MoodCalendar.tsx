@@ -75,7 +75,7 @@ function Day({ date, moods }: { date: string; moods: Mood[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   week: { flexDirection: 'row' },
   column: { alignItems: 'center', flex: 1 },
   emptyDay: {

@@ -5,19 +5,21 @@ import { BarChart } from 'react-native-gifted-charts';
 
 import { Card, Text } from '../../components';
 import { MoodFace } from '../../sprites';
-import { colors, layout, moodColors, radius, spacing, useIsCompact } from '../../theme';
+import { colors, layout, moodColors, radius, spacing, useIsCompact, useIsWide } from '../../theme';
 import type { MoodReport } from './report';
 
-const PLOT_HEIGHT = 96;
+const PHONE_SIZES = { plotHeight: 96, barWidth: 32, faceScale: 2 };
+const WIDE_SIZES = { plotHeight: 160, barWidth: 52, faceScale: 3 };
 const COUNT_LABEL_HEIGHT = 28;
-const BAR_WIDTH = 32;
 const EMPTY_BAR_HEIGHT = 4;
 
 export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
   const { t } = useTranslation(['moods', 'common']);
   const isCompact = useIsCompact();
+  const isWide = useIsWide();
+  const { plotHeight, barWidth, faceScale } = isWide ? WIDE_SIZES : PHONE_SIZES;
   const [width, setWidth] = useState(0);
-  const barSpacing = width / counts.length - BAR_WIDTH;
+  const barSpacing = width / counts.length - barWidth;
 
   const bars = counts.map(({ mood, count }) => ({
     value: count,
@@ -36,18 +38,18 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
       <View
         aria-hidden
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={[styles.plot, { paddingLeft: Math.max(barSpacing / 2, 0) }]}
+        style={[styles.plot, { height: plotHeight + COUNT_LABEL_HEIGHT, paddingLeft: Math.max(barSpacing / 2, 0) }]}
       >
         {width > 0 && (
           <BarChart
             data={bars}
             width={width}
-            height={PLOT_HEIGHT}
+            height={plotHeight}
             yAxisExtraHeight={COUNT_LABEL_HEIGHT}
             maxValue={Math.max(...counts.map(({ count }) => count))}
             noOfSections={1}
             minHeight={EMPTY_BAR_HEIGHT}
-            barWidth={BAR_WIDTH}
+            barWidth={barWidth}
             spacing={barSpacing}
             initialSpacing={0}
             endSpacing={0}
@@ -74,9 +76,9 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
             aria-label={t('chart.count', { mood: t(`common:mood.${mood}`), total: count })}
             style={styles.legendItem}
           >
-            <MoodFace mood={mood} scale={2} />
+            <MoodFace mood={mood} scale={faceScale} />
             {!isCompact && (
-              <Text variant="caption" align="center" allowFontScaling={false} style={styles.moodName}>
+              <Text variant="caption" align="center" allowFontScaling={false} style={!isWide && styles.moodName}>
                 {t(`common:mood.${mood}`)}
               </Text>
             )}
@@ -89,7 +91,7 @@ export function MoodChart({ counts }: { counts: MoodReport['counts'] }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-  plot: { height: PLOT_HEIGHT + COUNT_LABEL_HEIGHT, overflow: 'hidden' },
+  plot: { overflow: 'hidden' },
   legend: { flexDirection: 'row' },
   legendItem: { alignItems: 'center', flex: 1 },
   moodName: { fontSize: 12 },

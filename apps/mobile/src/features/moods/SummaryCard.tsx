@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components';
 import { MoodFace } from '../../sprites';
-import { colors, moodTints, spacing, useIsCompact } from '../../theme';
+import { colors, moodTints, spacing, useIsCompact, useIsSmallPhone } from '../../theme';
 import type { MoodReport } from './report';
 
 export function SummaryCard({ report }: { report: MoodReport }) {
   const { t } = useTranslation('moods');
   const isCompact = useIsCompact();
+  const isSmallPhone = useIsSmallPhone();
   const { topMoods, entryCount, streakDayCount } = report;
   const isTie = topMoods.length > 1;
   const title = isTie
@@ -21,7 +22,7 @@ export function SummaryCard({ report }: { report: MoodReport }) {
     <Card
       variant="raised"
       backgroundColor={isTie ? colors.surface : moodTints[topMoods[0]]}
-      style={[styles.card, !isCompact && topMoods.length <= 2 && styles.row]}
+      style={[styles.card, (!isCompact || isSmallPhone) && topMoods.length <= 2 && styles.row]}
     >
       <View style={styles.faces}>
         {topMoods.map((mood) => (

@@ -1,15 +1,37 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useDescribeError, useIsOnline } from '../../api';
-import { Card, ConfirmDialog, IconButton, Text } from '../../components';
+import { Card, ConfirmDialog, IconButton, Skeleton, Text } from '../../components';
 import { formatDate, useLanguage } from '../../locales';
-import { layout, spacing } from '../../theme';
+import { layout, spacing, useSizeMode } from '../../theme';
 import { PhotoImage } from './PhotoImage';
 import { useDeletePhoto, type Photo } from './queries';
 import { usePhotoName } from './usePhotoName';
+
+const CELL_WIDTH = 190;
+
+function useCellStyle(): StyleProp<ViewStyle> {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = CELL_WIDTH * fontScale * useSizeMode().textScale;
+  const columnCount = Math.max(1, Math.round(Math.min(width, layout.maxContentWidth) / cellWidth));
+  return [styles.cell, { width: `${100 / columnCount}%` }];
+}
+
+export function PhotoGridSkeleton() {
+  const cellStyle = useCellStyle();
+  return (
+    <View style={styles.grid}>
+      {[0, 1].map((index) => (
+        <View key={index} style={cellStyle}>
+          <Skeleton aspectRatio={0.75} />
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function PhotoGrid({ photos }: { photos: Photo[] }) {
   const { t } = useTranslation(['photos', 'common']);
@@ -19,8 +41,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }) {
   const getPhotoName = usePhotoName();
   const deletePhoto = useDeletePhoto();
   const [photoIdToDelete, setPhotoIdToDelete] = useState<string | null>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(1, Math.round(Math.min(width, layout.maxContentWidth) / (190 * fontScale)));
+  const cellStyle = useCellStyle();
 
   const closeDialog = () => {
     setPhotoIdToDelete(null);
@@ -30,7 +51,7 @@ export function PhotoGrid({ photos }: { photos: Photo[] }) {
   return (
     <View style={styles.grid}>
       {photos.map((photo) => (
-        <View key={photo.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <View key={photo.id} style={cellStyle}>
           <Card variant="raised" padded={false}>
             <View accessible role="img" aria-label={t('photoOf', { name: getPhotoName(photo) })}>
               <PhotoImage photo={photo} />

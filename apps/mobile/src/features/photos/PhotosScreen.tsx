@@ -3,23 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOfflineReason } from '../../api';
-import { EmptyState, Notice, QueryState, RowGroup, Screen, Skeleton } from '../../components';
+import { EmptyState, Notice, QueryState, RowGroup, Screen } from '../../components';
 import type { ScreenProps } from '../../routes';
 import { spacing } from '../../theme';
 import { useGuardian, useSetPhotoConsent } from '../guardian';
 import { DeleteAllPhotosRow } from './DeleteAllPhotosRow';
 import { GuardedDeletionRow } from './GuardedDeletionRow';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotoGrid, PhotoGridSkeleton } from './PhotoGrid';
 import { usePhotos, useUpdatePhotos } from './queries';
-
-function GridSkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton aspectRatio={0.75} style={styles.skeletonCard} />
-      <Skeleton aspectRatio={0.75} style={styles.skeletonCard} />
-    </View>
-  );
-}
 
 function SavedPhotos({ onCreateStory }: { onCreateStory: () => void }) {
   const { t } = useTranslation('photos');
@@ -35,7 +26,7 @@ function SavedPhotos({ onCreateStory }: { onCreateStory: () => void }) {
   return (
     <>
       <Notice tone="success" title={t('allowed.title')} message={t('allowed.message')} />
-      <QueryState query={photos} skeleton={<GridSkeleton />}>
+      <QueryState query={photos} skeleton={<PhotoGridSkeleton />}>
         {(savedPhotos) =>
           savedPhotos.length > 0 ? (
             <PhotoGrid photos={savedPhotos} />
@@ -63,7 +54,7 @@ export function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
 
   return (
     <Screen title={t('title')}>
-      <QueryState query={guardian} skeleton={<GridSkeleton />}>
+      <QueryState query={guardian} skeleton={<PhotoGridSkeleton />}>
         {({ hasPhotoConsent }) =>
           hasPhotoConsent ? (
             <SavedPhotos onCreateStory={() => navigation.navigate('NewStory')} />
@@ -85,7 +76,5 @@ export function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexDirection: 'row', gap: spacing.lg },
-  skeletonCard: { flex: 1 },
   actions: { marginTop: spacing.sm },
 });

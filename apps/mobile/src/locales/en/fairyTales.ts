@@ -2,7 +2,7 @@ export const fairyTales = {
   title: 'Fairy Tales',
   tonight: 'Tonight’s tale',
   continueListening: 'Continue listening',
-  length: 'About {{minutes}} min · {{pageCount}} pages',
+  length: '{{minutes}} min · {{pageCount}} pages',
   traditions: {
     korea: 'From Korea',
     china: 'From China',

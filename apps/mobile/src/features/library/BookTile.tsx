@@ -19,7 +19,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
   const { t } = useTranslation('library');
   const navigation = useAppNavigation();
   const { title, subtitle, badge } = useItemLabels(item);
-  const lineCount = useHasLargeText() ? 4 : 2;
+  const subtitleLineCount = useHasLargeText() ? 3 : 2;
   const isSmallPhone = useIsSmallPhone();
   const coverProps = { seed: item.id, badge, badgeTone: item.status === 'failed' ? ('danger' as const) : undefined };
 
@@ -39,7 +39,7 @@ export function BookTile({ item, onOpenMenu }: BookTileProps) {
             {title}
           </Text>
           {onOpenMenu && (
-            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
+            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}

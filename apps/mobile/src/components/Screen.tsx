@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout, SeniorMode, spacing, useIsWide } from '../theme';
+import { colors, layout, SeniorMode, spacing, useIsLandscape, useIsWide } from '../theme';
 import { FontScaleLimit } from './FontScaleLimit';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -44,6 +44,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isLandscape = useIsLandscape();
   const [footerHeight, setFooterHeight] = useState(0);
   const { isOverflowing, scrollProps } = useScrollOverflow();
   // On a tab's root screen, the tab bar covers the home indicator.
@@ -53,7 +54,7 @@ export function Screen({
     styles.content,
     padded && styles.padded,
     padded && isWide && styles.wideContent,
-    narrow && isWide && styles.narrow,
+    narrow && isWide && [styles.narrow, !isLandscape && styles.lowered],
   ];
   const backgroundColor = headerProps.night ? colors.night : colors.background;
 
@@ -116,7 +117,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg },
   padded: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs },
   wideContent: { gap: spacing.xxl, paddingTop: spacing.md },
-  narrow: { maxWidth: layout.maxFormWidth, paddingTop: 96 },
+  narrow: { maxWidth: layout.maxFormWidth },
+  lowered: { paddingTop: 96 },
   scrollEnd: { paddingBottom: spacing.xl },
   footerBar: { borderTopColor: 'transparent', borderTopWidth: 1 },
   dividedFooterBar: { borderTopColor: colors.hairline },

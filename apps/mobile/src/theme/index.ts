@@ -7,6 +7,7 @@ export {
   surfaces,
   useHasLargeText,
   useIsCompact,
+  useIsLandscape,
   useIsSmallPhone,
   useIsWide,
   useSizeClassValue,

@@ -53,6 +53,12 @@ export function useIsWide(): boolean {
   return width / fontScale >= WIDE_WIDTH;
 }
 
+/** True on a tablet that is held sideways. Phones stay in portrait. */
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= WIDE_WIDTH && width > height;
+}
+
 /** Picks the value for the window: see `useIsCompact` and `useIsWide`. */
 export function useSizeClassValue<Value>(values: { compact: Value; regular: Value; wide: Value }): Value {
   const isCompact = useIsCompact();

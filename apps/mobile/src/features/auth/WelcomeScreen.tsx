@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../routes';
 import { Scene } from '../../scenes';
 import { uiLanguagePreference, usePreference, useSession } from '../../session';
 import { Mascot } from '../../sprites';
-import { colors, layout, spacing, useIsWide } from '../../theme';
+import { colors, layout, spacing, useIsLandscape, useIsWide } from '../../theme';
 import { SocialSignInButtons } from '../socialSignIn';
 import { EmailForm } from './EmailForm';
 
@@ -21,8 +21,8 @@ const MIN_SCENE_HEIGHT_RATIO = 0.36;
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isWide = useIsWide();
   const language = useLanguage();
   const [, setLanguage] = usePreference(uiLanguagePreference);

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryState } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useIsWide } from '../../theme';
+import { spacing, useIsLandscape, useIsWide } from '../../theme';
 import { FormSkeleton } from './FormSkeleton';
 import { useGuardianLock } from './GuardianContext';
 import { GuardianEmblem } from './GuardianEmblem';
@@ -20,6 +20,7 @@ export function PinGate({ children }: { children: ReactNode }) {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isWide = useIsWide();
+  const isLandscape = useIsLandscape();
   const guardian = useGuardian();
   const { unlockState } = useGuardianLock();
 
@@ -29,7 +30,7 @@ export function PinGate({ children }: { children: ReactNode }) {
         if (!isVerified) return <VerificationInvitation onAccept={() => navigation.navigate('GuardianVerification')} />;
         if (unlockState !== 'locked') return children;
         return (
-          <View style={[styles.gate, isWide && styles.wideGate]}>
+          <View style={[styles.gate, isWide && !isLandscape && styles.lowered]}>
             <GuardianEmblem icon={Lock} />
             <UnlockForm title={t('unlock.title')} message={t('unlock.gateMessage')} autoFocus={isFocused} />
           </View>
@@ -41,5 +42,5 @@ export function PinGate({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   gate: { alignSelf: 'center', gap: spacing.lg, maxWidth: 400, paddingTop: spacing.xxl, width: '100%' },
-  wideGate: { paddingTop: 160 },
+  lowered: { paddingTop: 160 },
 });

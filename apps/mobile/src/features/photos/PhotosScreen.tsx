@@ -1,6 +1,6 @@
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useOfflineReason } from '../../api';
 import { EmptyState, Notice, QueryState, RowGroup, Screen } from '../../components';

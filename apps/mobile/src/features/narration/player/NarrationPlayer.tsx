@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { ScreenStatusBar } from '../../../components';
 import { definePreference, usePreference } from '../../../session';
-import { colors, layout, spacing } from '../../../theme';
+import { colors, layout, spacing, useIsLandscape } from '../../../theme';
 import type { NarratedBook, Playlist } from '../book';
 import { selectBook } from '../playback/narratorState';
 import { useNarrator } from '../playback/useNarrator';
@@ -31,6 +31,7 @@ interface NarrationPlayerProps {
 /** The whole screen of the bedtime player. */
 export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPlayerProps) {
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
   const [isSilent, setIsSilent] = usePreference(silentReadingPreference);
   const narrator = useNarrator(playlist, isSilent);
   const book = useStore(narrator.store, selectBook);
@@ -44,11 +45,15 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
     >
       <ScreenStatusBar style="light" />
       <PlayerHeader book={book} pageIndex={pageIndex} />
-      <PageSwipe onNext={narrator.goToNextPage} onPrevious={narrator.goToPreviousPage}>
+      <PageSwipe
+        onNext={narrator.goToNextPage}
+        onPrevious={narrator.goToPreviousPage}
+        style={isLandscape && [styles.spread, { marginTop: insets.top }]}
+      >
         <PageArt pageKey={pageKey} isShort={Boolean(accessory)}>
           {renderArt(book, pageIndex)}
         </PageArt>
-        <View style={[styles.column, styles.page]}>
+        <View style={[!isLandscape && styles.column, styles.page]}>
           {accessory}
           {isFinished ? (
             <EndPanel narrator={narrator} isSilent={isSilent} />
@@ -69,6 +74,7 @@ export function NarrationPlayer({ playlist, renderArt, accessory }: NarrationPla
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.night, flex: 1, overflow: 'hidden' },
   column: { alignSelf: 'center', maxWidth: layout.maxContentWidth, width: '100%' },
+  spread: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: 48, paddingTop: 80 },
   page: { flex: 1 },
   textFade: { bottom: 0, height: spacing.xl, left: 0, pointerEvents: 'none', position: 'absolute', right: 0 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, useIsCompact, useIsWide } from '../../../theme';
+import { colors, radius, useIsCompact, useIsLandscape, useIsWide } from '../../../theme';
 
 /** The pictures are square; a wider frame would crop their subjects. */
 const MAX_ASPECT_RATIO = 1.45;
@@ -32,11 +32,19 @@ interface PageArtProps {
 /** The page's picture. It darkens behind the header, so that the title stays legible, and fades into the text below. */
 export function PageArt({ pageKey, isShort, children }: PageArtProps) {
   const insets = useSafeAreaInsets();
+  const size = useArtSize(isShort);
+  const isLandscape = useIsLandscape();
+  const picture = (
+    <Animated.View key={pageKey} entering={FadeIn.duration(450)} style={StyleSheet.absoluteFill}>
+      {children}
+    </Animated.View>
+  );
+
+  // In landscape it stands beside the text and below the header, so it needs no shades.
+  if (isLandscape) return <View style={styles.sideFrame}>{picture}</View>;
   return (
-    <View style={[styles.frame, useArtSize(isShort)]}>
-      <Animated.View key={pageKey} entering={FadeIn.duration(450)} style={StyleSheet.absoluteFill}>
-        {children}
-      </Animated.View>
+    <View style={[styles.frame, size]}>
+      {picture}
       <LinearGradient
         colors={[`${night}D9`, `${night}A6`, `${night}33`, `${night}00`]}
         locations={[0, 0.42, 0.76, 1]}
@@ -52,6 +60,7 @@ export function PageArt({ pageKey, isShort, children }: PageArtProps) {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', overflow: 'hidden' },
+  sideFrame: { borderRadius: radius.lg, flex: 1, overflow: 'hidden' },
   shade: { left: 0, position: 'absolute', right: 0 },
   bottomShade: { bottom: -1, height: '13%' },
 });

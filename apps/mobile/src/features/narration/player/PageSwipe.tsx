@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,10 +12,11 @@ const DRAG_FACTOR = 0.3;
 interface PageSwipeProps {
   onNext: () => void;
   onPrevious: () => void;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function PageSwipe({ onNext, onPrevious, children }: PageSwipeProps) {
+export function PageSwipe({ onNext, onPrevious, style, children }: PageSwipeProps) {
   const offset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const gesture = usePanGesture({
@@ -33,7 +34,7 @@ export function PageSwipe({ onNext, onPrevious, children }: PageSwipeProps) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.page, dragStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.page, style, dragStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

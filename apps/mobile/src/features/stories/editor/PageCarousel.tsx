@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { spacing } from '../../../theme';
+import { layout, spacing } from '../../../theme';
 import { getSwipeTarget } from './swipe';
 
 /** The neighbors show in this margin. */
@@ -38,6 +38,8 @@ export function PageCarousel({
 }: PageCarouselProps) {
   const [width, setWidth] = useState(0);
   const stride = Math.max(width - 2 * SIDE_MARGIN + PAGE_GAP, NEIGHBOR_SHRINK);
+  // On a tablet the neighbors extend past the content column, to the screen's edges.
+  const bleed = Math.max(useWindowDimensions().width - layout.maxContentWidth, 0) / 2;
   // In pages: 1.5 is halfway between the second and the third.
   const position = useSharedValue(currentIndex);
 
@@ -61,22 +63,28 @@ export function PageCarousel({
   });
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.viewport}>
-        {Array.from({ length: pageCount }, (_, index) => (
-          <Slide
-            key={index}
-            index={index}
-            isCurrent={index === currentIndex}
-            position={position}
-            stride={stride}
-            isMeasured={width > 0}
-          >
-            {renderPage(index)}
-          </Slide>
-        ))}
-      </View>
-    </GestureDetector>
+    <View style={[styles.clip, { marginHorizontal: -bleed, paddingHorizontal: bleed }]}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View
+          collapsable={false}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          style={styles.viewport}
+        >
+          {Array.from({ length: pageCount }, (_, index) => (
+            <Slide
+              key={index}
+              index={index}
+              isCurrent={index === currentIndex}
+              position={position}
+              stride={stride}
+              isMeasured={width > 0}
+            >
+              {renderPage(index)}
+            </Slide>
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -106,7 +114,8 @@ function Slide({ index, isCurrent, isMeasured, position, stride, children }: Sli
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, overflow: 'hidden' },
+  clip: { flex: 1, overflow: 'hidden' },
+  viewport: { flex: 1 },
   slide: { position: 'absolute', top: 0, bottom: spacing.xs, left: SIDE_MARGIN, right: SIDE_MARGIN },
   inactive: { pointerEvents: 'none' },
 });

@@ -7,6 +7,7 @@ test('settings', async ({ page, openApp, account, capture, t, family }) => {
   await createChild(account, { name: family.childName });
   await verifyGuardian(account);
   const pressButton = (key: string) => page.getByRole('button', { name: t(key) }).click();
+  const pressBack = () => page.getByRole('button', { name: t('common:back'), exact: true }).click();
   await openApp();
   await page.getByRole('tab', { name: t('common:tabs.settings') }).click();
   await expect(findText(page, t('settings:guardian.changePin'))).toBeVisible();
@@ -22,14 +23,14 @@ test('settings', async ({ page, openApp, account, capture, t, family }) => {
 
   await pressButton('settings:privacy.title');
   await capture('privacy-default');
-  await pressButton('common:back');
+  await pressBack();
 
   await pressButton('settings:licenses.title');
   await capture('licenses-default');
   await page.getByText('axios', { exact: true }).click();
   await capture('licenses-text');
   await pressButton('common:close');
-  await pressButton('common:back');
+  await pressBack();
 
   await pressButton('settings:deleteAccount.title');
   await capture('delete-account-default');

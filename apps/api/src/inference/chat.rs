@@ -11,6 +11,7 @@ use serde::Deserialize;
 use serde::de::{DeserializeOwned, IgnoredAny};
 use serde_json::{Value, json};
 
+use super::endpoint::RequestSlot;
 use super::{Endpoint, InferenceError};
 
 /// Bounds the event stream, in which each token is wrapped in about 250 bytes.
@@ -31,6 +32,7 @@ pub struct ChatRequest<'a> {
 
 pub struct ChatStream {
     events: BoxStream<'static, Result<Event, EventStreamError<InferenceError>>>,
+    slot: RequestSlot,
     content: String,
     finish_reason: Option<String>,
 }
@@ -97,8 +99,10 @@ pub async fn stream_chat(
         },
     });
     let reply = endpoint.post_json("chat/completions", body).await?;
+    let (chunks, slot) = reply.into_stream(MAX_STREAM_BYTES);
     Ok(ChatStream {
-        events: reply.into_stream(MAX_STREAM_BYTES).eventsource().boxed(),
+        events: chunks.eventsource().boxed(),
+        slot,
         content: String::new(),
         finish_reason: None,
     })
@@ -122,6 +126,7 @@ impl ChatStream {
             }
             self.content.extend(choice.delta.content);
             self.finish_reason = choice.finish_reason.filter(|reason| !reason.is_empty());
+            self.slot.is_reply_complete = self.finish_reason.as_deref() == Some("stop");
         }
         Ok(true)
     }

@@ -39,10 +39,12 @@ pub struct Reply {
     slot: RequestSlot,
 }
 
-/// Holds the semaphore permit, and records the request's duration when dropped.
-struct RequestSlot {
+/// Holds the semaphore permit. When dropped, it records the request's duration, and a failure
+/// unless the whole reply was read. A caller's timeout shows here only as that drop.
+pub(super) struct RequestSlot {
     capability: &'static str,
     started_at: Instant,
+    pub is_reply_complete: bool,
     _permit: OwnedSemaphorePermit,
 }
 
@@ -132,6 +134,7 @@ impl Endpoint {
         let slot = RequestSlot {
             capability,
             started_at: Instant::now(),
+            is_reply_complete: false,
             _permit: permit.map_err(|_| InferenceError::Unavailable)?,
         };
         let backoff = ExponentialBuilder::new()
@@ -146,8 +149,6 @@ impl Endpoint {
             .await
             .map_err(|attempt| {
                 tracing::warn!(capability, error = %attempt.error, "inference request failed");
-                metrics::counter!("dotori_inference_failures_total", "capability" => capability)
-                    .increment(1);
                 attempt.error
             })?;
         Ok(Reply { response, slot })
@@ -194,10 +195,10 @@ fn parse_retry_after(response: &Response) -> Option<Duration> {
 
 impl Reply {
     pub async fn read_bytes(self, max_bytes: usize) -> Result<Vec<u8>, InferenceError> {
-        self.into_stream(max_bytes)
-            .map_ok(Vec::from)
-            .try_concat()
-            .await
+        let (chunks, mut slot) = self.into_stream(max_bytes);
+        let body = chunks.map_ok(Vec::from).try_concat().await?;
+        slot.is_reply_complete = true;
+        Ok(body)
     }
 
     pub async fn read_json<T: DeserializeOwned>(
@@ -209,18 +210,20 @@ impl Reply {
     }
 
     /// Yields the body's chunks, and `Malformed` once they exceed `max_bytes` in total.
+    /// Keep the slot for as long as the stream.
     pub(super) fn into_stream(
         self,
         max_bytes: usize,
-    ) -> impl Stream<Item = Result<Bytes, InferenceError>> + Send {
+    ) -> (
+        impl Stream<Item = Result<Bytes, InferenceError>> + Send,
+        RequestSlot,
+    ) {
         let Self { response, slot } = self;
         let mut byte_count = 0;
-        response
+        let chunks = response
             .bytes_stream()
             .map_err(|_| InferenceError::Interrupted)
             .and_then(move |chunk| {
-                // Moves the slot into the stream, which releases it when dropped.
-                let _slot = &slot;
                 byte_count += chunk.len();
                 let is_within_limit = byte_count <= max_bytes;
                 std::future::ready(
@@ -228,7 +231,8 @@ impl Reply {
                         .then_some(chunk)
                         .ok_or(InferenceError::Malformed),
                 )
-            })
+            });
+        (chunks, slot)
     }
 }
 
@@ -236,5 +240,9 @@ impl Drop for RequestSlot {
     fn drop(&mut self) {
         metrics::histogram!("dotori_inference_duration_seconds", "capability" => self.capability)
             .record(self.started_at.elapsed());
+        if !self.is_reply_complete {
+            metrics::counter!("dotori_inference_failures_total", "capability" => self.capability)
+                .increment(1);
+        }
     }
 }

@@ -9,7 +9,7 @@ use crate::full_account::{COLLECTION_TITLE, FullAccount};
 use crate::harness::{TestApp, TestClient, wait_until};
 use crate::inference_server::Reply;
 use crate::server_process::{ServerProcess, build_command};
-use crate::stories::fixtures::{Family, TITLE as STORY_TITLE};
+use crate::stories::fixtures::{Family, PAGES, TITLE as STORY_TITLE, split_book};
 
 async fn check_dependencies(app: &TestApp) -> Output {
     app.inference
@@ -89,32 +89,72 @@ async fn the_dependency_check_names_what_is_down() {
     );
 }
 
-#[actix_web::test]
-async fn metrics_are_served_on_their_own_address() {
+async fn start_with_metrics() -> (Family, ServerProcess, TestClient) {
     let metrics_address = std::net::TcpListener::bind("127.0.0.1:0")
         .unwrap()
         .local_addr()
         .unwrap()
         .to_string();
     let mut family = Family::spawn_with(&[("METRICS_ADDRESS", &metrics_address)]).await;
-    let _process = ServerProcess::start(&mut family).await;
+    let process = ServerProcess::start(&mut family).await;
     let scraper = TestClient {
         base_url: format!("http://{metrics_address}"),
         ..TestClient::default()
     };
+    (family, process, scraper)
+}
+
+/// Returns the first scrape that holds `series`.
+async fn wait_for_series(scraper: &TestClient, series: &str) -> String {
+    wait_until(series, async || {
+        let metrics = String::from_utf8(scraper.get("/metrics").await.bytes.into()).unwrap();
+        metrics.contains(series).then_some(metrics)
+    })
+    .await
+}
+
+#[actix_web::test]
+async fn metrics_are_served_on_their_own_address() {
+    let (family, _process, scraper) = start_with_metrics().await;
 
     family.generate_story().await;
 
-    let expected_series = [
+    for series in [
         "dotori_job_queue_depth{kind=",
+        "dotori_story_first_page_seconds_count 1",
         r#"dotori_http_request_seconds_count{method="POST",route="/stories",status="200"} 1"#,
-    ];
-    wait_until("the series are exported", async || {
-        let metrics = String::from_utf8(scraper.get("/metrics").await.bytes.into()).unwrap();
-        expected_series
-            .iter()
-            .all(|series| metrics.contains(series))
-            .then_some(())
-    })
+    ] {
+        wait_for_series(&scraper, series).await;
+    }
+}
+
+#[actix_web::test]
+async fn whole_replies_count_as_no_inference_failure() {
+    let (family, _process, scraper) = start_with_metrics().await;
+
+    family.generate_story().await;
+
+    let metrics = wait_for_series(&scraper, "dotori_inference_duration_seconds").await;
+    assert!(
+        !metrics.contains("dotori_inference_failures_total"),
+        "{metrics}"
+    );
+}
+
+#[actix_web::test]
+async fn a_reply_that_ends_early_counts_as_an_inference_failure() {
+    let (family, _process, scraper) = start_with_metrics().await;
+    let (first_part, _) = split_book(1);
+    family
+        .app
+        .inference
+        .enqueue(PAGES, Reply::steps(vec![first_part]));
+
+    family.generate_story().await;
+
+    wait_for_series(
+        &scraper,
+        r#"dotori_inference_failures_total{capability="TEXT"} 1"#,
+    )
     .await;
 }

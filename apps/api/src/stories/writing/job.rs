@@ -38,6 +38,11 @@ impl Job for WriteStory {
             return Ok(());
         };
         let page_indexes = task.earlier_pages.len()..task.earlier_pages.len() + task.page_count;
+        // Unlike `created_at`, the deadline restarts with a retry.
+        let start_time = task
+            .story
+            .deadline_at
+            .map(|deadline| deadline - state.config.generation_timeout);
         let mut generator = PageGenerator::new(state, task);
         for page_index in page_indexes {
             let result = generator.next_page().await;
@@ -52,6 +57,11 @@ impl Job for WriteStory {
             .await?;
             if has_failed {
                 break;
+            }
+            if let (0, Some(start_time)) = (page_index, start_time) {
+                let elapsed = Utc::now() - start_time;
+                metrics::histogram!("dotori_story_first_page_seconds")
+                    .record(elapsed.as_seconds_f64());
             }
         }
         Ok(())
@@ -93,8 +103,6 @@ fn publish_page(
     if let Some(header) = page.header {
         story.title = header.title;
         story.characters = Jsonb(header.characters);
-        let elapsed = Utc::now() - story.created_at;
-        metrics::histogram!("dotori_story_first_page_seconds").record(elapsed.as_seconds_f64());
     }
     let record = PageRecord::new(story.id, page_index as i32, page.text, page.scene);
     repository::insert_page(connection, &record)?;

@@ -39,12 +39,15 @@ pub fn admit_story(
         .into_iter()
         .map(|(child_age, page_count)| estimate_character_count(child_age, page_count as usize))
         .sum();
-    let backlog_character_count =
-        story_character_count + essays::count_pending_characters(connection)?;
+    let characters_per_second = config.inference.text_characters_per_second;
+    // Essays are not admitted by this estimate, so they may hold more text than their timeout allows.
+    let max_essay_character_count =
+        slot_count * characters_per_second * config.generation_timeout.as_secs() as usize;
+    let backlog_character_count = story_character_count
+        + essays::count_pending_characters(connection)?.min(max_essay_character_count);
     let character_count =
         backlog_character_count / slot_count + estimate_character_count(story.premise.child.age, 0);
-    let duration =
-        Duration::from_secs((character_count / config.inference.text_characters_per_second) as u64);
+    let duration = Duration::from_secs((character_count / characters_per_second) as u64);
 
     match duration.checked_sub(config.generation_timeout) {
         None => Ok(()),

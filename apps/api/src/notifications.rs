@@ -73,6 +73,8 @@ pub(crate) fn run_and_send_deferred<T>(
     connection: &mut PgConnection,
     queries: impl FnOnce(&mut PgConnection) -> ApiResult<T>,
 ) -> ApiResult<T> {
+    // A call that panicked on this thread may have left payloads behind.
+    DEFERRED_PAYLOADS.set(Vec::new());
     let result = queries(connection);
     let payloads = DEFERRED_PAYLOADS.take();
     if result.is_ok()

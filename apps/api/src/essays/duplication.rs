@@ -3,7 +3,7 @@ use std::collections::HashMap;
 use diesel::prelude::*;
 use uuid::Uuid;
 
-use super::clips::{MemoryClip, TranscriptStatus, insert_clip, list_clips, queue_transcription};
+use super::clips::{MemoryClip, TranscriptStatus, enqueue_transcription, insert_clip, list_clips};
 use super::model::{EssayRow, EssayStatus};
 use super::repository::{find_essay, load_sentence_pairs, record_change};
 use crate::error::ApiResult;
@@ -58,7 +58,7 @@ pub fn copy_essay(
         };
         insert_clip(connection, &clip)?;
         if clip.transcript_status == TranscriptStatus::Pending {
-            queue_transcription(connection, &copy, clip.id)?;
+            enqueue_transcription(connection, &copy, clip.id)?;
         }
     }
     record_change(connection, &copy)

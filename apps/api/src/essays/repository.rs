@@ -47,10 +47,10 @@ pub fn record_change(connection: &mut PgConnection, essay: &EssayRow) -> ApiResu
     diesel::update(essays::table.find(essay.id))
         .set(essays::updated_at.eq(get_current_time()))
         .execute(connection)?;
-    publish_change(essay)
+    publish_essay_event(essay)
 }
 
-pub fn publish_change(essay: &EssayRow) -> ApiResult<()> {
+pub fn publish_essay_event(essay: &EssayRow) -> ApiResult<()> {
     events::publish(
         essay.user_id,
         RecordEvent {

@@ -8,7 +8,7 @@ use super::clips::list_clips;
 use super::comparison::{EssayComparison, compare_with_sources};
 use super::duplication::copy_essay;
 use super::editing::{self, EssayDetails};
-use super::repository::{find_essay, load_sentence_pairs, lock_essay, publish_change};
+use super::repository::{find_essay, load_sentence_pairs, lock_essay, publish_essay_event};
 use super::view::{Essay, change_essay, find_essay_view};
 use crate::auth::AuthenticatedUser;
 use crate::error::ApiResult;
@@ -263,7 +263,7 @@ async fn delete_essay(
         if editing::has_recordings(connection, &essay)? {
             user.require_unlock_if_pin_set()?;
         }
-        publish_change(&essay)?;
+        publish_essay_event(&essay)?;
         editing::remove_essay(connection, &essay)
     });
     deletion.await?;

@@ -68,7 +68,7 @@ pub(super) struct ClaimedJob {
     pub attempt_count: i32,
 }
 
-/// Adds `job` to the queue. A worker starts it as soon as the current transaction commits.
+/// Adds `job` to the queue. Workers are woken once the current `Database` call has succeeded.
 pub fn enqueue<J: Job>(
     connection: &mut PgConnection,
     job: &J,

@@ -1,5 +1,6 @@
 use std::fs;
 use std::sync::Arc;
+use std::time::Duration;
 
 use diesel::PgConnection;
 use tokio::sync::Notify;
@@ -7,10 +8,10 @@ use tokio::sync::Notify;
 use super::{Storage, repository};
 use crate::error::ApiResult;
 use crate::notifications::{self, Notification};
-use crate::rate_limit::HOUR;
 use crate::state::AppState;
 
 const DELETION_BATCH_SIZE: i64 = 200;
+const TEMPORARY_FILE_RETENTION: Duration = Duration::from_hours(1);
 
 /// Deletes expired files at start-up and whenever `file_release` is signalled. Never returns.
 pub async fn run_file_deletion(state: Arc<AppState>, file_release: Arc<Notify>) {
@@ -53,7 +54,11 @@ pub fn delete_abandoned_temporary_files(state: &AppState, _: &mut PgConnection) 
         let Ok(metadata) = entry.metadata() else {
             continue;
         };
-        if metadata.modified()?.elapsed().is_ok_and(|age| age > HOUR) {
+        if metadata
+            .modified()?
+            .elapsed()
+            .is_ok_and(|age| age > TEMPORARY_FILE_RETENTION)
+        {
             fs::remove_file(entry.path())?;
         }
     }

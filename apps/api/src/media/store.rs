@@ -1,10 +1,13 @@
+use std::time::Duration;
+
 use diesel::{Connection, PgConnection};
 use tempfile::NamedTempFile;
 
 use super::{FileKind, FileOwner, MediaKey, MediaType, StoredFile, repository};
 use crate::error::ApiResult;
-use crate::rate_limit::HOUR;
 use crate::state::AppState;
+
+const UNATTACHED_FILE_RETENTION: Duration = Duration::from_hours(1);
 
 /// Stores a file that the server made. It is deleted after an hour unless a row names its key.
 pub async fn store_file(
@@ -23,7 +26,7 @@ pub async fn store_file(
     };
     let temporary_file = write_temporary_file(state, content).await?;
     commit_file(state, file, temporary_file, move |connection, file| {
-        repository::insert_file(connection, owner, file, HOUR)
+        repository::insert_file(connection, owner, file, UNATTACHED_FILE_RETENTION)
     })
     .await?;
     Ok(key)

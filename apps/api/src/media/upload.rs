@@ -1,5 +1,6 @@
 use std::fs::File;
 use std::io::{self, Read};
+use std::time::Duration;
 
 use actix_multipart::MultipartError;
 use actix_multipart::form::tempfile::{TempFile, TempFileConfig};
@@ -16,12 +17,12 @@ use super::store::{commit_file, write_temporary_file};
 use super::{FileKind, FileOwner, MediaKey, MediaType, Storage, StoredFile, repository};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::limits::{CLIP_MAX_BYTES, PDF_MAX_BYTES, PHOTO_MAX_BYTES};
-use crate::rate_limit::DAY;
 use crate::state::AppState;
 use crate::{consent, quota};
 
 const UPLOAD_MAX_BYTES: usize = PDF_MAX_BYTES;
 const PHOTO_MAX_EDGE: u32 = 1536;
+const UNATTACHED_UPLOAD_RETENTION: Duration = Duration::from_hours(24);
 
 #[derive(MultipartForm, ToSchema)]
 #[multipart(deny_unknown_fields, duplicate_field = "deny")]
@@ -71,7 +72,12 @@ pub(super) async fn store_upload(
     let quotas = state.config.quotas;
     let register = move |connection: &mut PgConnection, file: &StoredFile| {
         connection.transaction(|connection| {
-            repository::insert_file(connection, FileOwner::User(user_id), file, DAY)?;
+            repository::insert_file(
+                connection,
+                FileOwner::User(user_id),
+                file,
+                UNATTACHED_UPLOAD_RETENTION,
+            )?;
             if kind == FileKind::Photo {
                 consent::require_photo_consent(connection, user_id)?;
             }

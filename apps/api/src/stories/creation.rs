@@ -10,7 +10,7 @@ use super::jsonb::Jsonb;
 use super::model::{ArtStyle, StoryStatus};
 use super::premise::{Guest, Memory, Premise};
 use super::records::{StoryKey, StoryRecord};
-use super::transaction::{announce_story, update_story};
+use super::transaction::{publish_story_event, update_story};
 use super::writing::WriteStory;
 use super::{admission, illustrations, repository};
 use crate::children::{self, Child};
@@ -90,7 +90,7 @@ pub fn create_story(
             deferral: None,
         }),
         Err(error) if error.code == ErrorCode::GenerationBusy => {
-            announce_story(key)?;
+            publish_story_event(key)?;
             Ok(Creation {
                 story: draft,
                 deferral: Some(error),

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::model::StoryStatus;
 use super::records::{IllustrationRecord, PageRecord, StoryKey, StoryRecord};
-use super::transaction::announce_story;
+use super::transaction::publish_story_event;
 use super::{changes, repository, translation};
 use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -72,7 +72,7 @@ pub fn duplicate_story(
     repository::insert_story(connection, &copy)?;
     let copy_ids_by_page_id = copy_pages(connection, key.story_id, copy_id)?;
     translation::copy_translation(connection, key.story_id, copy_id, &copy_ids_by_page_id)?;
-    announce_story(copy.key())?;
+    publish_story_event(copy.key())?;
     Ok(copy)
 }
 
@@ -136,5 +136,5 @@ pub fn delete_story(
     }
     jobs::cancel(connection, user.id, story.id)?;
     repository::delete_story(connection, &story)?;
-    announce_story(key)
+    publish_story_event(key)
 }

@@ -31,7 +31,7 @@ pub fn update_story(
     } else {
         repository::save_story(connection, &story)?;
     }
-    announce_story(key)?;
+    publish_story_event(key)?;
     Ok(story)
 }
 
@@ -52,7 +52,7 @@ pub async fn commit_job_result(
     state.database.transaction(commit).await.map(drop)
 }
 
-pub fn announce_story(key: StoryKey) -> ApiResult<()> {
+pub fn publish_story_event(key: StoryKey) -> ApiResult<()> {
     events::publish(
         key.user_id,
         RecordEvent {

@@ -13,7 +13,7 @@ use super::repository::find_clip;
 use crate::config::Config;
 use crate::error::ApiResult;
 use crate::essays::model::EssayRow;
-use crate::essays::repository::{find_essay, lock_essay, publish_change};
+use crate::essays::repository::{find_essay, lock_essay, publish_essay_event};
 use crate::inference::Inference;
 use crate::inference::chat::{ChatRequest, build_object_schema, complete_chat};
 use crate::inference::safety::{Verdict, check_safety};
@@ -41,7 +41,7 @@ struct QuestionsReply {
     questions: [String; QUESTION_COUNT],
 }
 
-pub fn queue_follow_up_questions(
+pub fn enqueue_follow_up_questions(
     connection: &mut PgConnection,
     essay: &EssayRow,
     clip_id: Uuid,
@@ -90,7 +90,7 @@ impl Job for SuggestFollowUpQuestions {
                 diesel::update(memory_clips::table.find(job.clip_id))
                     .set(memory_clips::follow_up_questions.eq(json!(questions)))
                     .execute(connection)?;
-                publish_change(&essay)
+                publish_essay_event(&essay)
             })
             .await
     }

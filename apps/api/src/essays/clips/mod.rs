@@ -11,4 +11,4 @@ pub use self::follow_up::SuggestFollowUpQuestions;
 pub use self::model::{MemoryClip, TranscriptStatus, sum_word_counts};
 pub use self::repository::{insert_clip, list_clips};
 pub use self::routes::configure;
-pub use self::transcription::{TranscribeClip, queue_transcription, transcribe_unedited_clips};
+pub use self::transcription::{TranscribeClip, enqueue_transcription, transcribe_unedited_clips};

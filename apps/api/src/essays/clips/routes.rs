@@ -5,10 +5,10 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::follow_up::queue_follow_up_questions;
+use super::follow_up::enqueue_follow_up_questions;
 use super::model::{CLIP_MAX_DURATION, ClipContent, MemoryClip, TranscriptStatus};
 use super::repository::{self, find_clip, list_clips};
-use super::transcription::{TranscribeClip, queue_transcription};
+use super::transcription::{TranscribeClip, enqueue_transcription};
 use crate::audio::{AudioError, measure_duration};
 use crate::auth::AuthenticatedUser;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -159,11 +159,11 @@ fn add_clip(connection: &mut PgConnection, essay: &EssayRow, clip: &MemoryClip) 
                 "audioKey",
             )?;
             repository::insert_clip(connection, clip)?;
-            queue_transcription(connection, essay, clip.id)
+            enqueue_transcription(connection, essay, clip.id)
         }
         None => {
             repository::insert_clip(connection, clip)?;
-            queue_follow_up_questions(connection, essay, clip.id)
+            enqueue_follow_up_questions(connection, essay, clip.id)
         }
     }
 }
@@ -209,7 +209,7 @@ async fn update_clip(
         require_revision(clip.revision, body.base_revision)?;
         jobs::cancel_kind::<TranscribeClip>(connection, essay.user_id, clip.id)?;
         if clip.transcript.is_empty() {
-            queue_follow_up_questions(connection, essay, clip.id)?;
+            enqueue_follow_up_questions(connection, essay, clip.id)?;
         }
         repository::store_edited_transcript(connection, clip.id, &transcript)
     })
@@ -231,7 +231,7 @@ async fn transcribe_clip(
             return Ok(());
         }
         essay.require_unfinished()?;
-        queue_transcription(connection, essay, clip.id)
+        enqueue_transcription(connection, essay, clip.id)
     })
     .await
 }

@@ -8,7 +8,7 @@ use futures_util::{StreamExt, TryStreamExt, stream};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::follow_up::queue_follow_up_questions;
+use super::follow_up::enqueue_follow_up_questions;
 use super::model::{CLIP_MAX_DURATION, TranscriptFailureReason, TranscriptStatus};
 use super::repository::{find_clip, list_clips, store_transcript};
 use super::transcript_cleanup::clean_segment_text;
@@ -36,7 +36,7 @@ pub struct TranscribeClip {
 }
 
 /// Marks the clip as pending, and replaces any job that is working on it.
-pub fn queue_transcription(
+pub fn enqueue_transcription(
     connection: &mut PgConnection,
     essay: &EssayRow,
     clip_id: Uuid,
@@ -67,7 +67,7 @@ pub fn queue_transcription(
 pub fn transcribe_unedited_clips(connection: &mut PgConnection, essay: &EssayRow) -> ApiResult<()> {
     for clip in list_clips(connection, essay.id)? {
         if !clip.is_transcript_edited {
-            queue_transcription(connection, essay, clip.id)?;
+            enqueue_transcription(connection, essay, clip.id)?;
         }
     }
     Ok(())
@@ -132,7 +132,7 @@ impl TranscribeClip {
         match outcome {
             Ok(transcript) => {
                 store_transcript(connection, self.clip_id, &transcript)?;
-                queue_follow_up_questions(connection, essay, self.clip_id)?;
+                enqueue_follow_up_questions(connection, essay, self.clip_id)?;
             }
             Err(reason) => {
                 tracing::info!(clip_id = %self.clip_id, ?reason, "transcription failed");

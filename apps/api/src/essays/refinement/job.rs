@@ -12,7 +12,7 @@ use super::title::generate_title;
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
 use crate::essays::model::{EssayFailureReason, EssayRow, EssayStatus};
-use crate::essays::repository::{find_essay, lock_essay, publish_change};
+use crate::essays::repository::{find_essay, lock_essay, publish_essay_event};
 use crate::jobs::{Job, Lease};
 use crate::state::AppState;
 
@@ -109,7 +109,7 @@ impl RefineEssay {
         let position = section.position;
         let result = self.commit(state, lease, move |connection, essay| {
             store_pairs(connection, essay.id, position, &pairs)?;
-            publish_change(essay)
+            publish_essay_event(essay)
         });
         result.await.map_err(RunError::Infrastructure)
     }

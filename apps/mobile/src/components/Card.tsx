@@ -29,13 +29,13 @@ export function Card({
   style,
   children,
 }: CardProps) {
-  const padding = useIsWide() ? spacing.xxl : spacing.lg;
   const surface = surfaces[selected ? 'raised' : variant];
+  // The padding absorbs the outline, so that selecting a card does not move its content.
+  const padding = (useIsWide() ? spacing.xxl : spacing.lg) - surface.borderWidth;
   const cardStyle = [
     surface,
     { backgroundColor: backgroundColor ?? (selected ? colors.primaryTint : colors.surface) },
-    // The padding absorbs the outline, so that selecting a card does not move its content.
-    padded ? { padding: padding - surface.borderWidth } : styles.clipped,
+    padded ? { paddingHorizontal: padding, paddingVertical: padding } : styles.clipped,
     style,
   ];
 

@@ -11,7 +11,6 @@ import { essayOperations, MemoryDraftRecovery, RecordingRecovery } from './featu
 import { GuardianProvider } from './features/guardian';
 import { MediaEviction } from './features/mediaEviction';
 import { pdfUpload } from './features/pdf';
-import { PhotoRecovery } from './features/photos';
 import { storyOperations } from './features/stories';
 import { createI18n, DEFAULT_LANGUAGE, isLanguage } from './locales';
 import { SessionProvider, uiLanguagePreference, usePreference } from './session';
@@ -39,7 +38,6 @@ export function AppProviders({ device, apiBaseUrl, children }: AppEnvironment & 
                     <ToastProvider>
                       <RecordingRecovery />
                       <MemoryDraftRecovery />
-                      <PhotoRecovery />
                       <MediaEviction />
                       <GuardianProvider>{children}</GuardianProvider>
                     </ToastProvider>

@@ -34,7 +34,6 @@ export function createImagePicker(fileSystem: BrowserFileSystem): ImagePicker {
       await fileSystem.writeBytes(path, jpeg);
       return { status: 'picked', path };
     },
-    recoverPhoto: async () => ({ status: 'cancelled' }),
   };
 }
 

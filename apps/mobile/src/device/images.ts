@@ -11,11 +11,6 @@ export type PickResult =
 
 export interface ImagePicker {
   pickPhoto: (source: PhotoSource) => Promise<PickResult>;
-  /**
-   * Resolves to the result of a `pickPhoto` during which Android ended the app, and otherwise to `cancelled`. Call it at
-   * every start: it also deletes the originals that the picker has left behind.
-   */
-  recoverPhoto: () => Promise<PickResult>;
 }
 
 export interface FaceDetector {

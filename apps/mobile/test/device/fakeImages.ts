@@ -4,26 +4,19 @@ import type { FakeFileSystem } from './fakeFileSystem';
 export interface FakeImagePicker extends ImagePicker {
   nextStatus: PickResult['status'];
   openedSources: PhotoSource[];
-  /** True when Android ended the app while a photo was being taken. */
-  hasPendingPhoto: boolean;
 }
 
 export function createFakeImagePicker(fileSystem: FakeFileSystem): FakeImagePicker {
-  async function createPhoto(): Promise<PickResult> {
-    const path: FilePath = `cache/photos/photo-${picker.openedSources.length}.jpg`;
-    await fileSystem.writeText(path, 'JPEG');
-    return { status: 'picked', path };
-  }
-
   const picker: FakeImagePicker = {
     nextStatus: 'picked',
     openedSources: [],
-    hasPendingPhoto: false,
     async pickPhoto(source) {
       picker.openedSources.push(source);
-      return picker.nextStatus === 'picked' ? createPhoto() : { status: picker.nextStatus };
+      if (picker.nextStatus !== 'picked') return { status: picker.nextStatus };
+      const path: FilePath = `cache/photos/photo-${picker.openedSources.length}.jpg`;
+      await fileSystem.writeText(path, 'JPEG');
+      return { status: 'picked', path };
     },
-    recoverPhoto: async () => (picker.hasPendingPhoto ? createPhoto() : { status: 'cancelled' }),
   };
   return picker;
 }

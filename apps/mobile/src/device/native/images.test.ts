@@ -1,6 +1,6 @@
-import { getPendingResultAsync, launchCameraAsync, type ImagePickerResult } from 'expo-image-picker';
+import { launchCameraAsync } from 'expo-image-picker';
 
-import { Directory, File, Paths, removeAllFiles } from '../../../test/expoFileSystem';
+import { File, Paths, removeAllFiles } from '../../../test/expoFileSystem';
 import { getFile } from './files';
 import { imagePicker } from './images';
 
@@ -8,7 +8,6 @@ jest.mock('expo-file-system', () => jest.requireActual<object>('../../../test/ex
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
-  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: async () => ({ assets: [{ uri: mockOriginal.uri }] }),
 }));
@@ -17,8 +16,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => ({ renderAsync: mockRenderImage, release: jest.fn() }) },
 }));
 
-const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
-const mockOriginal = new File(pickerDirectory, 'original.heic');
+const mockOriginal = new File(Paths.cache, 'original.heic');
 const mockRenderImage = jest.fn(async () => ({
   release: jest.fn(),
   async saveAsync() {
@@ -29,7 +27,7 @@ const mockRenderImage = jest.fn(async () => ({
 }));
 
 beforeEach(async () => {
-  pickerDirectory.create();
+  Paths.cache.create();
   await mockOriginal.write('HEIC with GPS tags');
 });
 afterEach(removeAllFiles);
@@ -55,19 +53,4 @@ test('a photo that cannot be decoded is unreadable', async () => {
 test('the camera does not open without its permission', async () => {
   expect(await imagePicker.pickPhoto('camera')).toEqual({ status: 'denied' });
   expect(launchCameraAsync).not.toHaveBeenCalled();
-});
-
-test('a photo taken while Android ended the app is recovered without its metadata', async () => {
-  const pendingResult = { assets: [{ uri: mockOriginal.uri }] } as ImagePickerResult;
-  jest.mocked(getPendingResultAsync).mockResolvedValueOnce(pendingResult);
-
-  const result = await imagePicker.recoverPhoto();
-
-  expect(result.status === 'picked' && (await getFile(result.path).text())).toBe('JPEG without metadata');
-});
-
-test('an original that cannot be recovered is deleted', async () => {
-  await imagePicker.recoverPhoto();
-
-  expect(mockOriginal.exists).toBe(false);
 });

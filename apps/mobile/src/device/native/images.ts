@@ -2,19 +2,13 @@ import FaceDetection from '@react-native-ml-kit/face-detection';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from 'expo-image-manipulator';
-import {
-  getPendingResultAsync,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import type { FilePath } from '../filePath';
 import { MAX_PHOTO_PIXELS, type FaceDetector, type ImageEncoder, type ImagePicker, type PickResult } from '../images';
-import { deleteIfPresent, getDirectory, getExistingFile, moveFile, STAGING_DIRECTORY } from './files';
+import { deleteIfPresent, getExistingFile, moveFile, STAGING_DIRECTORY } from './files';
 import { getErrorCode } from './nativeErrorCode';
 
-const PICKER_DIRECTORY: FilePath = 'cache/ImagePicker';
 const JPEG_QUALITY = 0.85;
 /** Head width over image width. The default of 0.1 misses the small faces of a group photo. */
 const MIN_FACE_SIZE = 0.05;
@@ -54,15 +48,6 @@ export const imagePicker: ImagePicker = {
       // Up to Android 9, the camera also asks for the storage permission.
       if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
       throw error;
-    }
-  },
-  async recoverPhoto() {
-    try {
-      const result = await getPendingResultAsync();
-      const asset = result !== null && 'assets' in result ? result.assets?.[0] : undefined;
-      return asset === undefined ? { status: 'cancelled' } : await normalizePhoto(asset.uri);
-    } finally {
-      deleteIfPresent(getDirectory(PICKER_DIRECTORY));
     }
   },
 };

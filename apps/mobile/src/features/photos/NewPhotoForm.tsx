@@ -8,8 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { ErrorNotice, Notice, Row, RowGroup, SegmentedControl, Text, useAnnouncement } from '../../components';
 import { useDevice, type PhotoSource } from '../../device';
 import { colors } from '../../theme';
-import { useAddPhoto } from './addPhoto';
-import type { Photo } from './queries';
+import { useAddPhoto, type Photo } from './queries';
 import { usePhotoName } from './usePhotoName';
 
 const SOURCES = [

@@ -1,4 +1,3 @@
 export { AddPhotoRow } from './AddPhotoRow';
 export { DeleteAllPhotosRow } from './DeleteAllPhotosRow';
-export { PhotoRecovery } from './PhotoRecovery';
 export { PhotosScreen } from './PhotosScreen';

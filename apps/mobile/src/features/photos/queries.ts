@@ -1,7 +1,8 @@
 import type { Schemas } from '@dotori/api-types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useApi } from '../../api';
+import { ApiError, useApi } from '../../api';
+import { useDevice, type FilePath, type PhotoSource, type PickResult } from '../../device';
 import { useGuardian } from '../guardian';
 
 export type Photo = Schemas['Photo'];
@@ -27,6 +28,35 @@ export function useUpdatePhotos() {
     queryClient.setQueryData<Photo[]>(PHOTOS_QUERY_KEY, (photos = []) => update(photos));
     void queryClient.invalidateQueries({ queryKey: PHOTOS_QUERY_KEY });
   };
+}
+
+type PhotoOwner = Pick<Photo, 'subject' | 'childId'>;
+
+type AddPhotoResult = Exclude<PickResult, { status: 'picked' }> | { status: 'added'; photo: Photo };
+
+/** Picks a photo, and uploads it only if it shows exactly one face. No copy stays on the phone. */
+export function useAddPhoto() {
+  const api = useApi();
+  const { imagePicker, faceDetector, fileSystem, crypto } = useDevice();
+  const updatePhotos = useUpdatePhotos();
+
+  const uploadPhoto = async (path: FilePath, owner: PhotoOwner) => {
+    const faceCount = await faceDetector.countFaces(path);
+    if (faceCount !== 1) throw new ApiError('face_count_invalid');
+    const storageKey = `${crypto.createUuid()}.jpg`;
+    await api.uploadMedia(storageKey, path);
+    return api.post('/photos', { body: { ...owner, storageKey, faceCount } });
+  };
+
+  return useMutation({
+    mutationFn: async ({ source, owner }: { source: PhotoSource; owner: PhotoOwner }): Promise<AddPhotoResult> => {
+      const pick = await imagePicker.pickPhoto(source);
+      if (pick.status !== 'picked') return pick;
+      const photo = await uploadPhoto(pick.path, owner).finally(() => fileSystem.remove(pick.path));
+      await updatePhotos((photos) => [photo, ...photos]);
+      return { status: 'added', photo };
+    },
+  });
 }
 
 export function useDeletePhoto() {

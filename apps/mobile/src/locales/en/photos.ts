@@ -21,7 +21,6 @@ export const photos = {
     title: 'Dotori can’t use the camera.',
     hint: 'Allow it in phone settings, choose a photo, or continue without one.',
   },
-  recovery: { done: 'Your photo is saved. Choose it under “Add photo”.', failed: 'Your photo wasn’t saved.' },
   unreadable: { title: 'That photo can’t be opened.', hint: 'Please choose another one.' },
   allowed: { title: 'You have allowed photos', message: 'They are used only to draw your books.' },
   blocked: {

@@ -23,7 +23,6 @@ export const photos = {
     title: 'カメラを使用できません。',
     hint: '端末の設定で許可するか、ライブラリから選べます。写真なしでも続けられます。',
   },
-  recovery: { done: '写真を保存しました。「写真を追加」から選べます。', failed: '写真を保存できませんでした。' },
   unreadable: { title: 'この写真は開けません。', hint: '別の写真を選んでください。' },
   allowed: { title: '写真の利用に同意しています', message: 'ご家族の本の絵を描くためだけに使います。' },
   blocked: {

@@ -20,7 +20,6 @@ export const photos = {
     title: '카메라를 사용할 수 없어요.',
     hint: '휴대폰 설정에서 허용하거나 앨범에서 골라 주세요. 사진이 없어도 돼요.',
   },
-  recovery: { done: '사진을 저장했어요. ‘사진 추가’에서 고를 수 있어요.', failed: '사진을 저장하지 못했어요.' },
   unreadable: { title: '사진을 열 수 없어요.', hint: '다른 사진을 골라 주세요.' },
   allowed: { title: '사진 사용에 동의했어요', message: '우리 가족의 책을 그리는 데만 써요.' },
   blocked: {

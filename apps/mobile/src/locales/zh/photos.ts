@@ -17,7 +17,6 @@ export const photos = {
     skip: '暂不使用照片',
   },
   denied: { title: 'Dotori 无法使用相机。', hint: '可在手机设置中开启权限、从相册选择，或不用照片继续。' },
-  recovery: { done: '照片已保存，可在“添加照片”中选用。', failed: '照片没有保存。' },
   unreadable: { title: '无法打开这张照片。', hint: '请换一张试试。' },
   allowed: { title: '已同意使用照片', message: '照片只用于绘制您家的绘本。' },
   blocked: {

@@ -38,8 +38,9 @@ export function Text({ variant, color, language, align, style, children, ...text
   const isHeading = variant === 'title' || variant === 'heading';
   const colorName = color ?? (isNested ? undefined : 'text');
   // A span takes no word joiners, or its paragraph would wrap anew whenever a highlight moves.
-  const wrappableText =
-    typeof children === 'string' && !isNested && textProps.numberOfLines !== 1 ? children : undefined;
+  // Selectable text takes none, because Copy would include them.
+  const takesWordJoiners = !isNested && !textProps.selectable && textProps.numberOfLines !== 1;
+  const wrappableText = takesWordJoiners && typeof children === 'string' ? children : undefined;
   const displayText = wrappableText && insertWordJoiners(wrappableText, textLanguage, variant);
 
   return (

@@ -8,12 +8,14 @@ test('leaves a break opportunity after punctuation', () => {
   expect(preventKanaWordBreaks('あ い。う')).toBe('あ い。う');
 });
 
-test.each(['月のうさぎは餅をつきました。', 'The Rabbit in the Moon', '月亮 上的兔子'])(
-  'leaves %p unchanged',
-  (text) => {
-    expect(preventKanaWordBreaks(text)).toBe(text);
-  },
-);
+test.each([
+  '月のうさぎは餅をつきました。',
+  'The Rabbit in the Moon',
+  '月亮 上的兔子',
+  'はい　そうです。私は昭和二十年に北海道の函館で生まれて十八歳まで住んでいました。',
+])('leaves %p unchanged', (text) => {
+  expect(preventKanaWordBreaks(text)).toBe(text);
+});
 
 test.each([
   ['思い出を', 'お話しください'],

@@ -1,4 +1,6 @@
 const WORD_JOINER = '\u2060';
+/** Ordinary Japanese with a stray space has far longer runs than spaced kana. */
+const MAX_MEAN_WORD_LENGTH = 15;
 
 const KANJI = '一-龯々';
 const KATAKANA = 'ァ-ヶー';
@@ -26,7 +28,8 @@ export function preventPhraseBreaks(text: string): string {
 
 /** Japanese for young readers has spaces between words, and must break only there. */
 export function isSpacedKana(text: string): boolean {
-  return /[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text);
+  const meanWordLength = text.length / text.split(/\s/).length;
+  return meanWordLength <= MAX_MEAN_WORD_LENGTH && /[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text);
 }
 
 /**

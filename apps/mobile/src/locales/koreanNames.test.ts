@@ -7,6 +7,7 @@ test.each([
   ['지호', '지호의 이야기'],
   ['서윤이', '서윤이의 이야기'],
   ['김서윤', '김서윤의 이야기'],
+  ['아들', '아들의 이야기'],
   ['Tom', 'Tom의 이야기'],
 ])('a story for %s is labeled %s', (name, expected) => {
   expect(t('untitled.story', { ns: 'library', name })).toBe(expected);
@@ -23,6 +24,9 @@ test.each([
 
 test.each([
   ['김순자', '김순자 님의 추억'],
+  ['나', '나의 추억'],
+  ['남편', '남편의 추억'],
+  ['Grandma', 'Grandma의 추억'],
   ['외할머니', '외할머니의 추억'],
   ['김 선생님', '김 선생님의 추억'],
 ])('an essay by %s is labeled %s', (name, expected) => {

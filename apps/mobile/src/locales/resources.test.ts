@@ -1,4 +1,5 @@
 import { createI18n } from './createI18n';
+import { koreanNameFormats } from './koreanNames';
 import { languages } from './languages';
 import { resources } from './resources';
 
@@ -20,6 +21,12 @@ test.each(['ko', 'zh', 'ja'] as const)('%s has the keys and placeholders of en',
 
 test.each(languages)('%s has no empty message', (language) => {
   expect(listMessages(resources[language]).filter(([, text]) => text === '')).toEqual([]);
+});
+
+test('the Korean messages use exactly the name formats that exist', () => {
+  const formatNames = listMessages(resources.ko).flatMap(([, text]) => text.match(/(?<={{\w+, )\w+/g) ?? []);
+
+  expect(new Set(formatNames)).toEqual(new Set(Object.keys(koreanNameFormats)));
 });
 
 test('an interpolated value stays as it was typed', () => {

@@ -41,7 +41,7 @@ export const common = {
   },
   offline: {
     title: 'オフラインです。',
-    message: '本は無事です。',
+    message: '本は残っています。',
     reason: 'インターネットに接続すると使えます。',
     unreachableTitle: '接続できません。',
     reconnect: '再接続',

@@ -164,7 +164,7 @@ export const essays = {
   failure: {
     title: 'エッセイを作れませんでした',
     timeout: '時間がかかりすぎてしまいました。お話はすべて残っています。',
-    unavailable: 'いまは書き手につながりません。お話はすべて残っています。',
+    unavailable: 'いまは文章にまとめられません。お話はすべて残っています。',
     unusable: '文章がうまくまとまりませんでした。お話はすべて残っています。',
     openRecorder: '録音に戻る',
     refineTitle: '整え直せませんでした。',
@@ -223,7 +223,7 @@ export const essays = {
     action: '完成',
     title: 'エッセイを完成させますか？',
     complete: {
-      message: 'PDFにして、印刷や共有ができます。あとで直すときは、コピーを作れます。',
+      message: '印刷や共有ができるPDFにします。あとで直すときは、コピーを作れます。',
       confirm: '完成させてPDFを作る',
     },
     incomplete: {

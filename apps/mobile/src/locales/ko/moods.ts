@@ -32,9 +32,9 @@ export const moods = {
       excited: '신난 날이 많았어요',
       scared: '무서운 날이 많았어요',
     },
-    // Every name below ends in ㅁ, so the particles 과 and 이 fit all of them.
+    // Every name below ends in ㅁ, so the particle 이 fits all of them.
     tie: '{{moods}}이 똑같이 많았어요',
-    separator: '과 ',
+    separator: ', ',
     name: {
       happy: '기쁨',
       calm: '편안함',

@@ -47,7 +47,7 @@ export async function renderRecorder(essay = buildUnwrittenEssay(), device: Fake
     return recording;
   }
 
-  return { server, device, user, unmount, pressButton, startRecording };
+  return { server, device, user, unmount, startRecording };
 }
 
 /** Leaves a typed clip, "We had a tree.", in the device's queue after the server refused it with `code`. */

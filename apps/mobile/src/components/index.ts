@@ -32,7 +32,7 @@ export { TextField, type TextFieldProps } from './TextField';
 export { TextSizeButton, textSizePreference } from './TextSizeButton';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
-export { useAnnouncement, useChangeAnnouncement } from './useAnnouncement';
+export { useAnnouncement, useChangeAnnouncement, useMutedAnnouncements } from './useAnnouncement';
 export { useConfirmation } from './useConfirmation';
 export { useCountdown } from './useCountdown';
 export { useFileExport } from './useFileExport';

@@ -1,8 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState } from 'react';
+import { use, useEffect, useLayoutEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 type Message = string | null | undefined;
+
+let mutingComponentCount = 0;
 
 /**
  * Has the screen reader speak `message` when it appears or changes, unless another screen covers this one.
@@ -11,7 +13,7 @@ type Message = string | null | undefined;
 export function useAnnouncement(message: Message): void {
   const navigation = use(NavigationContext);
   useEffect(() => {
-    if (!message || navigation?.isFocused() === false) return;
+    if (!message || mutingComponentCount > 0 || navigation?.isFocused() === false) return;
     // Without `queue`, VoiceOver drops an announcement as soon as the next one arrives.
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message, navigation]);
@@ -23,4 +25,15 @@ export function useChangeAnnouncement(message: Message): void {
   const [hasChanged, setHasChanged] = useState(false);
   if (!hasChanged && message !== initialMessage) setHasChanged(true);
   useAnnouncement(hasChanged ? message : null);
+}
+
+/** Drops every announcement while the calling component is mounted. */
+export function useMutedAnnouncements(): void {
+  // A layout effect runs before the announcements of the same render.
+  useLayoutEffect(() => {
+    mutingComponentCount += 1;
+    return () => {
+      mutingComponentCount -= 1;
+    };
+  }, []);
 }

@@ -70,7 +70,8 @@ function ClipTitle({ clip, number }: ClipHeaderProps) {
   const iconSize = useCaptionIconSize();
   const title = t('clip.title', { number });
   const stateLabel = t(`clip.state.${clip.state}`);
-  useChangeAnnouncement(`${title}, ${stateLabel}`);
+  // Without the title, since deleting or moving one clip renumbers the others.
+  useChangeAnnouncement(stateLabel);
   return (
     <View accessible style={styles.titles}>
       <Text variant="label">{clip.durationSec > 0 ? `${title} · ${formatDuration(clip.durationSec)}` : title}</Text>

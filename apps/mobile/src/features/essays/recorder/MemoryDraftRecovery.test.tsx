@@ -3,14 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { mockApi, type MockApi } from '../../../../test/api';
 import { renderRecorder } from '../../../../test/memoryRecorder';
 import { buildEssay, ESSAY_ID } from '../../../../test/records/essays';
-import { renderScreen } from '../../../../test/render';
+import { pressButton, renderScreen } from '../../../../test/render';
 import { UnsentWorkScreen } from '../../unsentWork';
 
 const DRAFT = 'We had a';
 
 async function typeDraft() {
   const recorder = await renderRecorder();
-  await recorder.pressButton('Type');
+  await pressButton('Type');
   await fireEvent.changeText(screen.getByLabelText('Your memory'), DRAFT);
   return recorder;
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderRecorder } from '../../../../test/memoryRecorder';
 import { buildClip, buildEssay, buildUnwrittenEssay } from '../../../../test/records/essays';
-import { getCurrentRoute } from '../../../../test/render';
+import { getCurrentRoute, pressButton } from '../../../../test/render';
 
 const CLIPS_URL = '/essays/{id}/clips';
 const GENERATE_URL = '/essays/{id}/generate';
@@ -22,7 +22,7 @@ test('a question that a clip answers is not asked again', async () => {
 });
 
 test('a follow-up question can become the question', async () => {
-  const { pressButton } = await renderRecorder(
+  await renderRecorder(
     buildUnwrittenEssay([buildClip({ followUpQuestions: ['Who planted it?', 'How tall was it?'] })]),
   );
 
@@ -32,7 +32,7 @@ test('a follow-up question can become the question', async () => {
 });
 
 test('closing the typing sheet saves the memory', async () => {
-  const { server, pressButton } = await renderRecorder();
+  const { server } = await renderRecorder();
   await pressButton('Type');
   await fireEvent.changeText(screen.getByLabelText('Your memory'), '  We had a tree. ');
 
@@ -44,7 +44,7 @@ test('closing the typing sheet saves the memory', async () => {
 });
 
 test('a half-typed memory is back after a restart', async () => {
-  const { device, pressButton, unmount } = await renderRecorder();
+  const { device, unmount } = await renderRecorder();
   await pressButton('Type');
   await fireEvent.changeText(screen.getByLabelText('Your memory'), 'We had a');
   await unmount();
@@ -55,7 +55,7 @@ test('a half-typed memory is back after a restart', async () => {
 });
 
 test('two dictated segments are both in the field', async () => {
-  const { device, pressButton } = await renderRecorder();
+  const { device } = await renderRecorder();
   device.speechRecognizer.isInstalled = true;
   await pressButton('Type');
   await pressButton('Dictate');
@@ -67,7 +67,7 @@ test('two dictated segments are both in the field', async () => {
 });
 
 test('closing the typing sheet during a dictation saves the words heard so far', async () => {
-  const { device, server, pressButton } = await renderRecorder();
+  const { device, server } = await renderRecorder();
   device.speechRecognizer.isInstalled = true;
   await pressButton('Type');
   await pressButton('Dictate');
@@ -81,7 +81,7 @@ test('closing the typing sheet during a dictation saves the words heard so far',
 });
 
 test('an edited transcript is saved with its revision', async () => {
-  const { server, pressButton } = await renderRecorder(buildUnwrittenEssay([buildClip({ revision: 2 })]));
+  const { server } = await renderRecorder(buildUnwrittenEssay([buildClip({ revision: 2 })]));
   server.on('patch', '/clips/{id}', buildUnwrittenEssay([buildClip({ transcript: 'A pear tree.', revision: 3 })]));
   await pressButton('Read and edit');
 
@@ -96,7 +96,7 @@ test('an edited transcript is saved with its revision', async () => {
 
 test('a failed transcription can be retried', async () => {
   const failedClip = buildClip({ transcript: '', transcriptStatus: 'failed', failureReason: 'timeout' });
-  const { server, pressButton } = await renderRecorder(buildUnwrittenEssay([failedClip]));
+  const { server } = await renderRecorder(buildUnwrittenEssay([failedClip]));
   server.on('post', '/clips/{id}/transcribe', buildUnwrittenEssay([{ ...failedClip, transcriptStatus: 'pending' }]));
 
   await pressButton('Retry');
@@ -121,7 +121,7 @@ test('offline, Write essay is disabled and says why', async () => {
 });
 
 test('Write essay leads to the essay', async () => {
-  const { server, pressButton } = await renderRecorder(buildUnwrittenEssay([buildClip()]));
+  const { server } = await renderRecorder(buildUnwrittenEssay([buildClip()]));
   server.on('post', GENERATE_URL, buildEssay({ status: 'generating' }));
 
   await pressButton('Write essay');
@@ -131,7 +131,7 @@ test('Write essay leads to the essay', async () => {
 
 test('a clip that is not transcribed is left out only when the user says so', async () => {
   const pendingClip = buildClip({ id: 'clip-2', transcript: '', transcriptStatus: 'pending', wordCount: 0 });
-  const { server, pressButton } = await renderRecorder(buildUnwrittenEssay([buildClip(), pendingClip]));
+  const { server } = await renderRecorder(buildUnwrittenEssay([buildClip(), pendingClip]));
   server.on('post', GENERATE_URL, buildEssay({ status: 'generating' }));
   await pressButton('Write essay');
 
@@ -143,7 +143,7 @@ test('a clip that is not transcribed is left out only when the user says so', as
 });
 
 test('the next essay is offered before the word limit', async () => {
-  const { pressButton } = await renderRecorder(buildUnwrittenEssay([buildClip({ wordCount: 11_000 })]));
+  await renderRecorder(buildUnwrittenEssay([buildClip({ wordCount: 11_000 })]));
 
   await pressButton('Start the next essay');
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, Text, useAnnouncement } from '../../../components';
+import { Notice, Text, useAnnouncement, useMutedAnnouncements } from '../../../components';
 import type { Recording } from '../../../device';
 import { formatDuration } from '../../../locales';
 import { spacing, useIsCompact } from '../../../theme';
@@ -66,6 +66,8 @@ function RecordingProgress({ recording }: { recording: Recording }) {
   const { t } = useTranslation('essays');
   const [status, setStatus] = useState({ ...recording.getStatus(), lastSoundSeconds: 0 });
   const { state, durationSeconds, lastSoundSeconds } = status;
+  // The microphone would record the screen reader's voice.
+  useMutedAnnouncements();
 
   useEffect(
     () =>
@@ -93,7 +95,7 @@ function RecordingProgress({ recording }: { recording: Recording }) {
         })}
       </Text>
       {isSilent && <Notice tone="warning" message={t('recorder.silence')} style={styles.notice} />}
-      {isNearLimit && <Notice announced tone="info" message={t('recorder.nearLimit')} style={styles.notice} />}
+      {isNearLimit && <Notice tone="info" message={t('recorder.nearLimit')} style={styles.notice} />}
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { recordAnnouncements } from '../../../../test/announcements';
 import { createFakeDevice } from '../../../../test/device';
 import { renderRecorder } from '../../../../test/memoryRecorder';
 import { buildUnwrittenEssay } from '../../../../test/records/essays';
-import { getCurrentRoute } from '../../../../test/render';
+import { getCurrentRoute, pressButton } from '../../../../test/render';
 
 const CLIPS_URL = '/essays/{id}/clips';
 
 test('a recording is uploaded and becomes a clip that answers the shown question', async () => {
-  const { server, pressButton, startRecording } = await renderRecorder();
+  const { server, startRecording } = await renderRecorder();
   await startRecording(42);
 
   await pressButton('Stop recording');
@@ -18,6 +19,25 @@ test('a recording is uploaded and becomes a clip that answers the shown question
   expect(server.getRequests('post', CLIPS_URL)).toMatchObject([
     { body: { audioKey: upload?.path.key, question: 'What could you see from the door of your first home?' } },
   ]);
+});
+
+test('nothing is announced while the microphone is open', async () => {
+  const { startRecording } = await renderRecorder();
+  const announcements = recordAnnouncements();
+
+  await startRecording(590, 0);
+
+  expect(announcements).toEqual([]);
+});
+
+test('announcements resume when the recording ends', async () => {
+  const { startRecording } = await renderRecorder();
+  await startRecording(42);
+  const announcements = recordAnnouncements();
+
+  await pressButton('Stop recording');
+
+  await waitFor(() => expect(announcements).toContain('Saved. Tap to tell more.'));
 });
 
 test('a kill at minute four keeps four minutes', async () => {
@@ -37,7 +57,7 @@ test('a kill at minute four keeps four minutes', async () => {
 });
 
 test('a phone call pauses the recording, and it can go on', async () => {
-  const { pressButton, startRecording } = await renderRecorder();
+  const { startRecording } = await renderRecorder();
   const recording = await startRecording(240);
 
   await act(() => recording.interrupt());
@@ -65,7 +85,7 @@ test('a recording saves itself at ten minutes', async () => {
 });
 
 test('an empty recording gets a message and is not queued', async () => {
-  const { pressButton, startRecording } = await renderRecorder();
+  const { startRecording } = await renderRecorder();
   await startRecording(0);
 
   await pressButton('Stop recording');
@@ -83,7 +103,7 @@ test('a long silence gets a warning', async () => {
 });
 
 test('a full disk is reported before recording starts', async () => {
-  const { device, pressButton } = await renderRecorder();
+  const { device } = await renderRecorder();
   device.fileSystem.availableBytes = 1_000_000;
 
   await pressButton('Start recording');
@@ -93,7 +113,7 @@ test('a full disk is reported before recording starts', async () => {
 });
 
 test('leaving in the middle of a recording saves it', async () => {
-  const { server, pressButton, startRecording } = await renderRecorder();
+  const { server, startRecording } = await renderRecorder();
   await startRecording(30);
 
   await pressButton('Back');
@@ -106,7 +126,7 @@ test('leaving in the middle of a recording saves it', async () => {
 test('a denied microphone offers the Settings app', async () => {
   const device = createFakeDevice();
   device.audioRecorder.permission = 'denied';
-  const { pressButton } = await renderRecorder(buildUnwrittenEssay(), device);
+  await renderRecorder(buildUnwrittenEssay(), device);
 
   await pressButton('Open settings');
 
@@ -127,7 +147,7 @@ test('the record button returns once the microphone is allowed in the Settings a
 });
 
 test("an offline recording shows the phone's own preview", async () => {
-  const { device, pressButton, startRecording } = await renderRecorder();
+  const { device, startRecording } = await renderRecorder();
   Object.assign(device.speechRecognizer, { isInstalled: true, fileTranscript: 'we had a persimmon tree' });
   await act(() => device.networkMonitor.setOnline(false));
   await startRecording(30);
@@ -139,7 +159,7 @@ test("an offline recording shows the phone's own preview", async () => {
 });
 
 test('a refused recording stays playable and shareable', async () => {
-  const { server, device, pressButton, startRecording } = await renderRecorder();
+  const { server, device, startRecording } = await renderRecorder();
   server.fail('post', CLIPS_URL, 'audio_unreadable', { status: 422 });
   await startRecording(30);
   await pressButton('Stop recording');

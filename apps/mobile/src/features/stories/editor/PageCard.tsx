@@ -65,7 +65,7 @@ export const PageCard = memo(function PageCard({
         <PagePicture storyId={storyId} page={page} height={isTyping ? 0 : squareHeight} isEditable={isEditable} />
         <View style={[styles.words, { paddingHorizontal: sidePadding }]}>
           {isEditable && page.imageStatus === 'failed' && page.imageKey !== null && (
-            <Notice tone="warning" message={t('picture.redrawFailed')} />
+            <Notice tone="warning" announced={isCurrent} message={t('picture.redrawFailed')} />
           )}
           <PageText
             operation={pageTextEdit}

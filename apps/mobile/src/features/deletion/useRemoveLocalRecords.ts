@@ -34,8 +34,10 @@ export function useRemoveLocalRecords(): (records: SyncRecord[]) => Promise<void
       ...records.flatMap(({ type, id }) => listMediaKeys(queryClient.getQueryData<CachedRecord>([type, id]))),
       ...queue.listAudioKeys(isObsolete),
     ];
-    await queue.discard(isObsolete);
+    // Both in one tick: a draft that outlived the discard would be queued again as unsent work.
+    const discard = queue.discard(isObsolete);
     records.forEach(({ type, id }) => queryClient.removeQueries({ queryKey: [type, id] }));
+    await discard;
 
     // A duplicate shares illustration keys with its original, so a file stays while another story names it.
     const usedKeys = new Set(listCachedStoryMediaKeys(queryClient));

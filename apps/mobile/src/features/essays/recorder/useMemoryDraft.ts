@@ -1,6 +1,7 @@
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { normalizeText } from '../../../text';
 import { getEssayKey } from '../essay';
 
 const DRAFT_KEY_SUFFIX = 'memoryDraft';
@@ -13,11 +14,15 @@ function isMemoryDraftKey(queryKey: QueryKey): queryKey is ReturnType<typeof get
   return queryKey.at(-1) === DRAFT_KEY_SUFFIX;
 }
 
+function isWritten(draft: unknown): boolean {
+  return typeof draft === 'string' && normalizeText(draft) !== '';
+}
+
 function listEssayIdsWithDraft(queryClient: QueryClient): string[] {
   return queryClient
     .getQueryCache()
     .getAll()
-    .flatMap(({ queryKey, state }) => (isMemoryDraftKey(queryKey) && state.data ? [queryKey[1]] : []));
+    .flatMap(({ queryKey, state }) => (isMemoryDraftKey(queryKey) && isWritten(state.data) ? [queryKey[1]] : []));
 }
 
 /** A typed memory that is not saved yet. The query cache stores it in the account's files, so it survives a kill. */

@@ -21,7 +21,7 @@ export interface PreviewOptions {
   /** Final segments that dictation delivers. Without them, dictation is unavailable. */
   dictationSegments?: string[];
   /** Replaces the browser's voices with silent ones that take this long for each utterance. */
-  utteranceMilliseconds?: number;
+  utteranceMs?: number;
   /** Languages that have no device voice. */
   missingVoiceLanguages?: string[];
 }

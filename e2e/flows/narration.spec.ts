@@ -51,7 +51,7 @@ test('a speech server that fails mid-story hands over to the device voice on the
 }) => {
   await openBook(story.title);
   await page.evaluate(
-    (milliseconds) => Object.assign(window.dotoriPreview ?? {}, { utteranceMilliseconds: milliseconds }),
+    (milliseconds) => Object.assign(window.dotoriPreview ?? {}, { utteranceMs: milliseconds }),
     LONG_SPEECH_SECONDS * 1000,
   );
   inference.injectFault('speech', 'error', { skipCount: 1 });

@@ -27,7 +27,7 @@ export const test = base.extend<NarrationFixtures>({
 
   openCatalog: async ({ page, t, openApp }, provide) => {
     await provide(async (options) => {
-      await openApp({ utteranceMilliseconds: LONG_SPEECH_SECONDS * 1000, ...options });
+      await openApp({ utteranceMs: LONG_SPEECH_SECONDS * 1000, ...options });
       await page.getByRole('button', { name: t('home:fairyTales.description') }).click();
     });
   },

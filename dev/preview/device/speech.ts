@@ -15,7 +15,7 @@ const SILENT_VOICE: DeviceVoice = { id: 'silent', name: 'Silent preview voice' }
 const SILENT_MS_PER_CHARACTER = 70;
 
 function listBrowserVoices(language: Language): SpeechSynthesisVoice[] {
-  if (getOptions().utteranceMilliseconds !== undefined) return [];
+  if (getOptions().utteranceMs !== undefined) return [];
   return speechSynthesis.getVoices().filter((voice) => voice.localService && voice.lang.startsWith(language));
 }
 
@@ -30,7 +30,7 @@ function startUtterance({ text, language, voiceId, rate }: Utterance, onDone: ()
   const voices = listBrowserVoices(language);
   const voice = voices.find(({ voiceURI }) => voiceURI === voiceId) ?? voices[0];
   if (voice === undefined) {
-    const milliseconds = getOptions().utteranceMilliseconds ?? (text.length * SILENT_MS_PER_CHARACTER) / rate;
+    const milliseconds = getOptions().utteranceMs ?? (text.length * SILENT_MS_PER_CHARACTER) / rate;
     const timer = setTimeout(onDone, milliseconds);
     return () => clearTimeout(timer);
   }

@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radius, spacing, tones, type Tone } from '../theme';
-import { LIMITED_FONT_SCALE } from './FontScaleLimit';
+import { LARGE_FONT_SCALE, colors, radius, spacing, tones, type Tone } from '../theme';
 import { Text } from './Text';
 
 interface BadgeProps {
@@ -14,7 +13,7 @@ export function Badge({ label, tone, style }: BadgeProps) {
   const { text, background } = tone ? tones[tone] : ({ text: 'text', background: 'surface' } as const);
   return (
     <View style={[styles.badge, { backgroundColor: colors[background], borderColor: colors[text] }, style]}>
-      <Text variant="captionLabel" color={text} numberOfLines={1} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+      <Text variant="captionLabel" color={text} numberOfLines={1} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
         {label}
       </Text>
     </View>

@@ -1,8 +1,8 @@
 import { ActivityIndicator, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, layout, spacing, useIsSmallPhone, useSizeMode, type ColorName } from '../theme';
+import { LARGE_FONT_SCALE, colors, layout, spacing, useIsSmallPhone, useSizeMode, type ColorName } from '../theme';
 import { useButtonRowItemStyle } from './ButtonRow';
-import { LIMITED_FONT_SCALE, useFontScale } from './FontScaleLimit';
+import { useFontScale } from './FontScaleLimit';
 import type { Icon } from './Icon';
 import { keycapStyles } from './keycap';
 import { Text } from './Text';
@@ -43,7 +43,7 @@ export function Button({
   const { touchTarget, isSenior } = useSizeMode();
   const isSmallPhone = useIsSmallPhone();
   // With very large text, the label needs the button's whole width.
-  const hasRoomForIcon = useFontScale() <= LIMITED_FONT_SCALE;
+  const isIconVisible = useFontScale() <= LARGE_FONT_SCALE;
   const rowItemStyle = useButtonRowItemStyle();
   const isDisabled = disabled || Boolean(disabledReason);
   const isText = variant === 'text';
@@ -77,7 +77,7 @@ export function Button({
         ]}
       >
         {loading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-        {!loading && hasRoomForIcon && LeadingIcon && (
+        {!loading && isIconVisible && LeadingIcon && (
           <LeadingIcon color={colors[labelColor]} size={isPill && !isSenior ? 16 : 20} />
         )}
         <Text variant={isPill ? 'captionLabel' : 'label'} color={labelColor} align="center" style={styles.label}>

@@ -16,7 +16,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const isOnline = useIsOnline();
   const isServerUnreachable = useIsServerUnreachable();
   const isCompact = useIsCompact();
-  const hasRoomForMessage = !(isOnline && isCompact);
+  const isMessageVisible = !(isOnline && isCompact);
   const isVisible = !isOnline || isServerUnreachable;
   const title = isOnline ? t('offline.unreachableTitle') : t('offline.title');
   useChangeAnnouncement(isVisible ? title : null);
@@ -27,7 +27,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       <View accessible role="status" style={styles.status}>
         <CloudOff color={colors.warning} size={18} />
         <Text variant="caption" color="warning" style={styles.message}>
-          <Text variant="captionLabel">{title}</Text> {hasRoomForMessage && t('offline.message')}
+          <Text variant="captionLabel">{title}</Text> {isMessageVisible && t('offline.message')}
         </Text>
       </View>
       {isOnline && (

@@ -48,7 +48,6 @@ export function ScreenHeader({ title, titleLanguage, largeTitle, headerRight, ni
             color={color}
             language={titleLanguage}
             numberOfLines={1}
-
             style={styles.title}
           >
             {title}

@@ -1,7 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, layout, radius, spacing, useSizeMode } from '../theme';
-import { LIMITED_FONT_SCALE } from './FontScaleLimit';
+import { LARGE_FONT_SCALE, colors, layout, radius, spacing, useSizeMode } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,7 +29,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
           >
             <Text
               variant="label"
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
               color={isSelected ? 'text' : 'textMuted'}
               align="center"
             >

@@ -8,6 +8,8 @@ export {
   useHasLargeText,
   useIsCompact,
   useIsLandscape,
+  LARGE_FONT_SCALE,
+  useIsRowStacked,
   useIsSmallPhone,
   useIsWide,
   useSizeClassValue,

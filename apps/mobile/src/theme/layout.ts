@@ -28,7 +28,7 @@ export const surfaces = StyleSheet.create({
 
 const COMPACT_WIDTH = 340;
 const WIDE_WIDTH = 600;
-const LARGE_FONT_SCALE = 1.4;
+export const LARGE_FONT_SCALE = 1.4;
 
 /** True when the system text is too large for half of a phone's width, or to share a row with decoration. */
 export function useHasLargeText(): boolean {
@@ -45,6 +45,13 @@ export function useIsCompact(): boolean {
 export function useIsSmallPhone(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width < COMPACT_WIDTH && fontScale <= 1;
+}
+
+/** True when art and text no longer fit one row, as they still do on a small phone with less padding. */
+export function useIsRowStacked(): boolean {
+  const isCompact = useIsCompact();
+  const isSmallPhone = useIsSmallPhone();
+  return isCompact && !isSmallPhone;
 }
 
 /** True on a tablet, where text and art are larger, unless large system text already uses the room. */

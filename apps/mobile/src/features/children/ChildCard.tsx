@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconButton, Skeleton, Text } from '../../components';
 import { Avatar } from '../../sprites';
-import { moodTints, radius, spacing, useIsCompact, useIsSmallPhone, useIsWide } from '../../theme';
+import { moodTints, radius, spacing, useIsRowStacked, useIsSmallPhone, useIsWide } from '../../theme';
 import { useInterestLabel } from './useInterestLabel';
 
 interface ChildCardProps {
@@ -18,13 +18,13 @@ interface ChildCardProps {
 export function ChildCard({ child, onEdit, onNewStory }: ChildCardProps) {
   const { t } = useTranslation(['children', 'common']);
   const getInterestLabel = useInterestLabel();
-  const isCompact = useIsCompact();
   const isSmallPhone = useIsSmallPhone();
+  const isStacked = useIsRowStacked();
   const isWide = useIsWide();
   const { name } = child;
   return (
     <Card variant="raised" style={[styles.card, isWide && styles.wideCard]}>
-      <View style={[styles.profile, (!isCompact || isSmallPhone) && styles.row, isWide && styles.fill]}>
+      <View style={[styles.profile, !isStacked && styles.row, isWide && styles.fill]}>
         <View style={styles.avatar}>
           <Avatar appearance={child.appearance} scale={isSmallPhone ? 2 : 3} />
         </View>

@@ -19,7 +19,7 @@ import {
   TextSizeButton,
 } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useIsCompact, useIsSmallPhone, useSizeClassValue } from '../../theme';
+import { spacing, useIsRowStacked, useSizeClassValue } from '../../theme';
 import { ChapterPicker } from './ChapterPicker';
 import {
   findFieldErrors,
@@ -43,8 +43,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
   const { t } = useTranslation('essayCollections');
   const navigation = useAppNavigation();
   const offlineReason = useOfflineReason();
-  const isCompact = useIsCompact();
-  const isSmallPhone = useIsSmallPhone();
+  const isStacked = useIsRowStacked();
   const coverWidth = useSizeClassValue({ compact: 100, regular: 132, wide: 200 });
   const save = useSaveEssayCollection(collection);
   const [editedFields, setEditedFields] = useState(initialFields);
@@ -116,7 +115,7 @@ export function CollectionForm({ collection, essays, initialFields }: Collection
           seed={collection?.id ?? ''}
           style={{ width: coverWidth }}
         />
-        <View style={[styles.summary, isCompact && !isSmallPhone && styles.stackedSummary]}>
+        <View style={[styles.summary, isStacked && styles.stackedSummary]}>
           <Text variant="heading">{t('chapterCount', { count: chapters.length })}</Text>
           <Text variant="caption" color="textMuted">
             {t('description')}

@@ -3,5 +3,5 @@ export { useGuardianLock } from './GuardianContext';
 export { GuardianProvider } from './GuardianProvider';
 export { GuardianVerificationScreen } from './GuardianVerificationScreen';
 export { PinGate } from './PinGate';
-export { useGuardian, useSetPhotoConsent, useSyncSessionLock } from './queries';
+export { useGuardian, useSetPhotoConsent, useEnsureSessionLock } from './queries';
 export { useGuardianAction } from './useGuardianAction';

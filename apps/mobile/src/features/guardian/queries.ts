@@ -91,7 +91,7 @@ export function useUnlockWithPin() {
  * Returns a function that locks the session on the server unless the app is unlocked. The server's unlock outlasts the
  * app's after a kill or a lost lock request, so call it before a request whose gate only the server decides.
  */
-export function useSyncSessionLock(): () => Promise<void> {
+export function useEnsureSessionLock(): () => Promise<void> {
   const api = useApi();
   const { unlockState } = useGuardianLock();
   return async () => {

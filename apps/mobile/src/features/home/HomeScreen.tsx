@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components';
 import { useAppNavigation } from '../../routes';
-import { spacing, useHasLargeText, useIsCompact, useIsSmallPhone } from '../../theme';
+import { spacing, useHasLargeText, useIsRowStacked } from '../../theme';
 import { useChildren } from '../children';
 import { UnsentWorkBanner } from '../unsentWork';
 import { HomeHeader } from './HomeHeader';
@@ -15,8 +15,7 @@ export function HomeScreen() {
   const navigation = useAppNavigation();
   // Loaded here, so that New Story opens at once, and offline too.
   useChildren();
-  const isCompact = useIsCompact();
-  const isSmallPhone = useIsSmallPhone();
+  const isRowStacked = useIsRowStacked();
   const isStacked = useHasLargeText();
   const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
 
@@ -29,7 +28,7 @@ export function HomeScreen() {
         description={t('kids.description')}
         scene="kidsTile"
         aspectRatio={2}
-        isTextOverlaid={!isCompact || isSmallPhone}
+        isTextOverlaid={!isRowStacked}
         onPress={() => navigation.navigate('NewStory')}
       />
       <View style={[styles.smallTiles, !isStacked && styles.row]}>

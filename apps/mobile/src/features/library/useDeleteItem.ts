@@ -4,7 +4,7 @@ import { hasErrorCode, useDescribeError } from '../../api';
 import { useToast } from '../../components';
 import { joinSentences } from '../../text';
 import { useDeleteRecord } from '../deletion';
-import { useGuardianAction, useSyncSessionLock } from '../guardian';
+import { useGuardianAction, useEnsureSessionLock } from '../guardian';
 import type { LibraryItem } from './libraryFilter';
 
 /** Deletes an item. The server decides whether that needs the guardian's PIN, which is then asked for. */
@@ -13,12 +13,12 @@ export function useDeleteItem(): (item: LibraryItem) => void {
   const showToast = useToast();
   const describeError = useDescribeError();
   const runGuardianAction = useGuardianAction();
-  const syncSessionLock = useSyncSessionLock();
+  const ensureSessionLock = useEnsureSessionLock();
   const deleteRecord = useDeleteRecord();
 
   async function deleteItem(item: LibraryItem, isFirstAttempt: boolean) {
     try {
-      if (isFirstAttempt) await syncSessionLock();
+      if (isFirstAttempt) await ensureSessionLock();
       await deleteRecord.mutateAsync({
         type: item.type === 'essay_collection' ? 'essayCollection' : item.type,
         id: item.id,

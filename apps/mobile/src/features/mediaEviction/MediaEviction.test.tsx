@@ -5,7 +5,7 @@ import { mockApi, TEST_USER_ID } from '../../../test/api';
 import { createFakeDevice, type FakeDevice } from '../../../test/device';
 import { renderRecorder } from '../../../test/memoryRecorder';
 import { buildLibraryItem } from '../../../test/records/account';
-import { renderComponent } from '../../../test/render';
+import { pressButton, renderComponent } from '../../../test/render';
 import { MediaImage } from '../../api';
 import { Button } from '../../components';
 import { getFileName, type FilePath } from '../../device';
@@ -77,7 +77,7 @@ test('a cover is not evicted, also when the Library is not open', async () => {
 });
 
 test('an unsent recording is not evicted', async () => {
-  const { pressButton, startRecording } = await renderRecorder(undefined, device);
+  const { startRecording } = await renderRecorder(undefined, device);
   await act(() => device.networkMonitor.setOnline(false));
   await startRecording(30);
   await pressButton('Stop recording');

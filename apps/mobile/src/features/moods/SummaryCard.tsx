@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Text } from '../../components';
 import { MoodFace } from '../../sprites';
-import { colors, moodTints, spacing, useIsCompact, useIsSmallPhone } from '../../theme';
+import { colors, moodTints, spacing, useIsRowStacked } from '../../theme';
 import type { MoodReport } from './report';
 
 export function SummaryCard({ report }: { report: MoodReport }) {
   const { t } = useTranslation('moods');
-  const isCompact = useIsCompact();
-  const isSmallPhone = useIsSmallPhone();
+  const isStacked = useIsRowStacked();
   const { topMoods, entryCount, streakDayCount } = report;
   const isTie = topMoods.length > 1;
   const title = isTie
@@ -22,7 +21,7 @@ export function SummaryCard({ report }: { report: MoodReport }) {
     <Card
       variant="raised"
       backgroundColor={isTie ? colors.surface : moodTints[topMoods[0]]}
-      style={[styles.card, (!isCompact || isSmallPhone) && topMoods.length <= 2 && styles.row]}
+      style={[styles.card, !isStacked && topMoods.length <= 2 && styles.row]}
     >
       <View style={styles.faces}>
         {topMoods.map((mood) => (

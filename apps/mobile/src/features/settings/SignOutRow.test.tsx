@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderRecorder } from '../../../test/memoryRecorder';
-import { renderComponent } from '../../../test/render';
+import { pressButton, renderComponent } from '../../../test/render';
 import { SignOutRow } from './SignOutRow';
 
 test('a half-typed memory counts as unsent work', async () => {
-  const { device, pressButton, unmount } = await renderRecorder();
+  const { device, unmount } = await renderRecorder();
   await pressButton('Type');
   await fireEvent.changeText(screen.getByLabelText('Your memory'), 'We had a');
   await unmount();

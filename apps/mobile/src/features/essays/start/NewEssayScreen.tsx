@@ -8,7 +8,7 @@ import { useLanguage } from '../../../locales';
 import type { ScreenProps } from '../../../routes';
 import { Scene } from '../../../scenes';
 import { recordLanguagePreference, usePreference } from '../../../session';
-import { spacing, useIsCompact, useIsSmallPhone, useIsWide } from '../../../theme';
+import { spacing, useIsRowStacked, useIsWide } from '../../../theme';
 import { EssayDetailsFields } from './EssayDetailsFields';
 import { ResumableEssayList } from './ResumableEssayList';
 import { useEssayDetailsForm } from './useEssayDetailsForm';
@@ -61,10 +61,8 @@ export function NewEssayScreen({ route, navigation }: ScreenProps<'NewEssay'>) {
 
 function Introduction() {
   const { t } = useTranslation('essays');
-  const isCompact = useIsCompact();
-  const isSmallPhone = useIsSmallPhone();
+  const isStacked = useIsRowStacked();
   const isWide = useIsWide();
-  const isStacked = isCompact && !isSmallPhone;
   return (
     <Card variant="raised" padded={false} style={!isStacked && styles.row}>
       <View style={isStacked ? styles.stackedArt : [styles.art, isWide && styles.wideArt]}>

@@ -11,14 +11,7 @@ export function PlayerHeader({ book, pageIndex }: { book: NarratedBook; pageInde
   const insets = useSafeAreaInsets();
   // Screen readers get the page from the progress bar.
   const counter = (
-    <Text
-      aria-hidden
-      variant="label"
-      color="nightText"
-      language="en"
-
-      style={styles.counter}
-    >
+    <Text aria-hidden variant="label" color="nightText" language="en" style={styles.counter}>
       {`${pageIndex + 1} / ${book.pages.length}`}
     </Text>
   );

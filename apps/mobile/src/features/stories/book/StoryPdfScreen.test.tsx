@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { mockApi } from '../../../../test/api';
 import { buildPage, buildStory, buildUnpaintedPage } from '../../../../test/records/stories';
 import { renderScreen } from '../../../../test/render';
-import { resources } from '../../../locales';
 import type { Story } from '../story';
 import { StoryPdfScreen } from './StoryPdfScreen';
 
@@ -27,6 +26,6 @@ test('inlines the cover picture and each picture that exists', async () => {
 test('does not print a story that is not finished', async () => {
   const { device } = await renderPdfScreen(buildStory({ status: 'ready' }));
 
-  await screen.findByText(resources.en.errors.invalid_state.message);
+  await screen.findByRole('heading', { name: 'That can’t be changed right now' });
   expect(device.pdfPrinter.requests).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { scatterPoints, SCENE_SIZE } from '../../scatterPoints';
-import { placePart } from './placePart';
+import { transformPart } from './transformPart';
 
 export const moon = `
   <circle r="190" fill="#FCEFC0" opacity=".08"/>
@@ -25,7 +25,7 @@ export function drawSky(...colors: string[]): string {
 /** Scatters `count` stars over the top `height` units of the scene. Every fifth is a sparkle. */
 export function drawStars(count: number, height: number): string {
   return scatterPoints(count, height)
-    .map(({ x, y }, index) => placePart(index % 5 === 0 ? sparkle : dot, x, y, 0.7 + (index % 3) * 0.2))
+    .map(({ x, y }, index) => transformPart(index % 5 === 0 ? sparkle : dot, x, y, 0.7 + (index % 3) * 0.2))
     .join('');
 }
 

@@ -1,4 +1,4 @@
 /** Scales `part`, which is SVG markup drawn around its own origin, and moves that origin to (`x`, `y`). */
-export function placePart(part: string, x: number, y: number, scale = 1): string {
+export function transformPart(part: string, x: number, y: number, scale = 1): string {
   return `<g transform="translate(${x} ${y}) scale(${scale})">${part}</g>`;
 }

@@ -24,7 +24,7 @@ export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const { navigate } = useAppNavigation();
   const { appVersion } = useDevice();
-  const { isVerified, hasPhotoConsent } = useGuardian().data ?? {};
+  const guardian = useGuardian().data;
   const profiles = useChildren().data;
 
   return (
@@ -41,7 +41,7 @@ export function SettingsScreen() {
         <Row icon={Volume2} label={t('family.voice')} onPress={() => navigate('VoiceSettings')} />
       </RowGroup>
       <RowGroup title={t('guardian.title')}>
-        {isVerified ? (
+        {guardian?.isVerified ? (
           <Row icon={KeyRound} label={t('guardian.changePin')} onPress={() => navigate('ChangePin')} />
         ) : (
           <Row
@@ -54,10 +54,10 @@ export function SettingsScreen() {
         <Row
           icon={Camera}
           label={t('guardian.photos')}
-          value={hasPhotoConsent ? t('guardian.consentGiven') : t('guardian.consentNotGiven')}
+          value={guardian && t(guardian.hasPhotoConsent ? 'guardian.consentGiven' : 'guardian.consentNotGiven')}
           onPress={() => navigate('Photos')}
         />
-        {hasPhotoConsent && <DeleteAllPhotosRow />}
+        {guardian?.hasPhotoConsent && <DeleteAllPhotosRow />}
       </RowGroup>
       <RowGroup title={t('about.title')}>
         <Row icon={Lock} label={t('privacy.title')} onPress={() => navigate('Privacy')} />

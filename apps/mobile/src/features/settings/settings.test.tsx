@@ -34,6 +34,14 @@ async function confirmAccountDeletion() {
   await screen.findByLabelText('Guardian PIN');
 }
 
+test('photo consent is not shown as off while its state is unknown', async () => {
+  server.fail('get', '/guardian', 'internal_error');
+
+  await openSettings();
+
+  expect(screen.queryByText('Off')).toBeNull();
+});
+
 test.each([
   [/^Children/, 'ChildList'],
   [/^Narration voice/, 'VoiceSettings'],

@@ -80,6 +80,17 @@ test('busy server', async ({ page, t, language, account, child, inference, captu
   await openBook(child.name);
   await expect(findText(page, t('stories:waiting.title'))).toBeVisible();
   await capture('story-waiting');
+
+  await page.route(`**/stories/${story.id}/retry`, (route) =>
+    route.fulfill({
+      status: 503,
+      headers,
+      json: { code: 'generation_busy', message: 'Injected by the test.', retryAfterSeconds: 45 },
+    }),
+  );
+  await page.getByRole('button', { name: t('stories:waiting.tryNow') }).click();
+  await expect(page.getByText(/0:4\d/)).toBeVisible();
+  await capture('story-waiting-countdown');
 });
 
 test('from an essay', async ({ page, t, language, account, child, capture, openBook, pressButton, family }) => {

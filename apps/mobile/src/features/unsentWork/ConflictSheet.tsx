@@ -4,8 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, Card, Sheet, Text, useFontScale } from '../../components';
 import type { Language } from '../../locales';
 import { keepLocalText, useSyncQueue, type SyncItem } from '../../sync';
-import { spacing } from '../../theme';
+import { spacing, useTextStyle } from '../../theme';
 import { skipCommonStart } from './skipCommonStart';
+
+/** The half line shows that the text goes on. */
+const VISIBLE_LINE_COUNT = 5.5;
 
 interface ConflictSheetProps {
   item: SyncItem;
@@ -17,7 +20,7 @@ interface ConflictSheetProps {
 export function ConflictSheet({ item, language, visible, onClose }: ConflictSheetProps) {
   const { t } = useTranslation('unsentWork');
   const queue = useSyncQueue();
-  const maxTextHeight = 180 * useFontScale();
+  const maxTextHeight = VISIBLE_LINE_COUNT * useTextStyle('body', language).lineHeight * useFontScale();
   const content = queue.getContent(item);
   const [localText, remoteText] = skipCommonStart(content?.type === 'text' ? content.text : '', item.remoteText ?? '');
   const versions = [
@@ -32,7 +35,7 @@ export function ConflictSheet({ item, language, visible, onClose }: ConflictShee
           <Text variant="captionLabel" color="textMuted">
             {t(`conflict.${name}.title`)}
           </Text>
-          <ScrollView nestedScrollEnabled tabIndex={0} style={{ maxHeight: maxTextHeight }}>
+          <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} style={{ maxHeight: maxTextHeight }}>
             <Text language={language}>{text || t('emptyText')}</Text>
           </ScrollView>
           <Button variant="secondary" label={t(`conflict.${name}.keep`)} onPress={keep} />

@@ -18,3 +18,11 @@ test('a long common start is cut between words', () => {
     '…tree right by the gate, and two dogs.',
   ]);
 });
+
+test('Japanese is cut after punctuation', () => {
+  const commonStart = '門のそばに柿の木がありました。母は、てっぺんの三つをいつも残して、';
+
+  expect(skipCommonStart(`${commonStart}待った`, `${commonStart}笑った`)[0]).toBe(
+    '…母は、てっぺんの三つをいつも残して、待った',
+  );
+});

@@ -7,6 +7,8 @@ import { colors, layout, radius, spacing, surfaces } from '../theme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
+const CELL_MAX_WIDTH = 56;
+
 interface CodeFieldProps {
   /** Read by screen readers. */
   label: string;
@@ -73,7 +75,11 @@ export function CodeField({ label, length, onChangeCode, error, autoFocus = fals
           style={styles.input}
         />
       </View>
-      <FieldError message={error} />
+      {error ? (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -82,7 +88,15 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.md },
   field: { alignSelf: 'stretch' },
   cells: { flexDirection: 'row', gap: spacing.sm, justifyContent: 'center' },
-  cell: { ...surfaces.flat, alignItems: 'center', flex: 1, justifyContent: 'center', maxWidth: 56, minHeight: 60 },
+  error: { maxWidth: 6 * CELL_MAX_WIDTH + 5 * spacing.sm },
+  cell: {
+    ...surfaces.flat,
+    alignItems: 'center',
+    flex: 1,
+    justifyContent: 'center',
+    maxWidth: CELL_MAX_WIDTH,
+    minHeight: 60,
+  },
   activeCell: { borderColor: colors.outline, borderWidth: layout.outlineWidth },
   invalidCell: { borderColor: colors.danger },
   dot: { backgroundColor: colors.text, borderRadius: radius.pill, height: 14, width: 14 },

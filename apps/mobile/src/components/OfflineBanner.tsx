@@ -26,9 +26,16 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
     <View style={[styles.banner, style]}>
       <View accessible role="status" style={styles.status}>
         <CloudOff color={colors.warning} size={18} />
-        <Text variant="caption" color="warning" style={styles.message}>
-          <Text variant="captionLabel">{title}</Text> {isMessageVisible && t('offline.message')}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="captionLabel" color="warning" style={styles.text}>
+            {title}
+          </Text>
+          {isMessageVisible && (
+            <Text variant="caption" color="warning" style={styles.text}>
+              {t('offline.message')}
+            </Text>
+          )}
+        </View>
       </View>
       {isOnline && (
         <Touchable hitSlop={spacing.lg} onPress={() => void queryClient.refetchQueries({ type: 'active' })}>
@@ -52,5 +59,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   status: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.sm },
-  message: { flex: 1 },
+  texts: { columnGap: spacing.xs, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  text: { flexShrink: 1 },
 });

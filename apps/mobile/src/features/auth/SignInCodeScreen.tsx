@@ -60,7 +60,7 @@ export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'
       }
     >
       <View style={styles.intro}>
-        <Mascot scale={mascotScale} />
+        <Mascot scale={mascotScale} worried={verifyCode.isError} />
         <Text variant="title" align="center">
           {t('code.title')}
         </Text>

@@ -119,6 +119,11 @@ function HearItButton({ audioKey, number }: { audioKey: string; number: number }
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   added: { backgroundColor: colors.successTint, textDecorationLine: 'underline' },
-  removed: { backgroundColor: colors.dangerTint, textDecorationLine: 'line-through' },
+  // A line in the text's own color would erase 一 and ー. Android ignores the color.
+  removed: {
+    backgroundColor: colors.dangerTint,
+    textDecorationColor: colors.accent,
+    textDecorationLine: 'line-through',
+  },
   hearIt: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
 });

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.primaryTint,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.xs },
 });

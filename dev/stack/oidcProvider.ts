@@ -16,11 +16,11 @@ const LIFETIME_SECONDS = 600;
 
 const LOGIN_PAGE = `<!doctype html><meta name="viewport" content="width=device-width"><title>Development sign-in</title>
 <form method="post" style="font: 16px sans-serif; display: grid; gap: 12px; max-width: 320px; margin: 48px auto">
-  <label>E-mail <input name="email" type="email" autofocus></label>
+  <label>Email <input name="email" type="email" autofocus></label>
   <button>Sign in</button> <button name="cancel" value="true">Cancel</button>
 </form>`;
 
-/** Stands in for Google or Apple. Its login page accepts any e-mail address, and reports it as verified. */
+/** Stands in for Google or Apple. Its login page accepts any email address, and reports it as verified. */
 export async function startOidcProvider(name: 'google' | 'apple', apiUrl: string): Promise<OidcProvider> {
   const clientSecret = randomBytes(32).toString('hex');
   // The API sends Google `prompt=select_account`, which the default policy refuses.

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures.ts';
 test('acceptance 1: a newly signed-up user has an empty Library', async ({ page, openApp, stack }) => {
   const email = createEmailAddress();
   await openApp({ isSignedIn: false });
-  await page.getByLabel('Your e-mail').fill(email);
+  await page.getByLabel('Your email').fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await page.getByLabel('Sign-in code').fill(await stack.inbox.takeCode(email));
 

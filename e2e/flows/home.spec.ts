@@ -16,7 +16,7 @@ test('home: a returning parent generates a story in three taps', async ({ page, 
 test('home: a new parent gets from sign-in to a first book with no detour', async ({ page, openApp, stack, t }) => {
   const email = createEmailAddress();
   await openApp({ isSignedIn: false });
-  await page.getByLabel('Your e-mail').fill(email);
+  await page.getByLabel('Your email').fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   await page.getByLabel('Sign-in code').fill(await stack.inbox.takeCode(email));
 

@@ -151,7 +151,7 @@ test('a 401 returns to Welcome, and unsent work is sent after the next sign-in',
   await readData(account.client.POST('/auth/sign-out'));
 
   await setOffline(false);
-  await page.getByRole('textbox', { name: 'Your e-mail' }).fill(account.email);
+  await page.getByRole('textbox', { name: 'Your email' }).fill(account.email);
   await pressButton('auth:email.submit');
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await stack.inbox.takeCode(account.email));
 

@@ -25,7 +25,7 @@ test('settings: signing out ends the session and clears the phone', async ({ pag
   await page.getByRole('button', { name: 'Sign out' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
-  await expect(page.getByLabel('Your e-mail')).toBeVisible();
+  await expect(page.getByLabel('Your email')).toBeVisible();
   await expect.poll(async () => (await account.client.GET('/me')).response.status).toBe(401);
   await expect.poll(() => getStoredPaths(page, account.id)).toEqual([]);
 });
@@ -40,7 +40,7 @@ test('settings: without a PIN, deleting the account takes a mailed code', async 
     .getByRole('textbox')
     .fill(await stack.inbox.takeCode(account.email));
 
-  await expect(page.getByLabel('Your e-mail')).toBeVisible();
+  await expect(page.getByLabel('Your email')).toBeVisible();
   expect((await account.client.GET('/me')).response.status).toBe(401);
   await expect.poll(() => getStoredPaths(page, account.id)).toEqual([]);
 });

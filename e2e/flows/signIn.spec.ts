@@ -13,7 +13,7 @@ test('sign-in: the language picked on Welcome survives a restart', async ({ page
 test('sign-in: a wrong code is refused and a new code then works', async ({ page, openApp, stack, t }) => {
   const email = createEmailAddress();
   await openApp({ isSignedIn: false });
-  await page.getByLabel('Your e-mail').fill(` ${email.toUpperCase()} `);
+  await page.getByLabel('Your email').fill(` ${email.toUpperCase()} `);
   await page.getByRole('button', { name: 'Send me a code' }).click();
   const firstCode = await stack.inbox.takeCode(email);
 

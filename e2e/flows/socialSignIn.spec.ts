@@ -11,7 +11,7 @@ async function openProvider(page: Page, providerName: string): Promise<Page> {
 
 async function signInWithProvider(page: Page, providerName: string, email: string): Promise<void> {
   const popup = await openProvider(page, providerName);
-  await popup.getByLabel('E-mail').fill(email);
+  await popup.getByLabel('Email').fill(email);
   await popup.getByRole('button', { name: 'Sign in' }).click();
 }
 

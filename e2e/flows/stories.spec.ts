@@ -101,7 +101,7 @@ test('stories: the user picks a version when two devices edit one page', async (
   await page.evaluate(() => window.dotoriControls.setOffline(false));
 
   await page.getByRole('button', { name: 'Choose a version' }).click();
-  await page.getByRole('button', { name: 'Keep this phone’s' }).click();
+  await page.getByRole('button', { name: 'Keep this version' }).click();
 
   await expect.poll(async () => (await getStory(account, story.id)).pages[0]?.text).toBe('Typed on this phone.');
 });

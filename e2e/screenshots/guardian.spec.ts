@@ -97,7 +97,7 @@ test('change PIN', async ({ page, t, account, openApp, openSetting, enterPin, ca
   await capture('change-pin-current');
 
   await enterPin();
-  await expect(findText(page, t('guardian:change.newTitle'))).toBeVisible();
+  await expect(findText(page, t('guardian:change.newTitle'), { exact: true })).toBeVisible();
   await capture('change-pin-new');
 
   await page.evaluate(() => window.dotoriControls.setOffline(true));

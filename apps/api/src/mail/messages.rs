@@ -17,7 +17,7 @@ impl Mail {
             Language::En => (
                 "Your Dotori sign-in code",
                 "Enter this code in the Dotori app:",
-                "It expires in 10 minutes. If you didn’t ask for it, you can ignore this e-mail.",
+                "It expires in 10 minutes. If you didn’t ask for it, you can ignore this email.",
             ),
             Language::Zh => (
                 "Dotori 登录验证码",

@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 
+import { japaneseNameFormats } from './japaneseNames';
 import { koreanNameFormats } from './koreanNames';
 import { DEFAULT_LANGUAGE, type Language } from './languages';
 import { resources } from './resources';
@@ -22,6 +23,7 @@ export function createI18n(language: Language): i18n {
     // Translations are rendered as text, never as markup.
     interpolation: { escapeValue: false },
   });
-  for (const [name, format] of Object.entries(koreanNameFormats)) instance.services.formatter?.add(name, format);
+  const nameFormats = { ...japaneseNameFormats, ...koreanNameFormats };
+  for (const [name, format] of Object.entries(nameFormats)) instance.services.formatter?.add(name, format);
   return instance;
 }

@@ -1,4 +1,5 @@
 import { createI18n } from './createI18n';
+import { japaneseNameFormats } from './japaneseNames';
 import { koreanNameFormats } from './koreanNames';
 import { languages } from './languages';
 import { resources } from './resources';
@@ -23,10 +24,13 @@ test.each(languages)('%s has no empty message', (language) => {
   expect(listMessages(resources[language]).filter(([, text]) => text === '')).toEqual([]);
 });
 
-test('the Korean messages use exactly the name formats that exist', () => {
-  const formatNames = listMessages(resources.ko).flatMap(([, text]) => text.match(/(?<={{\w+, )\w+/g) ?? []);
+test.each([
+  ['ja', japaneseNameFormats],
+  ['ko', koreanNameFormats],
+] as const)('%s uses exactly the name formats that exist', (language, formats) => {
+  const formatNames = listMessages(resources[language]).flatMap(([, text]) => text.match(/(?<={{\w+, )\w+/g) ?? []);
 
-  expect(new Set(formatNames)).toEqual(new Set(Object.keys(koreanNameFormats)));
+  expect(new Set(formatNames)).toEqual(new Set(Object.keys(formats)));
 });
 
 test('an interpolated value stays as it was typed', () => {

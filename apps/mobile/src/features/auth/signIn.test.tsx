@@ -15,7 +15,7 @@ beforeEach(() => {
 
 async function submitEmail(text = 'parent@example.com') {
   const { user } = await renderApp({ signedIn: false });
-  await user.paste(screen.getByLabelText('Your e-mail'), text);
+  await user.paste(screen.getByLabelText('Your email'), text);
   await user.press(screen.getByRole('button', { name: 'Send me a code' }));
   return user;
 }
@@ -51,8 +51,8 @@ test('a mail failure is shown and the address stays', async () => {
 
   await submitEmail();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t send the e-mail/);
-  expect(screen.getByLabelText('Your e-mail')).toHaveDisplayValue('parent@example.com');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t send the email/);
+  expect(screen.getByLabelText('Your email')).toHaveDisplayValue('parent@example.com');
 });
 
 test('offline, sending a code is disabled and says why', async () => {

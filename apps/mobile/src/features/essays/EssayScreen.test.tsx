@@ -113,7 +113,7 @@ test("in a conflict the user can take the other device's text", async () => {
   await act(() => device.appLifecycle.setForeground(false));
 
   await pressButton('Choose a version');
-  await pressButton('Keep the other device’s');
+  await pressButton('Keep the other version');
 
   expect(await screen.findByDisplayValue('Their text.')).toBeOnTheScreen();
 });

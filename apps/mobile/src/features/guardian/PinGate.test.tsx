@@ -100,7 +100,7 @@ test('a forgotten PIN is replaced with a mailed code', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Forgot your PIN?' }));
   await chooseNewPin('1379');
-  await user.press(screen.getByRole('button', { name: 'E-mail me a code' }));
+  await user.press(screen.getByRole('button', { name: 'Email me a code' }));
   await enterDigits('6-digit code', '123 456');
 
   expect(await screen.findByText('Report')).toBeOnTheScreen();

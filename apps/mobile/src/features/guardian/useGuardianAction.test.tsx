@@ -67,7 +67,7 @@ test('without a PIN, `unlock` takes a mailed code', async () => {
   mockGuardian(server, UNVERIFIED_STATUS);
   const { action, user } = await requestAction('unlock');
 
-  await user.press(await screen.findByRole('button', { name: 'E-mail me a code' }));
+  await user.press(await screen.findByRole('button', { name: 'Email me a code' }));
   await enterDigits('6-digit code', '123456');
 
   await waitFor(() => expect(action).toHaveBeenCalledTimes(1));

@@ -83,7 +83,7 @@ test('signing out ends the session on the server and returns to Welcome', async 
 
   await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
 
-  expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your email')).toBeOnTheScreen();
   expect(server.getRequests('post', '/auth/sign-out')).toHaveLength(1);
 });
 
@@ -113,7 +113,7 @@ test('deleting the account returns to Welcome', async () => {
 
   await enterPin();
 
-  expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Your email')).toBeOnTheScreen();
 });
 
 test('a failed account deletion says so and stays signed in', async () => {

@@ -2,7 +2,7 @@ export const auth = {
   tagline: 'Bedtime stories and family memories,\nkept as books.',
   sessionExpired: 'Please sign in again. Your books and unsent work are safe.',
   email: {
-    label: 'Your e-mail',
+    label: 'Your email',
     invalid: 'Enter an address like name@example.com.',
     submit: 'Send me a code',
   },

@@ -60,13 +60,13 @@ export const guardian = {
   },
   reset: {
     action: 'Set a new PIN',
-    message: 'You will confirm it with a code that we e-mail you.',
+    message: 'You will confirm it with a code that we email you.',
     codeTitle: 'Confirm it’s you',
   },
   code: {
-    message: 'We will e-mail a 6-digit code to the address you sign in with.',
-    send: 'E-mail me a code',
-    sent: 'Enter the code that we just e-mailed you.',
+    message: 'We will email a code to the address you sign in with.',
+    send: 'Email me a code',
+    sent: 'Enter the code that we just emailed you.',
     label: '6-digit code',
   },
   change: {

@@ -62,7 +62,7 @@ export const settings = {
     introduction: 'Dotori has no ads, no tracking and no public profiles. Here is what it keeps, and why.',
     storage: {
       title: 'What we keep',
-      body: 'Your e-mail address, the child profiles you write, and the books you make. If you verify as a guardian, your birth year too. Other accounts can’t open any of it.',
+      body: 'Your email address, the child profiles you write, and the books you make. If you verify as a guardian, your birth year too. Other accounts can’t open any of it.',
     },
     generation: {
       title: 'How AI is used',

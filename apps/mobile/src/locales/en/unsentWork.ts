@@ -24,11 +24,11 @@ export const unsentWork = {
     choose: 'Choose a version',
     local: {
       title: 'On this phone',
-      keep: 'Keep this phone’s',
+      keep: 'Keep this version',
     },
     remote: {
       title: 'On the other device',
-      keep: 'Keep the other device’s',
+      keep: 'Keep the other version',
     },
   },
   orphaned: {

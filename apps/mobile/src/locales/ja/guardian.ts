@@ -57,7 +57,7 @@ export const guardian = {
     label: '保護者の暗証番号',
     checking: '確認しています…',
     forgotten: '暗証番号をお忘れの方',
-    lockedFor: 'あと{{time}}で入力できます。',
+    lockedFor: '再入力まで、あと{{time}}です。',
   },
   reset: {
     action: '暗証番号を設定し直す',

@@ -26,7 +26,7 @@ export const library = {
   },
   untitled: {
     story: '{{name}}のおはなし',
-    essay: '{{name}}の思い出',
+    essay: '{{name, japaneseHonorific}}の思い出',
   },
   search: {
     open: '検索',

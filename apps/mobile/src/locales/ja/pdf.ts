@@ -1,7 +1,7 @@
 import type { pdf as source } from '../en/pdf';
 
 export const pdf = {
-  preparing: '本にとじています…',
+  preparing: '本に仕上げています…',
   failed: 'PDFを用意できませんでした',
   previewLabel: 'PDFプレビュー：{{title}}',
   position: '{{number}} / {{total}}ページ',

@@ -23,8 +23,8 @@ export const stories = {
   },
   fromEssay: {
     title: '絵本にする',
-    message: '{{name}}の思い出を、お子さま向けに語り直します。エッセイはそのまま残ります。',
-    credit: '{{name}}の思い出から生まれたおはなし',
+    message: '{{name, japaneseHonorific}}の思い出を、お子さま向けに語り直します。エッセイはそのまま残ります。',
+    credit: '{{name, japaneseHonorific}}の思い出から生まれたおはなし',
     openEssay: 'もとのエッセイを読む',
   },
   progress: {
@@ -35,7 +35,7 @@ export const stories = {
   },
   waiting: {
     title: 'ただいま混み合っています',
-    countdown: 'アイデアは保存しました。あと{{time}}でもう一度始めます。',
+    countdown: 'アイデアは保存しました。\n再開まで、あと{{time}}です。',
     draft: 'アイデアは保存されています。\nいつでも始められます。',
     tale: '昔ばなしを聞いて待つ',
     tryNow: 'いますぐ始める',

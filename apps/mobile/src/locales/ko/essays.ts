@@ -200,7 +200,7 @@ export const essays = {
     },
   },
   comparison: {
-    ownWords: '직접 하신 말씀이 {{percentage}}%예요.',
+    ownWords: '{{percentage}}%가 직접 하신 말씀이에요.',
     explanation: '바뀐 말은 아래에 표시했어요.',
     added: '더한 말',
     removed: '뺀 말',

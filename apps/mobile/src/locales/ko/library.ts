@@ -19,7 +19,7 @@ export const library = {
   badge: {
     draft: '초안',
     ready: '초안',
-    recording: '작성 중',
+    recording: '들려주는 중',
     generating: '쓰는 중…',
     failed: '다시 시도',
     lifeBook: '인생책',

@@ -34,7 +34,7 @@ export const stories = {
     startReading: '읽기 시작',
   },
   waiting: {
-    title: '지금은 만드는 사람이 많아요',
+    title: '지금은 이용자가 많아요',
     countdown: '적어 주신 상상은 저장해 두었어요.\n{{time}} 후에 다시 시작할게요.',
     draft: '적어 주신 상상은 저장해 두었어요.\n언제든 시작할 수 있어요.',
     tale: '옛이야기 들으며 기다리기',

@@ -48,7 +48,7 @@ export const guardian = {
     label: '监护人密码',
     checking: '正在验证…',
     forgotten: '忘记密码？',
-    lockedFor: '{{time}}后可以再试。',
+    lockedFor: '还需等待{{time}}。',
   },
   reset: { action: '重设密码', message: '稍后需要用邮件验证码确认。', codeTitle: '确认是您本人' },
   code: {

@@ -35,7 +35,7 @@ export const stories = {
   },
   waiting: {
     title: '现在写故事的人有点多',
-    countdown: '点子已保存，{{time}}后会自动重试。',
+    countdown: '点子已保存。\n距自动重试还有{{time}}。',
     draft: '点子已保存，随时可以开始。',
     tale: '先听个童话',
     tryNow: '现在就试',

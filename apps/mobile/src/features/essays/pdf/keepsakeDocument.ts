@@ -26,13 +26,13 @@ const STYLES = `
   .cover-content { display: flex; flex-direction: column; align-items: center; justify-content: center; min-height: 68rem; }
   .cover-content > * { max-width: 100%; }
   .cover .acorn { width: 6.6rem; height: 7.2rem; margin-bottom: 4rem; }
-  .cover h1 { font-size: 4.6rem; line-height: 1.3; }
+  .cover h1 { font-size: 4.6rem; line-height: 1.3; text-wrap: balance; }
   .cover h1.long { font-size: 3rem; }
   .cover .storyteller { font-size: 2.6rem; line-height: 1.4; }
   .eyebrow { color: ${colors.link}; font-size: 1.75rem; letter-spacing: 0.08em; margin-bottom: 1.4rem; }
   .rule { width: 6rem; border-top: 0.16rem solid ${colors.accent}; margin: 3rem auto; }
   .chapter-heading { text-align: center; padding-top: 4rem; page-break-inside: avoid; page-break-after: avoid; }
-  .chapter-heading h2 { font-size: 3.1rem; line-height: 1.35; }
+  .chapter-heading h2 { font-size: 3.1rem; line-height: 1.35; text-wrap: balance; }
   .prose p { font-size: 1.87rem; line-height: 1.75; orphans: 2; widows: 2; }
   .prose p + p { margin-top: 1.6rem; }
   .prose:not([lang='en']) p { line-height: 1.95; }

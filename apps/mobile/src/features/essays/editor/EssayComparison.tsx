@@ -40,7 +40,7 @@ export function EssayComparison({ essay }: { essay: Essay }) {
               <Text variant="heading" language={essay.language}>
                 {essay.title}
               </Text>
-              <Legend />
+              <Legend language={essay.language} />
               {paragraphs.map(({ sentences }, paragraphIndex) => (
                 <View key={paragraphIndex}>
                   <MarkedParagraph segments={sentences.flatMap(({ segments }) => segments)} language={essay.language} />
@@ -70,28 +70,30 @@ function MarkedParagraph({ segments, language }: { segments: Schemas['Comparison
   return (
     <Text variant="book" language={language} aria-label={label}>
       {segments.map(({ kind, text }, index) =>
-        kind === 'unchanged' ? text : <Change key={index} kind={kind} text={text} />,
+        kind === 'unchanged' ? text : <Change key={index} kind={kind} text={text} language={language} />,
       )}
     </Text>
   );
 }
 
 /** Underline and strike-through carry the meaning too, so that it does not rest on color alone. */
-function Change({ kind, text }: { kind: 'added' | 'removed'; text: string }) {
+function Change({ kind, text, language }: { kind: 'added' | 'removed'; text: string; language: Language }) {
+  // A strike-through would erase 一 and ー.
+  const isStruck = kind === 'removed' && language !== 'zh' && language !== 'ja';
   return (
-    <Text color={kind === 'added' ? 'success' : 'danger'} style={styles[kind]}>
+    <Text color={kind === 'added' ? 'success' : 'danger'} style={[styles[kind], isStruck && styles.struck]}>
       {text}
     </Text>
   );
 }
 
-function Legend() {
+function Legend({ language }: { language: Language }) {
   const { t } = useTranslation('essays');
   return (
     <View style={styles.legend}>
       {(['added', 'removed'] as const).map((kind) => (
         <Text key={kind} variant="caption">
-          <Change kind={kind} text={` ${t(`comparison.${kind}`)} `} />
+          <Change kind={kind} language={language} text={` ${t(`comparison.${kind}`)} `} />
         </Text>
       ))}
     </View>
@@ -119,11 +121,7 @@ function HearItButton({ audioKey, number }: { audioKey: string; number: number }
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   added: { backgroundColor: colors.successTint, textDecorationLine: 'underline' },
-  // A line in the text's own color would erase 一 and ー. Android ignores the color.
-  removed: {
-    backgroundColor: colors.dangerTint,
-    textDecorationColor: colors.accent,
-    textDecorationLine: 'line-through',
-  },
+  removed: { backgroundColor: colors.dangerTint },
+  struck: { textDecorationLine: 'line-through' },
   hearIt: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
 });

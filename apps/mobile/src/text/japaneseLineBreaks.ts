@@ -28,8 +28,9 @@ export function preventPhraseBreaks(text: string): string {
 
 /** Japanese for young readers has spaces between words, and must break only there. */
 export function isSpacedKana(text: string): boolean {
+  if (!/[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text)) return false;
   const meanWordLength = text.length / text.split(/\s/).length;
-  return meanWordLength <= MAX_MEAN_WORD_LENGTH && /[ぁ-ん][ \u3000][ぁ-ヶ]/.test(text);
+  return meanWordLength <= MAX_MEAN_WORD_LENGTH;
 }
 
 /**

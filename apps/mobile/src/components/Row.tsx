@@ -78,12 +78,13 @@ export function Row({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible style={rowStyle}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}

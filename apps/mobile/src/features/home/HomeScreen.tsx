@@ -16,8 +16,8 @@ export function HomeScreen() {
   // Loaded here, so that New Story opens at once, and offline too.
   useChildren();
   const isRowStacked = useIsRowStacked();
-  const isStacked = useHasLargeText();
-  const smallTileProps = isStacked ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
+  const hasLargeText = useHasLargeText();
+  const smallTileProps = hasLargeText ? { aspectRatio: 1.6 } : { aspectRatio: 1.4, style: styles.smallTile };
 
   return (
     <Screen largeTitle header={null}>
@@ -31,7 +31,7 @@ export function HomeScreen() {
         isTextOverlaid={!isRowStacked}
         onPress={() => navigation.navigate('NewStory')}
       />
-      <View style={[styles.smallTiles, !isStacked && styles.row]}>
+      <View style={[styles.smallTiles, !hasLargeText && styles.row]}>
         <ModeTile
           title={t('senior.title')}
           description={t('senior.description')}

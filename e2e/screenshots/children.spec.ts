@@ -1,5 +1,5 @@
 import { createChild } from '../../dev/client/stories.ts';
-import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { FAULT_STATES } from '../support/apiFaults.ts';
 import { expect, test } from '../support/storyFixtures.ts';
 import { findText } from '../support/text.ts';
 
@@ -60,10 +60,9 @@ test('empty child list', async ({ page, t, capture, openApp }) => {
   await capture('child-list-empty');
 });
 
-for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+for (const { state, interceptRequests, findMarker } of FAULT_STATES) {
   test(`child profiles: ${state}`, async ({ page, t, capture, openNewStory, pressButton }) => {
-    const marker =
-      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar');
+    const marker = findMarker(page, t);
     await interceptRequests(page, '/children');
     await openNewStory();
     await expect(marker).toBeVisible();

@@ -1,7 +1,7 @@
 import { readData, uploadMedia } from '../../dev/client/account.ts';
 import { createEssay, getEssay, startEssay, waitForEssay } from '../../dev/client/essays.ts';
 import { createChimeWav } from '../../dev/inference/speech.ts';
-import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { FAULT_STATES } from '../support/apiFaults.ts';
 import { expect, test, transcripts } from '../support/essayFixtures.ts';
 import { findText } from '../support/text.ts';
 
@@ -23,11 +23,11 @@ test('an essay from writing to its PDF', async ({
   await waitForEssay(account, id, (essay) => essay.transcriptWordCount > 0);
   await openBook(storytellerName);
 
-  const repairServer = inference.injectFault('essay_section', 'refusal');
+  const removeFault = inference.injectFault('essay_section', 'refusal');
   await pressButton('essays:write.action');
   await expect(findText(page, t('essays:failure.title'))).toBeVisible();
   await capture('essay-failed');
-  repairServer();
+  removeFault();
   const releaseSection = inference.holdReplies('essay_section');
   await pressButton('common:retry');
   await expect(findText(page, t('essays:generating.title'))).toBeVisible();
@@ -117,15 +117,13 @@ test('editing an essay', async ({
   await capture('essay-extra-large');
 });
 
-for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+for (const { state, interceptRequests, findMarker } of FAULT_STATES) {
   test(`essay comparison: ${state}`, async ({ page, t, account, language, openBook, capture }) => {
     const { id, title } = await createEssay(account, { language });
     await interceptRequests(page, `/essays/${id}/comparison`);
     await openBook(title);
     await page.getByRole('tab', { name: t('essays:editor.tabs.comparison') }).click();
-    await expect(
-      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
-    ).toBeVisible();
+    await expect(findMarker(page, t)).toBeVisible();
     await capture(`essay-comparison-${state}`);
   });
 }

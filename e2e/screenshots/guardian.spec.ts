@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { GUARDIAN_PIN, verifyGuardian } from '../../dev/client/guardian.ts';
-import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { FAULT_STATES } from '../support/apiFaults.ts';
 import { expect, test } from '../support/guardianFixtures.ts';
 import { findText } from '../support/text.ts';
 
@@ -47,15 +47,13 @@ test('guardian verification', async ({ page, t, openApp, pressButton, answerGate
   await capture('verification-offline');
 });
 
-for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+for (const { state, interceptRequests, findMarker } of FAULT_STATES) {
   test(`guardian verification: ${state}`, async ({ page, t, openApp, openSetting, capture }) => {
     await interceptRequests(page, '/guardian/challenge');
     await openApp();
     await openSetting('settings:guardian.verify');
     await expect(page.getByRole('img', { name: t('guardian:verification.step', { step: 1, total: 3 }) })).toBeVisible();
-    await expect(
-      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
-    ).toBeVisible();
+    await expect(findMarker(page, t)).toBeVisible();
     await capture(`verification-${state}`);
   });
 }

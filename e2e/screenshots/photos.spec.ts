@@ -1,6 +1,6 @@
 import { verifyGuardian } from '../../dev/client/guardian.ts';
 import { createChild } from '../../dev/client/stories.ts';
-import { failRequests, stallRequests } from '../support/apiFaults.ts';
+import { FAULT_STATES } from '../support/apiFaults.ts';
 import { drawPortrait, expect, test } from '../support/guardianFixtures.ts';
 import { findText } from '../support/text.ts';
 
@@ -59,14 +59,12 @@ test('photos: empty', async ({ page, t, openApp, openSetting, capture }) => {
   await capture('photos-empty');
 });
 
-for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+for (const { state, interceptRequests, findMarker } of FAULT_STATES) {
   test(`photos: ${state}`, async ({ page, t, openApp, openSetting, capture }) => {
     await interceptRequests(page, '/photos');
     await openApp();
     await openSetting('settings:guardian.photos');
-    await expect(
-      state === 'error' ? page.getByRole('button', { name: t('common:retry') }) : page.getByRole('progressbar'),
-    ).toBeVisible();
+    await expect(findMarker(page, t)).toBeVisible();
     await capture(`photos-${state}`);
   });
 }

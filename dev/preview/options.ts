@@ -20,6 +20,8 @@ export interface PreviewOptions {
   faceCount?: number;
   /** Final segments that dictation delivers. Without them, dictation is unavailable. */
   dictationSegments?: string[];
+  /** Makes every dictation fail. */
+  isDictationFailing?: boolean;
   /** Replaces the browser's voices with silent ones that take this long for each utterance. */
   utteranceMs?: number;
   /** Languages that have no device voice. */

@@ -10,6 +10,11 @@ test('dictating an idea', async ({ page, t, child, family, openApp, pressButton,
   await capture('dictation-listening');
 
   await pressButton('dictation:stop');
+  await page.evaluate(() => Object.assign(window.dotoriPreview ?? {}, { isDictationFailing: true }));
+  await pressButton('dictation:start');
+  await findText(page, t('dictation:failed')).scrollIntoViewIfNeeded();
+  await capture('dictation-failed');
+
   await page.evaluate(() => Object.assign(window.dotoriPreview ?? {}, { microphonePermission: 'denied' }));
   await pressButton('dictation:start');
   await page.getByRole('button', { name: t('common:openSettings') }).scrollIntoViewIfNeeded();

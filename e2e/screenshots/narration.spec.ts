@@ -1,5 +1,6 @@
 import kasaJizo from '../../apps/mobile/src/features/fairyTales/tales/kasa-jizo.json' with { type: 'json' };
 import { preventKanaWordBreaks } from '../../apps/mobile/src/text/japaneseLineBreaks.ts';
+import { readData } from '../../dev/client/account.ts';
 import { createEssay } from '../../dev/client/essays.ts';
 import { translateStory } from '../../dev/client/stories.ts';
 import { expect, LONG_SPEECH_SECONDS, test } from '../support/narrationFixtures.ts';
@@ -140,4 +141,22 @@ test('essay player', async ({ account, language, highlight, capture, openBook, p
   await pressButton('essays:editor.readAloud');
   await expect(highlight).toBeVisible();
   await capture('essay-player-playing');
+});
+
+test('player with nothing to read', async ({ page, t, account, language, capture, openBook, pressButton }) => {
+  const essay = await createEssay(account, { language });
+  await page.route(`**/essays/${essay.id}`, (route) => route.fulfill({ json: { ...essay, body: '' } }));
+  await openBook(essay.title);
+  await pressButton('essays:editor.readAloud');
+  await expect(findText(page, t('narration:empty.message'))).toBeVisible();
+  await capture('essay-player-empty');
+});
+
+test('player of a deleted story', async ({ page, t, account, story, highlight, capture, openBook, pressButton }) => {
+  await openBook(story.title);
+  await pressButton('stories:editor.readAloud');
+  await expect(highlight).toBeVisible();
+  await readData(account.client.DELETE('/stories/{id}', { params: { path: { id: story.id } } }));
+  await expect(findText(page, t('errors:not_found.hint')).last()).toBeVisible();
+  await capture('story-player-deleted');
 });

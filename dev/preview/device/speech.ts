@@ -62,6 +62,7 @@ export function createSpeechRecognizer(audioFocus: AudioFocus, recorder: AudioRe
     isAvailable: async () => getOptions().dictationSegments !== undefined,
     async listen({ onSegment }) {
       if ((await recorder.requestPermission()) !== 'granted') return 'denied';
+      if (getOptions().isDictationFailing) throw new Error('Dictation failed because isDictationFailing is set.');
       activity = startAudioActivity(audioFocus, () => undefined);
       getOptions().dictationSegments?.forEach((text) => onSegment({ text, isFinal: true }));
       await activity.result;
